@@ -1,0 +1,38 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+
+const nodeProject = {
+  testEnvironment: 'node',
+  roots: ['<rootDir>/test'],
+  moduleNameMapper,
+};
+
+module.exports = {
+  testTimeout: 120_000,
+  projects: [
+    {
+      ...nodeProject,
+      displayName: 'unit',
+      testMatch: ['**/*.test.ts'],
+      testPathIgnorePatterns: ['<rootDir>/test/integration/', '<rootDir>/test/device/'],
+    },
+    {
+      displayName: 'native',
+      preset: 'jest-expo/ios',
+      roots: ['<rootDir>/test'],
+      testMatch: ['**/*.test.tsx', '<rootDir>/test/device/**/*.test.ts'],
+      resolver: 'react-native-worklets/jest/resolver',
+      setupFilesAfterEnv: ['<rootDir>/test/support/setupNativeTests.ts'],
+      moduleNameMapper: {
+        ...moduleNameMapper,
+        // The package's CommonJS build: the preset does not transform its .mjs files.
+        '^lucide-react-native/icons/(.*)$':
+          '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
+      },
+    },
+    {
+      ...nodeProject,
+      displayName: 'integration',
+      testMatch: ['<rootDir>/test/integration/**/*.test.ts'],
+    },
+  ],
+};
