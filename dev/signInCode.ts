@@ -1,0 +1,4 @@
+export interface SignInCode {
+  email: string;
+  code: string;
+}

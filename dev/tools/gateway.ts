@@ -1,0 +1,53 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+
+import cors from 'cors';
+import express from 'express';
+import { createProxyMiddleware } from 'http-proxy-middleware';
+
+import type { MailInbox } from './mailInbox';
+import { listenOnLoopback, LOOPBACK_HOST } from './ports';
+
+const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
+
+interface GatewayOptions {
+  apiUrl: string;
+  mailInbox: MailInbox;
+  /** Defaults to a free port. */
+  port?: number;
+  /** A web export of the dev entry to serve at the root. */
+  staticDirectory?: string;
+}
+
+export interface Gateway {
+  url: string;
+  stop(): Promise<void>;
+}
+
+/**
+ * Serves the API at /api and the mail inbox at /inbox, with the CORS headers that only the
+ * browser preview needs.
+ */
+export async function startGateway(options: GatewayOptions): Promise<Gateway> {
+  const app = express();
+  app.use(cors({ origin: LOOPBACK_ORIGIN_PATTERN, maxAge: 600 }));
+  app.use('/api', createProxyMiddleware({ target: options.apiUrl }));
+  app.get('/inbox/latest-code', (request, response) => {
+    const { email } = request.query;
+    response.set('Cache-Control', 'no-store');
+    response.json(options.mailInbox.findLatestCode(typeof email === 'string' ? email : undefined));
+  });
+  if (options.staticDirectory !== undefined) app.use(express.static(options.staticDirectory));
+
+  const server = createServer(app);
+  const port = await listenOnLoopback(server, options.port);
+
+  return {
+    url: `http://${LOOPBACK_HOST}:${port}`,
+    async stop() {
+      server.close();
+      server.closeAllConnections();
+      await once(server, 'close');
+    },
+  };
+}
