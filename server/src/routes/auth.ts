@@ -1,0 +1,28 @@
+import { definePublicRoute, defineRoute } from '../http/route.js';
+import { sessionSchema, signInStartSchema, signInVerifySchema } from '../schemas/auth.js';
+
+export const authRoutes = [
+  definePublicRoute({
+    method: 'post',
+    path: '/auth/start',
+    operationId: 'startSignIn',
+    summary: 'Email a 6-digit sign-in code, which replaces any earlier code',
+    body: signInStartSchema,
+    errors: ['rate_limited', 'mail_unavailable'],
+  }),
+  definePublicRoute({
+    method: 'post',
+    path: '/auth/verify',
+    operationId: 'verifySignIn',
+    summary: 'Exchange a sign-in code for a session token; the first sign-in creates the account',
+    body: signInVerifySchema,
+    response: sessionSchema,
+    errors: ['invalid_code', 'rate_limited'],
+  }),
+  defineRoute({
+    method: 'post',
+    path: '/auth/sign-out',
+    operationId: 'signOut',
+    summary: 'Revoke the session token',
+  }),
+];
