@@ -37,3 +37,8 @@ export function toWallClockDate(time: ReadingTime): Date {
 export function toCalendarDate(date: Date): string {
   return lightFormat(date, 'yyyy-MM-dd');
 }
+
+/** Parses `HH:mm` on a fixed date that has no daylight-saving transition. */
+export function parseClockTime(clockTime: string): Date {
+  return parseISO(`2001-01-15T${clockTime}`);
+}

@@ -1,0 +1,49 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { useTheme } from '@/theme';
+
+import { AppText } from './AppText';
+import { RowContent, type RowContentProps } from './RowContent';
+import { Touchable } from './Touchable';
+
+interface ListRowProps extends RowContentProps {
+  value?: string;
+  onPress?: () => void;
+  hasChevron?: boolean;
+  isDisabled?: boolean;
+}
+
+export const ListRow = ({
+  value,
+  onPress,
+  hasChevron = onPress !== undefined,
+  isDisabled = false,
+  children,
+  ...contentProps
+}: ListRowProps): ReactElement => {
+  const { colors } = useTheme();
+  const content = (
+    <RowContent {...contentProps}>
+      {value ? (
+        <AppText variant="caption" color="textMuted" align="right" style={styles.value}>
+          {value}
+        </AppText>
+      ) : null}
+      {children}
+      {hasChevron ? <ChevronRight size={18} color={colors.textMuted} /> : null}
+    </RowContent>
+  );
+
+  if (!onPress) return content;
+  return (
+    <Touchable disabled={isDisabled} onPress={() => onPress()}>
+      {content}
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  value: { maxWidth: '36%' },
+});

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import {
+  Pressable,
+  StyleSheet,
+  type PressableProps,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+
+interface TouchableProps extends Omit<PressableProps, 'style'> {
+  style?: StyleProp<ViewStyle>;
+}
+
+/** A `Pressable` with the button role and visible pressed and disabled states. */
+export const Touchable = ({ style, disabled, ...pressableProps }: TouchableProps): ReactElement => (
+  <Pressable
+    role="button"
+    disabled={disabled}
+    style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+    {...pressableProps}
+  />
+);
+
+const styles = StyleSheet.create({
+  pressed: { opacity: 0.65 },
+  disabled: { opacity: 0.45 },
+});

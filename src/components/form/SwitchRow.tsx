@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { Switch } from 'react-native';
+
+import { RowContent, type RowContentProps } from '@/components/common/RowContent';
+import { BRAND_COLORS, useTheme } from '@/theme';
+
+interface SwitchRowProps extends Omit<RowContentProps, 'children'> {
+  isOn: boolean;
+  onChange: (isOn: boolean) => void;
+  isDisabled?: boolean;
+}
+
+export const SwitchRow = ({
+  isOn,
+  onChange,
+  isDisabled = false,
+  ...contentProps
+}: SwitchRowProps): ReactElement => {
+  const { colors } = useTheme();
+
+  return (
+    <RowContent {...contentProps}>
+      <Switch
+        aria-label={contentProps.title}
+        disabled={isDisabled}
+        hitSlop={12}
+        value={isOn}
+        onValueChange={onChange}
+        thumbColor={colors.onBrand}
+        trackColor={{ false: colors.borderStrong, true: BRAND_COLORS.switchTrack }}
+      />
+    </RowContent>
+  );
+};

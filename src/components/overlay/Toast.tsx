@@ -1,0 +1,77 @@
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { FadeInView } from '@/components/common/FadeInView';
+import { IconTile } from '@/components/common/IconTile';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { hideToast, useToastStore, type ToastContent } from '@/store/toastStore';
+import { RADIUS, SHADOW, SPACING, createStylesHook } from '@/theme';
+
+function getDurationMs({ action, isError }: ToastContent): number {
+  if (action) return 8_000;
+  return isError ? 4_500 : 2_400;
+}
+
+export const Toast = (): ReactElement | null => {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const toast = useToastStore((state) => state.toast);
+  useAnnouncement(toast?.message);
+
+  useEffect(() => {
+    if (!toast) return undefined;
+    const timer = setTimeout(hideToast, getDurationMs(toast));
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  if (!toast) return null;
+  const { message, isError, action } = toast;
+
+  function handleAction(): void {
+    hideToast();
+    action?.onPress();
+  }
+
+  return (
+    <View style={[styles.container, { top: insets.top + SPACING.xs }]}>
+      <FadeInView key={message} offsetY={-16} style={[styles.toast, !action && styles.passThrough]}>
+        <IconTile icon={isError ? TriangleAlert : Check} tone={isError ? 'error' : 'normal'} />
+        <AppText role="alert" variant="bodyStrong" style={styles.message}>
+          {message}
+        </AppText>
+        {action ? (
+          <Button label={action.label} variant="text" size="compact" onPress={handleAction} />
+        ) : null}
+      </FadeInView>
+    </View>
+  );
+};
+
+const useStyles = createStylesHook(({ colors }) => ({
+  container: {
+    position: 'absolute',
+    left: SPACING.md,
+    right: SPACING.md,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    minHeight: 60,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.md,
+    paddingVertical: 7,
+    borderRadius: RADIUS.sheet,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+    boxShadow: SHADOW.floating,
+  },
+  passThrough: { pointerEvents: 'none' },
+  message: { flex: 1 },
+}));

@@ -1,0 +1,3 @@
+import { create } from 'zustand';
+
+export const useNetworkStore = create<{ isConnected: boolean }>(() => ({ isConnected: true }));

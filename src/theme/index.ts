@@ -1,0 +1,4 @@
+export * from './colors';
+export * from './ThemeContext';
+export * from './tokens';
+export * from './typography';
