@@ -4,6 +4,7 @@ import {
   OpenAPIRegistry,
   type RouteConfig,
 } from '@asteasolutions/zod-to-openapi';
+import type { ZodObject } from 'zod';
 import { ERROR_STATUSES, errorResponseSchema, type ErrorCode } from '../schemas/error.js';
 import { getSuccessStatus, type Route } from './route.js';
 
@@ -23,7 +24,9 @@ function describeResponses(route: Route): RouteConfig['responses'] {
   const responses: RouteConfig['responses'] = {
     [successStatus]: {
       description: STATUS_CODES[successStatus] ?? 'Success',
-      content: route.response && { [route.contentType ?? JSON_TYPE]: { schema: route.response } },
+      content: route.binaryContentType
+        ? { [route.binaryContentType]: { schema: { type: 'string', format: 'binary' } } }
+        : route.response && { [JSON_TYPE]: { schema: route.response } },
     },
   };
   const codes = listErrorCodes(route);
@@ -46,8 +49,8 @@ function describeRoute(route: Route): RouteConfig {
     summary: route.summary,
     security: route.isPublic ? [] : [{ bearerAuth: [] }],
     request: {
-      params: route.params,
-      query: route.query,
+      params: route.params as ZodObject | undefined,
+      query: route.query as ZodObject | undefined,
       body: body && { required: true, content: { [JSON_TYPE]: { schema: body } } },
     },
     responses: describeResponses(route),

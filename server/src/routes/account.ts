@@ -1,5 +1,6 @@
 import { defineRoute } from '../http/route.js';
 import { accountSchema } from '../schemas/account.js';
+import { deleteAccount, getAccount } from '../services/accounts.js';
 
 export const accountRoutes = [
   defineRoute({
@@ -8,11 +9,13 @@ export const accountRoutes = [
     operationId: 'getAccount',
     summary: 'Read the signed-in account',
     response: accountSchema,
+    handle: ({ accountId }) => getAccount(accountId),
   }),
   defineRoute({
     method: 'delete',
     path: '/account',
     operationId: 'deleteAccount',
     summary: 'Delete the account with all its data and sessions',
+    handle: (context) => deleteAccount(context),
   }),
 ];

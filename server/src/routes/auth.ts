@@ -1,5 +1,7 @@
 import { definePublicRoute, defineRoute } from '../http/route.js';
 import { sessionSchema, signInStartSchema, signInVerifySchema } from '../schemas/auth.js';
+import { deleteSession } from '../services/sessions.js';
+import { startSignIn, verifySignIn } from '../services/signIn.js';
 
 export const authRoutes = [
   definePublicRoute({
@@ -9,6 +11,7 @@ export const authRoutes = [
     summary: 'Email a 6-digit sign-in code, which replaces any earlier code',
     body: signInStartSchema,
     errors: ['rate_limited', 'mail_unavailable'],
+    handle: (context, { body, ipAddress }) => startSignIn(context, { ...body, ipAddress }),
   }),
   definePublicRoute({
     method: 'post',
@@ -18,11 +21,13 @@ export const authRoutes = [
     body: signInVerifySchema,
     response: sessionSchema,
     errors: ['invalid_code', 'rate_limited'],
+    handle: (context, { body, ipAddress }) => verifySignIn(context, { ...body, ipAddress }),
   }),
   defineRoute({
     method: 'post',
     path: '/auth/sign-out',
     operationId: 'signOut',
     summary: 'Revoke the session token',
+    handle: ({ sessionId }) => deleteSession(sessionId),
   }),
 ];

@@ -1,6 +1,7 @@
 import { defineRoute } from '../http/route.js';
 import { idParamsSchema } from '../schemas/common.js';
 import { goalConflictSchema, goalInputSchema, goalSchema } from '../schemas/goal.js';
+import { deleteGoal, putGoal } from '../services/goals.js';
 
 export const goalRoutes = [
   defineRoute({
@@ -13,6 +14,7 @@ export const goalRoutes = [
     response: goalSchema,
     conflict: goalConflictSchema,
     errors: ['profile_not_found', 'row_deleted'],
+    handle: (context, { params, body }) => putGoal(context, params.id, body),
   }),
   defineRoute({
     method: 'delete',
@@ -20,5 +22,6 @@ export const goalRoutes = [
     operationId: 'deleteGoal',
     summary: 'Permanently delete a goal',
     params: idParamsSchema,
+    handle: (context, { params }) => deleteGoal(context, params.id),
   }),
 ];

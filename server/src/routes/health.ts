@@ -8,5 +8,9 @@ export const healthRoutes = [
     operationId: 'getHealth',
     summary: 'Check that the server can query PostgreSQL',
     response: z.object({ status: z.literal('ok') }).meta({ id: 'Health' }),
+    handle: async ({ database }) => {
+      await database.authenticate();
+      return { status: 'ok' as const };
+    },
   }),
 ];

@@ -1,6 +1,7 @@
 import { defineRoute } from '../http/route.js';
 import { idParamsSchema } from '../schemas/common.js';
 import { profileConflictSchema, profileInputSchema, profileSchema } from '../schemas/profile.js';
+import { deleteProfile, putProfile } from '../services/profiles.js';
 
 export const profileRoutes = [
   defineRoute({
@@ -14,6 +15,7 @@ export const profileRoutes = [
     response: profileSchema,
     conflict: profileConflictSchema,
     errors: ['invalid_image', 'profile_limit_reached', 'row_deleted'],
+    handle: (context, { params, body }) => putProfile(context, params.id, body),
   }),
   defineRoute({
     method: 'delete',
@@ -22,5 +24,6 @@ export const profileRoutes = [
     summary: "Permanently delete a profile other than the owner's, with its measurements and goal",
     params: idParamsSchema,
     errors: ['owner_profile_required'],
+    handle: (context, { params }) => deleteProfile(context, params.id),
   }),
 ];

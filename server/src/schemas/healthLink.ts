@@ -19,6 +19,3 @@ export const healthLinkConflictSchema = createConflictSchema(
   'HealthLinkConflict',
   healthLinkSchema,
 );
-
-export type HealthLinkInput = z.infer<typeof healthLinkInputSchema>;
-export type HealthLink = z.infer<typeof healthLinkSchema>;

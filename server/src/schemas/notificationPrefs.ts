@@ -21,6 +21,3 @@ export const notificationPrefsConflictSchema = createConflictSchema(
   'NotificationPrefsConflict',
   notificationPrefsSchema,
 );
-
-export type NotificationPrefsInput = z.infer<typeof notificationPrefsInputSchema>;
-export type NotificationPrefs = z.infer<typeof notificationPrefsSchema>;

@@ -20,6 +20,3 @@ export const scaleSchema = z
   .meta({ id: 'Scale' });
 
 export const scaleConflictSchema = createConflictSchema('ScaleConflict', scaleSchema);
-
-export type ScaleInput = z.infer<typeof scaleInputSchema>;
-export type Scale = z.infer<typeof scaleSchema>;

@@ -1,0 +1,24 @@
+import { loadConfig } from './config.js';
+import { createContext } from './context.js';
+import { createLogger } from './logger.js';
+import { startServer } from './server.js';
+
+const config = loadConfig(process.env);
+const logger = createLogger(config.LOG_LEVEL);
+
+// Node's default handler would print the error's properties, such as SQL parameters.
+process.on('uncaughtException', (error) => {
+  logger.fatal({ err: error }, 'Uncaught exception');
+  process.exit(1);
+});
+
+const shutdownSignal = new Promise<NodeJS.Signals>((resolve) => {
+  process.on('SIGINT', resolve).on('SIGTERM', resolve);
+});
+
+const server = await startServer(createContext(config, logger));
+logger.info({ host: config.HOST, port: server.port }, 'Listening');
+
+const signal = await shutdownSignal;
+logger.info({ signal }, 'Shutting down');
+await server.stop();

@@ -1,0 +1,32 @@
+import {
+  DataTypes,
+  Model,
+  type CreationOptional,
+  type InferAttributes,
+  type InferCreationAttributes,
+  type Sequelize,
+} from 'sequelize';
+import type { BigIntColumn } from './columnTypes.js';
+
+export class AccountModel extends Model<
+  InferAttributes<AccountModel>,
+  InferCreationAttributes<AccountModel>
+> {
+  declare id: CreationOptional<string>;
+  declare authSubject: string;
+  /** The last revision assigned to a row of this account. */
+  declare revision: CreationOptional<BigIntColumn>;
+  declare createdAt: CreationOptional<Date>;
+}
+
+export function initAccountModel(sequelize: Sequelize): void {
+  AccountModel.init(
+    {
+      id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
+      authSubject: { type: DataTypes.TEXT, allowNull: false },
+      revision: { type: DataTypes.BIGINT, allowNull: false, defaultValue: 0 },
+      createdAt: { type: DataTypes.DATE, allowNull: false, defaultValue: DataTypes.NOW },
+    },
+    { sequelize, tableName: 'accounts' },
+  );
+}

@@ -1,0 +1,69 @@
+import { Op, type WhereOptions } from 'sequelize';
+import type { AccountContext } from '../context.js';
+import type {
+  Measurement,
+  MeasurementInput,
+  MeasurementPage,
+  MeasurementQuery,
+} from '../schemas/measurement.js';
+import { upsertMeasurements } from './measurementUpsert.js';
+import { runAccountWrite } from './sync/accountWrite.js';
+import { deleteRows } from './sync/deletion.js';
+import { assertProfileExists } from './sync/preconditions.js';
+import { findRows } from './sync/tables.js';
+
+const PAGE_SIZE = 1000;
+
+export function putMeasurement(
+  context: AccountContext,
+  id: string,
+  { baseRevision, ...fields }: MeasurementInput,
+): Promise<Measurement> {
+  return runAccountWrite(context, async (write, revision) => {
+    const measurement = { id, ...fields, revision };
+    const errorsById = await upsertMeasurements(write, [{ ...measurement, baseRevision }]);
+    const error = errorsById.get(id);
+    if (error) throw error;
+    return measurement;
+  });
+}
+
+export function deleteMeasurement(context: AccountContext, id: string): Promise<void> {
+  return runAccountWrite(context, (write, revision) =>
+    deleteRows(write, 'measurement', [{ id, revision }]),
+  );
+}
+
+function buildRangeConditions({ from, to, cursor }: MeasurementQuery): WhereOptions[] {
+  const conditions: WhereOptions[] = [];
+  if (from) conditions.push({ takenAt: { [Op.gte]: from } });
+  if (to) conditions.push({ takenAt: { [Op.lt]: to } });
+  if (cursor) {
+    const [takenAt, id] = cursor;
+    conditions.push(
+      { takenAt: { [Op.gte]: takenAt } },
+      { [Op.or]: [{ takenAt: { [Op.gt]: takenAt } }, { id: { [Op.gt]: id } }] },
+    );
+  }
+  return conditions;
+}
+
+export async function listMeasurements(
+  { accountId }: AccountContext,
+  query: MeasurementQuery,
+): Promise<MeasurementPage> {
+  const rows = await findRows('measurement', {
+    where: { accountId, profileId: query.profileId, [Op.and]: buildRangeConditions(query) },
+    order: [
+      ['takenAt', 'ASC'],
+      ['id', 'ASC'],
+    ],
+    limit: PAGE_SIZE + 1,
+  });
+  if (rows.length === 0) await assertProfileExists(accountId, query.profileId);
+
+  const items = rows.slice(0, PAGE_SIZE);
+  const lastItem = items.at(-1);
+  const hasMore = rows.length > PAGE_SIZE;
+  return { items, nextCursor: hasMore && lastItem ? `${lastItem.takenAt}_${lastItem.id}` : null };
+}
