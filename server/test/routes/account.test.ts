@@ -1,0 +1,77 @@
+import { QueryTypes } from 'sequelize';
+import { describe, expect, it } from 'vitest';
+import { hashEmail, hashIpAddress } from '../../src/services/hashing.js';
+import { dumpRows } from '../support/database.js';
+import { populateAccount } from '../support/sampleRequests.js';
+import { startTestServer } from '../support/testServer.js';
+
+const { context, database, requestCode, signIn } = await startTestServer();
+
+/** The IP address counter belongs to no account and changes at every sign-in. */
+async function dumpRowsWithoutIpCounter() {
+  const ipHash = hashIpAddress(context.config, '127.0.0.1');
+  return (await dumpRows(database)).filter((row) => !row.includes(ipHash));
+}
+
+async function createPopulatedAccount() {
+  const user = await signIn();
+  await populateAccount(user.client);
+  await requestCode(user.email);
+  return user;
+}
+
+describe('GET /account', () => {
+  it('returns the account of the token', async () => {
+    const { client, account, email } = await signIn();
+
+    await client
+      .get('/account')
+      .expect(200, { ...account, authSubject: email, pairedScaleId: null });
+  });
+});
+
+describe('DELETE /account', () => {
+  it('is tested with a row in every table', async () => {
+    await createPopulatedAccount();
+    const rows = await dumpRows(database);
+
+    const tables = await database.query<{ name: string }>(
+      "SELECT tablename AS name FROM pg_tables WHERE schemaname = 'public'",
+      { type: QueryTypes.SELECT },
+    );
+
+    const emptyTables = tables.filter(
+      ({ name }) => !rows.some((row) => row.startsWith(`public.${name} `)),
+    );
+    expect(emptyTables).toEqual([]);
+  });
+
+  it('restores every table to its state before the account existed', async () => {
+    await createPopulatedAccount();
+    const expectedRows = await dumpRowsWithoutIpCounter();
+    const { client } = await createPopulatedAccount();
+
+    await client.delete('/account').expect(204);
+
+    expect(await dumpRowsWithoutIpCounter()).toEqual(expectedRows);
+  });
+
+  it('keeps neither the address nor its hash', async () => {
+    const { client, email } = await createPopulatedAccount();
+
+    await client.delete('/account').expect(204);
+
+    const dump = (await dumpRows(database)).join();
+    expect(dump).not.toContain(email);
+    expect(dump).not.toContain(hashEmail(context.config, email));
+  });
+
+  it('revokes the sessions of other phones', async () => {
+    const first = await signIn();
+    const second = await signIn(first.email);
+
+    await first.client.delete('/account').expect(204);
+
+    await second.client.get('/changes').expect(401);
+  });
+});
