@@ -4,6 +4,7 @@ import { BleErrorCode, BleManager, State } from 'react-native-ble-plx';
 import type { BleError, Device } from 'react-native-ble-plx';
 
 import type { ScaleAvailability, ScaleLink } from '@/services/device/ScaleLink';
+import { RestartableTimer } from '@/services/weighIn/RestartableTimer';
 import type { DiscoveredScale, ScaleFrame } from '@/types/scale';
 import type { Unsubscribe } from '@/types/subscription';
 
@@ -33,7 +34,11 @@ export class BleScaleLink implements ScaleLink {
   };
   private isInForeground = AppState.currentState !== 'background';
   private scheduler: ScanScheduler | null = null;
-  private stopTimer: ReturnType<typeof setTimeout> | undefined;
+  private isStopDeferred = false;
+  private readonly stopTimer = new RestartableTimer(() => {
+    this.isStopDeferred = false;
+    this.updateScan();
+  });
 
   constructor(private readonly createManager: () => BluetoothManager = () => new BleManager()) {
     AppState.addEventListener('change', (appState) => this.handleAppState(appState));
@@ -78,8 +83,8 @@ export class BleScaleLink implements ScaleLink {
     this.updateScan();
     return () => {
       this.advertisementListeners.delete(listener);
-      clearTimeout(this.stopTimer);
-      this.stopTimer = setTimeout(() => this.updateScan(), STOP_DEBOUNCE_MS);
+      this.isStopDeferred = true;
+      this.stopTimer.start(STOP_DEBOUNCE_MS);
     };
   }
 
@@ -145,9 +150,10 @@ export class BleScaleLink implements ScaleLink {
 
   private updateScan(): void {
     const availability = this.getAvailability();
-    const hasSubscriber = availability === 'ready' && this.advertisementListeners.size > 0;
+    const hasSubscriber = this.advertisementListeners.size > 0 || this.isStopDeferred;
+    const isListening = availability === 'ready' && hasSubscriber;
     // Only a successful scan reveals that location services are on again.
     const isProbing = availability === 'locationServicesOff';
-    this.scheduler?.setEnabled(this.isInForeground && (hasSubscriber || isProbing));
+    this.scheduler?.setEnabled(this.isInForeground && (isListening || isProbing));
   }
 }

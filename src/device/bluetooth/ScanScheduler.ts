@@ -5,6 +5,7 @@ import {
   BODY_COMPOSITION_SERVICE_UUID,
   WEIGHT_SCALE_SERVICE_UUID,
 } from '@/domain/scale/decodeScaleFrame';
+import { RestartableTimer } from '@/services/weighIn/RestartableTimer';
 
 const SERVICE_UUIDS = [BODY_COMPOSITION_SERVICE_UUID, WEIGHT_SCALE_SERVICE_UUID];
 
@@ -32,8 +33,8 @@ interface ScanCallbacks {
 export class ScanScheduler {
   private isEnabled = false;
   private recentStartTimesMs: number[] = [];
-  private startTimer: ReturnType<typeof setTimeout> | undefined;
-  private confirmationTimer: ReturnType<typeof setTimeout> | undefined;
+  private readonly startTimer = new RestartableTimer(() => this.startScan());
+  private readonly confirmationTimer = new RestartableTimer(() => this.callbacks.onScanConfirmed());
 
   constructor(
     private readonly manager: ScanManager,
@@ -49,18 +50,15 @@ export class ScanScheduler {
 
   private startScan(): void {
     const delayMs = this.getRateLimitDelayMs();
-    if (delayMs > 0) return this.scheduleStart(delayMs);
+    if (delayMs > 0) return this.startTimer.start(delayMs);
 
     // A second start would leave the first listener and, on Android, the first scan active.
     this.stopScan();
     this.recentStartTimesMs = [...this.recentStartTimesMs, performance.now()].slice(
       -MAX_STARTS_PER_WINDOW,
     );
-    this.scheduleStart(RESTART_INTERVAL_MS);
-    this.confirmationTimer = setTimeout(
-      () => this.callbacks.onScanConfirmed(),
-      START_CONFIRMATION_DELAY_MS,
-    );
+    this.startTimer.start(RESTART_INTERVAL_MS);
+    this.confirmationTimer.start(START_CONFIRMATION_DELAY_MS);
     this.manager
       .startDeviceScan(SERVICE_UUIDS, SCAN_OPTIONS, (error, device) => {
         if (error) this.handleError(error);
@@ -70,16 +68,11 @@ export class ScanScheduler {
   }
 
   private stopScan(): void {
-    clearTimeout(this.startTimer);
-    clearTimeout(this.confirmationTimer);
+    this.startTimer.cancel();
+    this.confirmationTimer.cancel();
     // The listener is removed synchronously, and native calls run in order. The promise rejects
     // only if the native manager is destroyed, in which case no scan is running.
     this.manager.stopDeviceScan().catch(() => undefined);
-  }
-
-  private scheduleStart(delayMs: number): void {
-    clearTimeout(this.startTimer);
-    this.startTimer = setTimeout(() => this.startScan(), delayMs);
   }
 
   private getRateLimitDelayMs(): number {
@@ -89,8 +82,8 @@ export class ScanScheduler {
 
   /** Every error terminates the native scan. */
   private handleError(error: BleError): void {
-    clearTimeout(this.confirmationTimer);
-    if (this.isEnabled) this.scheduleStart(RETRY_DELAY_MS);
+    this.confirmationTimer.cancel();
+    if (this.isEnabled) this.startTimer.start(RETRY_DELAY_MS);
     this.callbacks.onScanError(error);
   }
 }
