@@ -45,7 +45,7 @@ export async function deleteSyncedRows(
   tableName: SyncedTableName,
   rowIds: readonly string[],
 ): Promise<void> {
-  await replaceWithTombstones(transaction, tableName, rowIds);
+  await replaceWithTombstones(transaction, tableName, rowIds, 'local');
   // Earlier entries of a profile or goal must still be sent, because they affect other rows.
   if (tableName === MEASUREMENTS_TABLE) await deleteEntriesOfRows(transaction, rowIds);
   await saveEntries(

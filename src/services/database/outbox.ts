@@ -71,13 +71,27 @@ export async function selectEntries<Name extends SyncedTableName>(
   }));
 }
 
+/** Returns the entries of each row in `rowIds` that has any, oldest first. */
+export async function getEntriesByRowId<Name extends SyncedTableName>(
+  reader: SqlReader,
+  rowIds: readonly string[],
+): Promise<Map<string, OutboxEntry<Name>[]>> {
+  const clauses = `WHERE row_id ${IN_JSON_ARRAY} ORDER BY sequence`;
+  const entriesByRowId = new Map<string, OutboxEntry<Name>[]>();
+  for (const entry of await selectEntries<Name>(reader, clauses, [JSON.stringify(rowIds)])) {
+    entriesByRowId.set(entry.rowId, [...(entriesByRowId.get(entry.rowId) ?? []), entry]);
+  }
+  return entriesByRowId;
+}
+
 export async function deleteEntriesOfRows(
   transaction: Transaction,
   rowIds: readonly string[],
+  maxSequence = Number.MAX_SAFE_INTEGER,
 ): Promise<void> {
   const { changes } = await transaction.runAsync(
-    `DELETE FROM outbox WHERE row_id ${IN_JSON_ARRAY}`,
-    [JSON.stringify(rowIds)],
+    `DELETE FROM outbox WHERE row_id ${IN_JSON_ARRAY} AND sequence <= ?`,
+    [JSON.stringify(rowIds), maxSequence],
   );
   if (changes > 0) transaction.markChanged(OUTBOX_TABLE);
 }

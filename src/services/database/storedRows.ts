@@ -22,10 +22,12 @@ export async function replaceWithTombstones(
   transaction: Transaction,
   tableName: SyncedTableName,
   ids: readonly string[],
+  origin: 'local' | 'server',
 ): Promise<void> {
-  await transaction.runAsync('INSERT OR IGNORE INTO tombstones SELECT value FROM json_each(?)', [
-    JSON.stringify(ids),
-  ]);
+  await transaction.runAsync(
+    'INSERT OR IGNORE INTO tombstones (id, origin) SELECT value, ? FROM json_each(?)',
+    [origin, JSON.stringify(ids)],
+  );
   const deletedCount = await deleteRows(transaction, tableName, ids);
   if (tableName === PROFILES_TABLE && deletedCount > 0) {
     // Queries no longer return the profile's rows.

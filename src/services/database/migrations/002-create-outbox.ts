@@ -10,5 +10,8 @@ export const CREATE_OUTBOX = `
   );
   CREATE INDEX outbox_by_row ON outbox (row_id, sequence, error_code);
 
-  CREATE TABLE tombstones (id TEXT PRIMARY KEY NOT NULL) WITHOUT ROWID;
+  CREATE TABLE tombstones (
+    id TEXT PRIMARY KEY NOT NULL,
+    origin TEXT NOT NULL
+  ) WITHOUT ROWID;
 `;

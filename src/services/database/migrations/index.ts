@@ -2,6 +2,7 @@ import { CREATE_KEY_VALUES } from './001-create-key-values';
 import { CREATE_OUTBOX } from './002-create-outbox';
 import { CREATE_HEALTH_DATA } from './003-create-health-data';
 import { CREATE_ACCOUNT_SETTINGS } from './004-create-account-settings';
+import { CREATE_PULL_STATE } from './005-create-pull-state';
 
 // Append only: each file records how many migrations of its list it has applied.
 
@@ -12,4 +13,5 @@ export const ACCOUNT_MIGRATIONS = [
   CREATE_OUTBOX,
   CREATE_HEALTH_DATA,
   CREATE_ACCOUNT_SETTINGS,
+  CREATE_PULL_STATE,
 ];

@@ -1,0 +1,20 @@
+import { listChanges } from '@/services/api/changes';
+import type { HttpClient } from '@/services/api/createHttpClient';
+import type { Database } from '@/services/database/Database';
+
+import { applyChanges } from './applyChanges';
+import { getPullState, recordPulledPage } from './pullState';
+
+/** Commits a page together with its cursor, so that an interrupted pull resumes after it. */
+export async function pullNextPage(
+  httpClient: HttpClient,
+  database: Database,
+): Promise<{ hasMore: boolean }> {
+  const { cursor } = await database.read(getPullState);
+  const page = await listChanges(httpClient, String(cursor));
+  await database.write(async (transaction) => {
+    await applyChanges(transaction, page.items);
+    await recordPulledPage(transaction, page);
+  });
+  return { hasMore: page.hasMore };
+}
