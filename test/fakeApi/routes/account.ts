@@ -1,0 +1,17 @@
+import type { FakeApiState } from '../FakeApiState';
+import type { FakeRoute } from '../FakeRoute';
+
+export function createAccountRoutes(state: FakeApiState): FakeRoute[] {
+  return [
+    { endpoint: 'GET /account', handle: ({ account }) => account.toBody() },
+    {
+      endpoint: 'DELETE /account',
+      handle({ account }) {
+        state.accountsByEmail.delete(account.email);
+        for (const [token, tokenAccount] of state.accountsByToken) {
+          if (tokenAccount === account) state.accountsByToken.delete(token);
+        }
+      },
+    },
+  ];
+}
