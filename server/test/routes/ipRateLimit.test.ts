@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { it } from 'vitest';
 import { generateEmail, startTestServer } from '../support/testServer.js';
 
 const { anonymous } = await startTestServer(() => ({ AUTH_IP_RATE_LIMIT: '1', TRUST_PROXY: '1' }));
