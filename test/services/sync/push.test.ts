@@ -19,10 +19,9 @@ const measurement = buildMeasurement(alex);
 
 it('sends a local write without requestSync', async () => {
   const { api, client } = await startSyncedClient();
-  const arrival = api.pauseNextRequest('PUT /measurements');
 
   await client.write(insertMeasurement, measurement);
-  await arrival;
+  await new Promise(setImmediate);
 
   expect(api.requests).toMatchObject([
     { endpoint: `PUT /measurements/${measurement.id}`, body: { weightKg: 72.4, baseRevision: 0 } },

@@ -1,0 +1,65 @@
+import { deleteJsonValue, getJsonValue, setJsonValue } from '@/services/database/keyValues';
+import { openDeviceDatabase } from '@/services/database/openDeviceDatabase';
+import { KEY_VALUES_TABLE } from '@/services/database/tableNames';
+
+import { FakeDatabaseProvider } from '../../support/FakeDatabaseProvider';
+
+let database;
+let listener;
+
+const readUnit = () => database.read((reader) => getJsonValue(reader, 'unit'));
+const writeUnit = (unit) =>
+  database.write((transaction) => setJsonValue(transaction, 'unit', unit));
+
+function writeAndThrow() {
+  return database.write(async (transaction) => {
+    await setJsonValue(transaction, 'unit', 'lb');
+    throw new Error('Expected failure');
+  });
+}
+
+beforeEach(async () => {
+  database = await openDeviceDatabase(new FakeDatabaseProvider());
+  listener = jest.fn();
+  database.subscribe(listener);
+});
+
+it('reports the changed tables after a commit', async () => {
+  await writeUnit('kg');
+
+  expect(listener.mock.calls).toEqual([[new Set([KEY_VALUES_TABLE])]]);
+});
+
+it('reports nothing when a value is set to what it was', async () => {
+  await writeUnit('kg');
+  await writeUnit('kg');
+
+  expect(listener).toHaveBeenCalledTimes(1);
+});
+
+it('returns null for a deleted value', async () => {
+  await writeUnit('kg');
+
+  await database.write((transaction) => deleteJsonValue(transaction, 'unit'));
+
+  expect(await readUnit()).toBeNull();
+});
+
+it('rolls back and reports nothing when the task throws', async () => {
+  await expect(writeAndThrow()).rejects.toThrow('Expected failure');
+
+  expect(await readUnit()).toBeNull();
+  expect(listener).not.toHaveBeenCalled();
+});
+
+it('isolates concurrent tasks from a transaction that rolls back', async () => {
+  const results = await Promise.allSettled([writeUnit('kg'), writeAndThrow(), readUnit()]);
+
+  expect(results[2]).toEqual({ status: 'fulfilled', value: 'kg' });
+});
+
+it('finishes queued tasks before it closes, and rejects later ones', async () => {
+  const results = await Promise.allSettled([writeUnit('kg'), database.close(), readUnit()]);
+
+  expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled', 'rejected']);
+});

@@ -1,0 +1,174 @@
+import { insertMeasurement } from '@/services/database/measurements';
+import { getAccountFileName } from '@/services/database/openAccountDatabase';
+import { listProfiles } from '@/services/database/profiles';
+
+import { buildMeasurement } from '../../support/builders';
+import { alex, createSeededApi, EMAIL, startClient, startSyncedClient } from '../sync/syncFixture';
+
+const measurement = buildMeasurement(alex);
+
+function flushPromises() {
+  return new Promise(setImmediate);
+}
+
+describe('restoreSession', () => {
+  it('starts signed out on a new installation, discarding a token left in the keychain', async () => {
+    const { api, client: oldInstallation } = await startSyncedClient();
+
+    const client = await startClient(api, oldInstallation.tokenStore);
+
+    expect(client.sessionState).toEqual({ status: 'signedOut', reason: null });
+    expect(await client.tokenStore.getToken()).toBeNull();
+  });
+
+  it('reports the stored sync status and then the session, while offline', async () => {
+    const { api, client } = await startSyncedClient();
+    api.setOffline(true);
+    await client.write(insertMeasurement, measurement);
+    await client.stop();
+    client.reports.length = 0;
+
+    await client.start();
+
+    expect(client.reports.slice(0, 2)).toMatchObject([
+      { pendingCount: 1, isRestoreComplete: true },
+      { status: 'signedIn', session: { email: EMAIL } },
+    ]);
+  });
+});
+
+describe('signIn', () => {
+  it('rejects a wrong code and stays signed out', async () => {
+    const client = await startClient(createSeededApi().api);
+
+    const signIn = client.sessionManager.signIn(EMAIL, '000000');
+
+    await expect(signIn).rejects.toMatchObject({ status: 400, code: 'invalid_code' });
+    expect(client.sessionState.status).toBe('signedOut');
+  });
+
+  it('reports an incomplete restore before the session', async () => {
+    const client = await startClient(createSeededApi().api);
+
+    await client.signIn(EMAIL);
+
+    expect(client.reports.slice(1, 3)).toMatchObject([
+      { isRestoreComplete: false },
+      { status: 'signedIn' },
+    ]);
+  });
+});
+
+describe('signOut', () => {
+  it('revokes the token', async () => {
+    const { client } = await startSyncedClient();
+    const headers = { Authorization: `Bearer ${client.session.token}` };
+
+    await client.sessionManager.signOut();
+
+    await expect(client.httpClient.get('/account', { headers })).rejects.toMatchObject({
+      status: 401,
+    });
+  });
+
+  it('lasts across a restart when done offline', async () => {
+    const { api, client } = await startSyncedClient();
+    api.setOffline(true);
+
+    await client.sessionManager.signOut();
+    await client.restart();
+
+    expect(client.sessionState.status).toBe('signedOut');
+  });
+
+  it('deletes the database when everything is synced', async () => {
+    const { client } = await startSyncedClient();
+
+    await client.sessionManager.signOut();
+
+    expect(client.databaseProvider.listFileNames()).toEqual(['device.db']);
+  });
+
+  it('keeps the database when it has a failed row', async () => {
+    const { account, client } = await startSyncedClient();
+    await client.write(insertMeasurement, { ...measurement, weightKg: 999 });
+    await client.sync();
+
+    await client.sessionManager.signOut();
+
+    expect(client.databaseProvider.listFileNames()).toContain(getAccountFileName(account.id));
+  });
+
+  it('reports signedOut while the database is still open', async () => {
+    const { client } = await startSyncedClient();
+    const { database } = client.session;
+    let lastRead;
+    client.onSessionChange = () => (lastRead = database.read(listProfiles));
+
+    await client.sessionManager.signOut();
+
+    await expect(lastRead).resolves.toHaveLength(2);
+  });
+});
+
+describe('a 401 response', () => {
+  it('ends the session as expired and keeps the database', async () => {
+    const { api, account, client } = await startSyncedClient();
+    api.expireTokens();
+
+    await client.sync();
+    await flushPromises();
+
+    expect(client.sessionState).toEqual({ status: 'signedOut', reason: 'expired' });
+    expect(await client.tokenStore.getToken()).toBeNull();
+    expect(client.databaseProvider.listFileNames()).toContain(getAccountFileName(account.id));
+  });
+
+  it('leaves the current session alone when it belongs to an earlier one', async () => {
+    const { api, client } = await startSyncedClient();
+    const arrival = api.pauseNextRequest('GET /changes');
+    void client.sync();
+    const resumeRequest = await arrival;
+    await client.sessionManager.signOut();
+    await client.signIn(EMAIL);
+
+    resumeRequest();
+    await flushPromises();
+
+    expect(client.sessionState.status).toBe('signedIn');
+  });
+});
+
+it('rejects a response that arrives after its session has ended', async () => {
+  const { api, client } = await startSyncedClient();
+  const arrival = api.pauseNextRequest('GET /account');
+  const request = client.httpClient.get('/account');
+  const resumeRequest = await arrival;
+  api.failNextRequest('POST /auth/sign-out');
+  await client.sessionManager.signOut();
+
+  resumeRequest();
+
+  await expect(request).rejects.toMatchObject({ code: 'session_ended' });
+});
+
+describe('deleteAccount', () => {
+  it('deletes the database, unsynced rows included', async () => {
+    const { client } = await startSyncedClient();
+    await client.write(insertMeasurement, { ...measurement, weightKg: 999 });
+
+    await client.sessionManager.deleteAccount();
+
+    expect(client.sessionState).toEqual({ status: 'signedOut', reason: 'accountDeleted' });
+    expect(client.databaseProvider.listFileNames()).toEqual(['device.db']);
+  });
+
+  it('keeps the session and its data when the server does not confirm', async () => {
+    const { api, client } = await startSyncedClient();
+    api.failNextRequest('DELETE /account');
+
+    await expect(client.sessionManager.deleteAccount()).rejects.toMatchObject({ status: 500 });
+
+    expect(await client.read(listProfiles)).toHaveLength(2);
+  });
+});

@@ -1,0 +1,147 @@
+import { getMeasurement } from '@/services/database/measurementQueries';
+import {
+  deleteMeasurement,
+  editManualMeasurement,
+  insertMeasurement,
+  insertMeasurements,
+} from '@/services/database/measurements';
+import { retryFailedRow } from '@/services/database/outbox';
+import { createProfile, deleteProfile } from '@/services/database/profiles';
+import { MEASUREMENTS_TABLE, PROFILES_TABLE } from '@/services/database/tableNames';
+
+import { buildMeasurement, buildProfile } from '../../support/builders';
+import { alex, listWriteEndpoints, runOffline, startSyncedClient } from './syncFixture';
+
+const measurement = buildMeasurement(alex);
+const invalid = buildMeasurement(alex, { source: 'manual', weightKg: 999, note: 'Typo' });
+
+it.each([500, 503, 408, 429])('keeps a row pending after status %i', async (status) => {
+  const { api, client } = await startSyncedClient();
+  await runOffline(api, client, () => client.write(insertMeasurement, measurement));
+  api.failNextRequest('PUT /measurements', status);
+
+  await client.sync();
+
+  expect(await client.listMeasurements()).toMatchObject([{ syncState: 'pending' }]);
+});
+
+it('writes a row once when its response was lost', async () => {
+  const { api, account, client } = await startSyncedClient();
+  const expectedRevision = account.revision + 1;
+  await runOffline(api, client, () => client.write(insertMeasurement, measurement));
+  api.dropNextResponse('PUT /measurements');
+
+  await client.sync();
+  await client.sync();
+
+  expect(account.listRows('measurement')).toMatchObject([{ revision: expectedRevision }]);
+  expect(await client.listMeasurements()).toMatchObject([{ syncState: 'synced' }]);
+});
+
+it('marks a refused row failed with the error code', async () => {
+  const { client } = await startSyncedClient();
+
+  await client.write(insertMeasurement, invalid);
+  await client.sync();
+
+  expect(await client.read(getMeasurement, invalid.id)).toMatchObject({
+    syncState: 'failed',
+    syncError: 'invalid_request',
+  });
+  expect(client.syncStatus).toMatchObject({ pendingCount: 0, failedCount: 1 });
+});
+
+it('saves the other rows of a batch that has a refused row', async () => {
+  const { account, client } = await startSyncedClient();
+
+  await client.write(insertMeasurements, [invalid, measurement]);
+  await client.sync();
+
+  expect(account.listRows('measurement')).toMatchObject([{ id: measurement.id }]);
+});
+
+describe('a failed row', () => {
+  async function startWithFailedRow() {
+    const fixture = await startSyncedClient();
+    await fixture.client.write(insertMeasurement, invalid);
+    await fixture.client.sync();
+    fixture.api.requests.length = 0;
+    return fixture;
+  }
+
+  it('is skipped while the queue continues', async () => {
+    const { api, client } = await startWithFailedRow();
+
+    await client.write(insertMeasurement, measurement);
+    await client.sync();
+
+    expect(listWriteEndpoints(api)).toEqual([`PUT /measurements/${measurement.id}`]);
+  });
+
+  it('is sent again after retryFailedRow', async () => {
+    const { api, client } = await startWithFailedRow();
+
+    await client.write(retryFailedRow, MEASUREMENTS_TABLE, invalid.id);
+    await client.sync();
+
+    expect(listWriteEndpoints(api)).toEqual([`PUT /measurements/${invalid.id}`]);
+  });
+
+  it('is sent with a later edit, whose success clears the failure', async () => {
+    const { account, client } = await startWithFailedRow();
+
+    await client.write(editManualMeasurement, invalid.id, { weightKg: 99 });
+    await client.sync();
+
+    expect(account.listRows('measurement')).toMatchObject([{ weightKg: 99, note: 'Typo' }]);
+    expect(client.syncStatus).toMatchObject({ pendingCount: 0, failedCount: 0 });
+  });
+
+  it('leaves the outbox when it is deleted', async () => {
+    const { client } = await startWithFailedRow();
+
+    await client.write(deleteMeasurement, invalid.id);
+    await client.sync();
+
+    expect(client.syncStatus).toMatchObject({ pendingCount: 0, failedCount: 0 });
+  });
+});
+
+describe('the measurement of a refused profile', () => {
+  const sam = buildProfile({ name: 'Sam' });
+
+  async function startWithRefusedProfile() {
+    const { api, client } = await startSyncedClient();
+    api.failNextRequest('PUT /profiles', 409, 'profile_limit_reached');
+    await client.write(createProfile, sam);
+    await client.write(insertMeasurement, buildMeasurement(sam));
+    await client.sync();
+    return client;
+  }
+
+  it('stays with that profile', async () => {
+    const client = await startWithRefusedProfile();
+
+    expect(await client.listMeasurements()).toMatchObject([
+      { profileId: sam.id, syncState: 'failed' },
+    ]);
+  });
+
+  it('syncs once the profile is accepted', async () => {
+    const client = await startWithRefusedProfile();
+
+    await client.write(retryFailedRow, PROFILES_TABLE, sam.id);
+    await client.sync();
+
+    expect(await client.listMeasurements()).toMatchObject([{ syncState: 'synced' }]);
+  });
+
+  it('leaves the outbox when the profile is deleted', async () => {
+    const client = await startWithRefusedProfile();
+
+    await client.write(deleteProfile, sam.id);
+    await client.sync();
+
+    expect(client.syncStatus).toMatchObject({ pendingCount: 0, failedCount: 0 });
+  });
+});
