@@ -1,0 +1,97 @@
+import { createMeasurement } from '@/domain/bodyComposition/createMeasurement';
+import { listChanges } from '@/services/api/changes';
+import { listUnassignedReadings } from '@/services/database/unassignedReadings';
+
+import type { NetworkedClient } from '../NetworkedClient';
+import { readClientData } from '../readClientData';
+import type { ExpectedState } from './ExpectedState';
+
+function sortById(rows) {
+  return [...rows].sort((first, second) => first.id.localeCompare(second.id));
+}
+
+async function readServerData(client: NetworkedClient) {
+  const { items } = await listChanges(client.createDirectHttpClient(), '0');
+  function listRows(entity) {
+    const changes = items.filter((item) => item.entity === entity && item.row !== null);
+    return changes.map(({ row: { revision, ...row } }) => row);
+  }
+  return {
+    profiles: listRows('profile'),
+    measurements: listRows('measurement'),
+    goals: listRows('goal'),
+    scale: listRows('scale')[0] ?? null,
+    deletedIds: items.filter(({ row }) => row === null).map(({ id }) => id),
+  };
+}
+
+async function assertClientEqualsServer(client: NetworkedClient, server) {
+  const clientData = await readClientData(client);
+  expect(client.syncStatus).toMatchObject({ pendingCount: 0, failedCount: 0 });
+  expect(clientData.scale).toEqual(server.scale);
+  for (const tableName of ['profiles', 'measurements', 'goals']) {
+    const serverRows = server[tableName].map((row) => ({
+      ...row,
+      syncState: 'synced',
+      syncError: null,
+    }));
+    expect(sortById(clientData[tableName])).toEqual(sortById(serverRows));
+  }
+}
+
+function assertProfiles(server, { profiles }: ExpectedState) {
+  expect(server.profiles.map(({ id }) => id).sort()).toEqual(profiles.listUndeletedIds().sort());
+  for (const { id, name } of server.profiles) {
+    expect(profiles.listAllowedValues(id, 'name')).toContain(name);
+  }
+}
+
+function assertGoals(server, { goals }: ExpectedState) {
+  for (const { id } of server.goals) expect(goals.listUndeletedIds()).toContain(id);
+  for (const profile of server.profiles) {
+    const createdGoals = [...goals.rows.values()].filter(
+      ({ initialValues }) => initialValues[0].profileId === profile.id,
+    );
+    if (createdGoals.length === 0 || createdGoals.some(({ isDeleted }) => isDeleted)) continue;
+    expect(server.goals.filter(({ profileId }) => profileId === profile.id)).toHaveLength(1);
+  }
+}
+
+function assertMeasurements(server, expected: ExpectedState, unassignedIds: string[]) {
+  const undeletedIds = expected.measurements.listUndeletedIds();
+  for (const row of server.measurements) {
+    expect(undeletedIds).toContain(row.id);
+    const profile = server.profiles.find(({ id }) => id === row.profileId);
+    expect(row).toEqual(createMeasurement(row, profile));
+    expect(expected.measurements.listAllowedValues(row.id, 'impedanceOhm')).toContain(
+      row.impedanceOhm,
+    );
+  }
+
+  const serverIds = server.measurements.map(({ id }) => id);
+  for (const id of undeletedIds) {
+    if (expected.mayBeCascaded(id)) {
+      expect([...serverIds, ...server.deletedIds, ...unassignedIds]).toContain(id);
+      continue;
+    }
+    expect(serverIds).toContain(id);
+    const row = server.measurements[serverIds.indexOf(id)];
+    for (const fieldName of ['profileId', 'weightKg', 'note']) {
+      expect(expected.measurements.listAllowedValues(id, fieldName)).toContain(row[fieldName]);
+    }
+  }
+}
+
+/** Checks that each client equals the server, and that the server has what users expect. */
+export async function assertConvergence(clients: NetworkedClient[], expected: ExpectedState) {
+  const server = await readServerData(clients[0]);
+  const unassignedIds = [];
+  for (const client of clients) {
+    await assertClientEqualsServer(client, server);
+    const readings = await client.read(listUnassignedReadings, new Date());
+    unassignedIds.push(...readings.map(({ id }) => id));
+  }
+  assertProfiles(server, expected);
+  assertGoals(server, expected);
+  assertMeasurements(server, expected, unassignedIds);
+}
