@@ -1,5 +1,6 @@
 import { AxiosError, type AxiosAdapter, type InternalAxiosRequestConfig } from 'axios';
 
+import type { ApiSchemas } from '@/services/api/ApiSchemas';
 import { createHttpClient } from '@/services/api/createHttpClient';
 
 import { FakeApiState, normalizeEmail } from './FakeApiState';
@@ -43,6 +44,7 @@ export class FakeApi {
         status: error.status,
         data: JSON.stringify(error.toBody()),
       };
+      if (!config.validateStatus || config.validateStatus(error.status)) return errorResponse;
       throw new AxiosError(error.message, AxiosError.ERR_BAD_RESPONSE, config, null, errorResponse);
     }
   };
@@ -62,6 +64,22 @@ export class FakeApi {
   /** Returns the server-side data of `email` to seed or inspect, creating the account if needed. */
   getAccount(email: string) {
     return this.state.getOrCreateAccount(normalizeEmail(email));
+  }
+
+  /** Returns the push tokens of the active sessions of `email`. */
+  listPushTokens(email: string) {
+    const account = this.getAccount(email);
+    return [...this.state.sessionTokensByPushToken]
+      .filter(([, sessionToken]) => this.state.accountsByToken.get(sessionToken) === account)
+      .map(([pushToken]) => pushToken);
+  }
+
+  setProducts(products: ApiSchemas['Product'][]) {
+    this.state.products = products;
+  }
+
+  suspendAccount(email: string) {
+    this.state.community.suspendedAccounts.add(this.getAccount(email));
   }
 
   setOffline(isOffline: boolean) {

@@ -1,6 +1,9 @@
 import { randomUUID } from 'node:crypto';
 
+import type { ApiSchemas } from '@/services/api/ApiSchemas';
+
 import { FakeAccount } from './FakeAccount';
+import { FakeCommunity } from './FakeCommunity';
 
 export function normalizeEmail(email: string) {
   return email.trim().toLowerCase();
@@ -11,6 +14,9 @@ export class FakeApiState {
   readonly accountsByEmail = new Map<string, FakeAccount>();
   readonly accountsByToken = new Map<string, FakeAccount>();
   readonly codesByEmail = new Map<string, string>();
+  readonly sessionTokensByPushToken = new Map<string, string>();
+  readonly community = new FakeCommunity();
+  products: ApiSchemas['Product'][] = [];
 
   getOrCreateAccount(email: string) {
     const account = this.accountsByEmail.get(email) ?? new FakeAccount(email);

@@ -7,6 +7,7 @@ export const ERROR_STATUSES = {
   invalid_image: 400,
   unauthorized: 401,
   forbidden: 403,
+  account_suspended: 403,
   not_found: 404,
   profile_not_found: 404,
   profile_limit_reached: 409,

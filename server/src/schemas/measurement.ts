@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import {
   baseRevisionSchema,
+  createPageSchema,
   createTextSchema,
+  cursorSchema,
   idSchema,
   revisionSchema,
   timestampSchema,
@@ -53,22 +55,14 @@ export const measurementConflictSchema = createConflictSchema(
   measurementSchema,
 );
 
-/** The sort key of a page's last row: `takenAt` and `id`, joined by an underscore. */
-const measurementCursorSchema = z
-  .string()
-  .transform((cursor) => cursor.split('_'))
-  .pipe(z.tuple([timestampSchema, idSchema]));
-
 export const measurementQuerySchema = z.object({
   profileId: idSchema,
   from: timestampSchema.optional().meta({ description: 'Inclusive lower bound of takenAt.' }),
   to: timestampSchema.optional().meta({ description: 'Exclusive upper bound of takenAt.' }),
-  cursor: measurementCursorSchema.optional().meta({ description: 'The previous nextCursor.' }),
+  cursor: cursorSchema,
 });
 
-export const measurementPageSchema = z
-  .object({ items: z.array(measurementSchema), nextCursor: z.string().nullable() })
-  .meta({ id: 'MeasurementPage' });
+export const measurementPageSchema = createPageSchema('MeasurementPage', measurementSchema);
 
 export type MeasurementInput = z.infer<typeof measurementInputSchema>;
 export type Measurement = z.infer<typeof measurementSchema>;

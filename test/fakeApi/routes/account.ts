@@ -8,6 +8,7 @@ export function createAccountRoutes(state: FakeApiState): FakeRoute[] {
       endpoint: 'DELETE /account',
       handle({ account }) {
         state.accountsByEmail.delete(account.email);
+        state.community.deleteAccount(account);
         for (const [token, tokenAccount] of state.accountsByToken) {
           if (tokenAccount === account) state.accountsByToken.delete(token);
         }

@@ -1,0 +1,2 @@
+export const putPushToken: (...parameters: unknown[]) => Promise<never> = () =>
+  Promise.reject(new Error('putPushToken is not implemented'));
