@@ -6,10 +6,13 @@ import type { SyncStatus } from './SyncWorker';
 export async function readStoredSyncStatus(
   reader: SqlReader,
 ): Promise<Omit<SyncStatus, 'isServerReachable'>> {
-  // With MAX, SQLite takes error_code from each row's newest entry.
+  // A row is failed if its newest entry is.
   const [counts] = await reader.getAllAsync<{ pendingCount: number; failedCount: number }>(
-    `SELECT COUNT(*) - COUNT(error_code) AS pendingCount, COUNT(error_code) AS failedCount
-     FROM (SELECT MAX(sequence), error_code FROM outbox GROUP BY row_id)`,
+    `SELECT COUNT(*) AS failedCount,
+            (SELECT COUNT(DISTINCT row_id) FROM outbox) - COUNT(*) AS pendingCount
+     FROM outbox AS entry
+     WHERE error_code IS NOT NULL
+       AND sequence = (SELECT MAX(sequence) FROM outbox WHERE row_id = entry.row_id)`,
     [],
   );
   const { restoreProgress } = await getPullState(reader);

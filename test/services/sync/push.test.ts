@@ -25,6 +25,7 @@ it('sends a local write without requestSync', async () => {
 
   expect(api.requests).toMatchObject([
     { endpoint: `PUT /measurements/${measurement.id}`, body: { weightKg: 72.4, baseRevision: 0 } },
+    { endpoint: 'GET /changes' },
   ]);
 });
 

@@ -9,6 +9,7 @@ export const CREATE_OUTBOX = `
     previous_row_json TEXT NOT NULL
   );
   CREATE INDEX outbox_by_row ON outbox (row_id, sequence, error_code);
+  CREATE INDEX outbox_failures ON outbox (row_id) WHERE error_code IS NOT NULL;
 
   CREATE TABLE tombstones (
     id TEXT PRIMARY KEY NOT NULL,
