@@ -1,7 +1,9 @@
+import { createGoal, getGoal } from '@/services/database/goals';
 import {
   countMeasurements,
   getMeasurement,
   isKnownMeasurementId,
+  selectMeasurements,
 } from '@/services/database/measurementQueries';
 import {
   addMeasurementImpedance,
@@ -13,7 +15,7 @@ import {
   moveMeasurement,
 } from '@/services/database/measurements';
 
-import { buildMeasurement, buildProfile, buildReading } from '../../support/builders';
+import { buildGoal, buildMeasurement, buildProfile, buildReading } from '../../support/builders';
 import { openTestDatabase } from '../../support/openTestDatabase';
 
 const alex = buildProfile({ heightCm: 180 });
@@ -42,6 +44,24 @@ it('gives a moved measurement the indices of a direct reading for its new profil
   await database.write((transaction) => moveMeasurement(transaction, id, priya.id));
 
   expect(await readMeasurement()).toMatchObject({ ...buildMeasurement(priya, reading), bmi: 26.4 });
+});
+
+it("restores a profile's history and goal when a wrong measurement is moved out", async () => {
+  const readAlexData = () =>
+    database.read(async (reader) => ({
+      measurements: await selectMeasurements(reader, 'profile_id = ?', [alex.id]),
+      goal: await getGoal(reader, alex.id),
+    }));
+  await database.write(async (transaction) => {
+    await insertMeasurement(transaction, buildMeasurement(alex, { weightKg: 74 }));
+    await createGoal(transaction, buildGoal(alex));
+  });
+  const expected = await readAlexData();
+  await insertForAlex({ weightKg: 73 });
+
+  await database.write((transaction) => moveMeasurement(transaction, id, priya.id));
+
+  expect(await readAlexData()).toEqual(expected);
 });
 
 it('keeps the composition values of an imported measurement when it is moved', async () => {

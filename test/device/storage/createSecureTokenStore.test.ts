@@ -1,0 +1,27 @@
+import * as SecureStore from 'expo-secure-store';
+
+import { createSecureTokenStore } from '@/device/storage/createSecureTokenStore';
+
+jest.mock('expo-secure-store', () => ({
+  WHEN_UNLOCKED_THIS_DEVICE_ONLY: 'thisDeviceOnly',
+  getItemAsync: jest.fn(),
+  setItemAsync: jest.fn(),
+}));
+
+it('stores the token for this device only, under a valid key', async () => {
+  await createSecureTokenStore().setToken('token');
+
+  expect(SecureStore.setItemAsync).toHaveBeenCalledWith(
+    expect.stringMatching(/^[\w.-]+$/),
+    'token',
+    {
+      keychainAccessible: 'thisDeviceOnly',
+    },
+  );
+});
+
+it('returns null when the keystore cannot decrypt the token', async () => {
+  jest.mocked(SecureStore.getItemAsync).mockRejectedValue(new Error('Could not decrypt'));
+
+  expect(await createSecureTokenStore().getToken()).toBeNull();
+});
