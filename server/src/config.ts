@@ -5,6 +5,7 @@ const environmentSchema = z.object({
   SMTP_URL: z.url({ protocol: /^smtps?$/, error: 'Must be an smtp:// or smtps:// URL' }),
   MAIL_FROM: z.string().includes('@'),
   AUTH_CODE_SECRET: z.string().min(32),
+  EXPO_ACCESS_TOKEN: z.string().min(1).optional(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().min(1).default('127.0.0.1'),
   TRUST_PROXY: z.coerce.number('Must be the number of reverse proxies').int().min(0).default(0),

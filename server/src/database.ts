@@ -6,6 +6,14 @@ const CONNECT_TIMEOUT_MS = 5_000;
 const ACQUIRE_TIMEOUT_MS = 8_000;
 const QUERY_TIMEOUT_MS = 30_000;
 
+export const CONNECTION_OPTIONS = {
+  keepAlive: true,
+  connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
+  query_timeout: QUERY_TIMEOUT_MS,
+  // Releases the account lock of an instance that became unreachable during a transaction.
+  idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
+};
+
 /** Socket errors, and the SQLSTATE classes of connection failure, overload and shutdown. */
 const UNAVAILABLE_CODE_PATTERN = /^(ECONNRESET|EPIPE|ETIMEDOUT|08...|53...|57P..)$/;
 /** The pg driver gives these errors no code. */
@@ -17,13 +25,8 @@ export function createDatabase(databaseUrl: string): Sequelize {
     logging: false,
     define: { underscored: true, timestamps: false },
     pool: { max: POOL_SIZE, acquire: ACQUIRE_TIMEOUT_MS },
-    dialectOptions: {
-      keepAlive: true,
-      connectionTimeoutMillis: CONNECT_TIMEOUT_MS,
-      query_timeout: QUERY_TIMEOUT_MS,
-      // Releases the account lock of an instance that became unreachable during a transaction.
-      idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
-    },
+    // Copied, because Sequelize adds the parameters of `databaseUrl` to this object.
+    dialectOptions: { ...CONNECTION_OPTIONS },
   });
   initModels(database);
   return database;

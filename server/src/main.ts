@@ -1,5 +1,6 @@
 import { loadConfig } from './config.js';
 import { createContext } from './context.js';
+import { startPushWorker } from './jobs/pushWorker.js';
 import { createLogger } from './logger.js';
 import { startServer } from './server.js';
 
@@ -16,9 +17,15 @@ const shutdownSignal = new Promise<NodeJS.Signals>((resolve) => {
   process.on('SIGINT', resolve).on('SIGTERM', resolve);
 });
 
-const server = await startServer(createContext(config, logger));
-logger.info({ host: config.HOST, port: server.port }, 'Listening');
+const context = createContext(config, logger);
+const server = await startServer(context);
+const pushWorker = config.EXPO_ACCESS_TOKEN ? startPushWorker(context) : null;
+logger.info(
+  { host: config.HOST, port: server.port, isPushEnabled: pushWorker !== null },
+  'Listening',
+);
 
 const signal = await shutdownSignal;
 logger.info({ signal }, 'Shutting down');
-await server.stop();
+await Promise.all([server.stop(), pushWorker?.stop()]);
+await context.database.close();

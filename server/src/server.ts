@@ -11,7 +11,7 @@ const IDLE_CHECK_INTERVAL_MS = 50;
 
 interface RunningServer {
   port: number;
-  /** Stops listening, waits for the requests in progress, then closes the database pool. */
+  /** Stops listening and waits for the requests in progress. */
   stop(): Promise<void>;
 }
 
@@ -28,7 +28,6 @@ export async function startServer(context: AppContext): Promise<RunningServer> {
     await once(server.close(), 'close');
     clearInterval(idleTimer);
     clearTimeout(shutdownTimer);
-    await context.database.close();
   }
 
   return { port: (server.address() as AddressInfo).port, stop };

@@ -4,10 +4,12 @@ import { createInterface } from 'node:readline';
 import supertest from 'supertest';
 import { expect, it, onTestFinished } from 'vitest';
 import { lockAccounts } from './support/database.js';
+import { pauseNextExpoRequest } from './support/fakeExpo.js';
 import { SCALE } from './support/fixtures.js';
+import { createReachedGoal, listJobNames, registerPushToken } from './support/push.js';
 import { startTestServer } from './support/testServer.js';
 
-const { environment, signIn } = await startTestServer();
+const { context, createMember, environment, signIn } = await startTestServer();
 
 async function spawnServer() {
   const child = spawn(process.execPath, ['--import', 'tsx', 'src/main.ts'], { env: environment });
@@ -33,4 +35,21 @@ it('completes a request in progress after SIGTERM, then exits with code 0', asyn
 
   expect((await pendingResponse).status).toBe(200);
   expect(await exit).toEqual([0, null]);
+});
+
+it('completes a push job in progress after SIGTERM, then exits with code 0', async () => {
+  const member = await createMember();
+  await registerPushToken(member.client);
+  const { child, logReader } = await spawnServer();
+  const exit = once(child, 'exit');
+  const pausedRequest = pauseNextExpoRequest();
+  await createReachedGoal(member);
+  const resumeRequest = await pausedRequest;
+
+  child.kill('SIGTERM');
+  await once(logReader, 'line');
+  resumeRequest();
+
+  expect(await exit).toEqual([0, null]);
+  expect(await listJobNames(context)).toEqual(['check_push_receipt']);
 });

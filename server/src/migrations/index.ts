@@ -1,12 +1,20 @@
+import { runMigrations as runQueueMigrations } from 'graphile-worker';
 import { QueryTypes, Sequelize, type Transaction } from 'sequelize';
 import { Umzug, type UmzugStorage } from 'umzug';
+import { silentQueueLogger } from '../jobs/silentQueueLogger.js';
 import { accountsSql } from './001-accounts.js';
 import { healthDataSql } from './002-health-data.js';
+import { communitySql } from './003-community.js';
+import { pushSql } from './004-push.js';
+import { productsSql } from './005-products.js';
 
 /** Listed explicitly: with a glob, the recorded names would differ between src/ and dist/. */
 const MIGRATIONS = [
   { name: '001-accounts', sql: accountsSql },
   { name: '002-health-data', sql: healthDataSql },
+  { name: '003-community', sql: communitySql },
+  { name: '004-push', sql: pushSql },
+  { name: '005-products', sql: productsSql },
 ];
 
 /** Unlike umzug's SequelizeStorage, records a migration in the transaction that applies it. */
@@ -38,6 +46,8 @@ export async function runMigrations(databaseUrl: string): Promise<string[]> {
   try {
     return await database.transaction(async (transaction) => {
       await database.query("SELECT pg_advisory_xact_lock(hashtext('migrations'))", { transaction });
+      // graphile-worker migrates its own schema, on a separate connection.
+      await runQueueMigrations({ connectionString: databaseUrl, logger: silentQueueLogger });
       const appliedMigrations = await new Umzug({
         migrations: MIGRATIONS.map(({ name, sql }) => ({
           name,

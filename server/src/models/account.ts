@@ -16,6 +16,7 @@ export class AccountModel extends Model<
   declare authSubject: string;
   /** The last revision assigned to a row of this account. */
   declare revision: CreationOptional<BigIntColumn>;
+  declare isSuspended: CreationOptional<boolean>;
   declare createdAt: CreationOptional<Date>;
 }
 
@@ -25,6 +26,7 @@ export function initAccountModel(sequelize: Sequelize): void {
       id: { type: DataTypes.UUID, primaryKey: true, defaultValue: DataTypes.UUIDV4 },
       authSubject: { type: DataTypes.TEXT, allowNull: false },
       revision: { type: DataTypes.BIGINT, allowNull: false, defaultValue: 0 },
+      isSuspended: { type: DataTypes.BOOLEAN, allowNull: false, defaultValue: false },
       createdAt: { type: DataTypes.DATE, allowNull: false, defaultValue: DataTypes.NOW },
     },
     { sequelize, tableName: 'accounts' },

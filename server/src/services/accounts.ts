@@ -4,6 +4,7 @@ import { AccountModel } from '../models/account.js';
 import { ScaleModel } from '../models/scale.js';
 import { SignInCodeModel } from '../models/signInCode.js';
 import type { Account } from '../schemas/account.js';
+import { lockCommunity } from './community/communityWrite.js';
 import { hashEmail } from './hashing.js';
 import { deleteRateLimits } from './rateLimits.js';
 import { createUnauthorizedError } from './sessions.js';
@@ -53,6 +54,7 @@ export async function deleteAccount(context: AccountContext): Promise<void> {
     const emailHash = hashEmail(context.config, account.authSubject);
     await SignInCodeModel.destroy({ where: { emailHash }, transaction });
     await deleteRateLimits(context, [emailHash, account.id], transaction);
+    await lockCommunity(context.database, transaction);
     await account.destroy({ transaction });
   });
 }

@@ -7,6 +7,7 @@ import type {
   MeasurementQuery,
 } from '../schemas/measurement.js';
 import { upsertMeasurements } from './measurementUpsert.js';
+import { buildPage } from './pagination.js';
 import { runAccountWrite } from './sync/accountWrite.js';
 import { deleteRows } from './sync/deletion.js';
 import { assertProfileExists } from './sync/preconditions.js';
@@ -62,8 +63,5 @@ export async function listMeasurements(
   });
   if (rows.length === 0) await assertProfileExists(accountId, query.profileId);
 
-  const items = rows.slice(0, PAGE_SIZE);
-  const lastItem = items.at(-1);
-  const hasMore = rows.length > PAGE_SIZE;
-  return { items, nextCursor: hasMore && lastItem ? `${lastItem.takenAt}_${lastItem.id}` : null };
+  return buildPage(rows, PAGE_SIZE, (row) => [row.takenAt, row.id]);
 }

@@ -7,7 +7,12 @@ const HOUR_SECONDS = 60 * 60;
 const DAY_SECONDS = 24 * HOUR_SECONDS;
 
 export type RateLimiters = Record<
-  'signInRequestsPerIp' | 'codesPerEmail' | 'failedAttemptsPerEmail',
+  | 'signInRequestsPerIp'
+  | 'codesPerEmail'
+  | 'failedAttemptsPerEmail'
+  | 'postsPerAccount'
+  | 'commentsPerAccount'
+  | 'reportsPerAccount',
   RateLimiterPostgres
 >;
 
@@ -32,6 +37,9 @@ export function createRateLimiters(database: Sequelize, config: Config): RateLim
     signInRequestsPerIp: createLimiter('sign_in_requests', config.AUTH_IP_RATE_LIMIT, HOUR_SECONDS),
     codesPerEmail: createLimiter('codes', 5, HOUR_SECONDS),
     failedAttemptsPerEmail: createLimiter('failed_attempts', 20, DAY_SECONDS),
+    postsPerAccount: createLimiter('posts', 60, HOUR_SECONDS),
+    commentsPerAccount: createLimiter('comments', 300, HOUR_SECONDS),
+    reportsPerAccount: createLimiter('reports', 60, HOUR_SECONDS),
   };
 }
 

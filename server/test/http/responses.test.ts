@@ -4,10 +4,11 @@ import { z } from 'zod';
 import { createApp } from '../../src/app.js';
 import { generateOpenApiJson } from '../../src/http/openApi.js';
 import { definePublicRoute } from '../../src/http/route.js';
+import { createPost } from '../support/community.js';
 import { populateAccount } from '../support/sampleRequests.js';
 import { startTestServer } from '../support/testServer.js';
 
-const { anonymous, context, signIn } = await startTestServer();
+const { anonymous, context, createMember, signIn } = await startTestServer();
 
 const IMAGE_BYTES = Buffer.from([0xff, 0xd8, 0xff]);
 const binaryRoute = definePublicRoute({
@@ -31,7 +32,7 @@ it('sets security headers', async () => {
 
 it('compresses large responses', async () => {
   const { client } = await signIn();
-  await populateAccount(client);
+  await populateAccount(client, await createPost((await createMember()).client));
 
   await client.get('/changes').set('Accept-Encoding', 'gzip').expect('Content-Encoding', 'gzip');
 });

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { routes } from '../../src/routes/index.js';
+import { createPost } from '../support/community.js';
 import {
   getSampleRequest,
   populateAccount,
@@ -8,9 +9,9 @@ import {
 } from '../support/sampleRequests.js';
 import { startTestServer } from '../support/testServer.js';
 
-const { anonymous, signIn } = await startTestServer();
+const { anonymous, createMember, signIn } = await startTestServer();
 const { client } = await signIn();
-const ids = await populateAccount(client);
+const ids = await populateAccount(client, await createPost((await createMember()).client));
 
 const EXTREME_VALUES = [
   null,

@@ -1,11 +1,17 @@
 import { QueryTypes } from 'sequelize';
 import { describe, expect, it } from 'vitest';
+import type { Post } from '../../src/schemas/post.js';
 import { hashEmail, hashIpAddress } from '../../src/services/hashing.js';
+import { replaceProducts } from '../../src/services/products.js';
+import { createPost } from '../support/community.js';
 import { dumpRows } from '../support/database.js';
+import { PRODUCT } from '../support/fixtures.js';
+import { registerPushToken } from '../support/push.js';
 import { populateAccount } from '../support/sampleRequests.js';
 import { startTestServer } from '../support/testServer.js';
 
-const { context, database, requestCode, signIn } = await startTestServer();
+const { context, createMember, database, requestCode, signIn } = await startTestServer();
+await replaceProducts(database, [PRODUCT]);
 
 /** The IP address counter belongs to no account and changes at every sign-in. */
 async function dumpRowsWithoutIpCounter() {
@@ -13,9 +19,16 @@ async function dumpRowsWithoutIpCounter() {
   return (await dumpRows(database)).filter((row) => !row.includes(ipHash));
 }
 
-async function createPopulatedAccount() {
+/** The author has a push token, so a like or a comment leaves a job in the queue. */
+async function createForeignPost() {
+  const { client } = await createMember();
+  await registerPushToken(client);
+  return createPost(client);
+}
+
+async function createPopulatedAccount(foreignPost?: Post) {
   const user = await signIn();
-  await populateAccount(user.client);
+  await populateAccount(user.client, foreignPost ?? (await createForeignPost()));
   await requestCode(user.email);
   return user;
 }
@@ -47,9 +60,10 @@ describe('DELETE /account', () => {
   });
 
   it('restores every table to its state before the account existed', async () => {
-    await createPopulatedAccount();
+    const foreignPost = await createForeignPost();
+    await createPopulatedAccount(foreignPost);
     const expectedRows = await dumpRowsWithoutIpCounter();
-    const { client } = await createPopulatedAccount();
+    const { client } = await createPopulatedAccount(foreignPost);
 
     await client.delete('/account').expect(204);
 

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { routes } from '../../src/routes/index.js';
+import { createPost } from '../support/community.js';
 import { dumpRows } from '../support/database.js';
 import {
   getSampleRequest,
@@ -10,9 +11,10 @@ import {
 } from '../support/sampleRequests.js';
 import { startTestServer } from '../support/testServer.js';
 
-const { anonymous, database, signIn } = await startTestServer();
+const { anonymous, createMember, database, signIn } = await startTestServer();
+const foreignPost = await createPost((await createMember()).client);
 const owner = await signIn();
-const ownerIds = await populateAccount(owner.client);
+const ownerIds = await populateAccount(owner.client, foreignPost);
 
 async function dumpOwnerRows() {
   return (await dumpRows(database)).filter((row) => row.includes(owner.account.id));

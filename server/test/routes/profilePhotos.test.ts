@@ -1,22 +1,13 @@
-import { randomBytes, randomUUID } from 'node:crypto';
+import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { MAX_PHOTO_THUMB_LENGTH } from '../../src/schemas/profile.js';
 import { createProfile, PROFILE } from '../support/fixtures.js';
+import { createNoiseImage, createSolidImage } from '../support/images.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { signIn } = await startTestServer();
 const { client } = await signIn();
-
-function createSolidImage(width: number, height: number) {
-  return sharp({ create: { width, height, channels: 3, background: 'teal' } });
-}
-
-function createNoiseImage(edgePixels: number) {
-  return sharp(randomBytes(edgePixels ** 2 * 3), {
-    raw: { width: edgePixels, height: edgePixels, channels: 3 },
-  });
-}
 
 async function uploadPhoto(image: Buffer) {
   const { photoThumb } = await createProfile(client, { photoThumb: image.toString('base64') });

@@ -64,6 +64,14 @@ export const NOTIFICATION_PREFS = {
 
 export const HEALTH_LINK = { enabled: true, lastWrittenAt: '2026-03-01T07:31:00.000Z' };
 
+export const PRODUCT = {
+  id: 'scale-2',
+  title: 'Body composition scale',
+  priceText: '$29.99',
+  imageUrl: 'https://shop.example/scale-2.jpg',
+  shopUrl: 'https://shop.example/scale-2',
+};
+
 export async function createProfile(client: Client, overrides = {}) {
   const response = await client
     .put(`/profiles/${randomUUID()}`)

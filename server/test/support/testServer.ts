@@ -8,6 +8,7 @@ import { runMigrations } from '../../src/migrations/index.js';
 import type { Session } from '../../src/schemas/auth.js';
 import { startServer } from '../../src/server.js';
 import { createTestDatabase } from './database.js';
+import { createProfile } from './fixtures.js';
 import { startInbox } from './inbox.js';
 
 export type Client = ReturnType<typeof supertest.agent>;
@@ -37,6 +38,8 @@ export async function startTestServer(
     MAIL_FROM: 'sign-in@kinscale.example',
     AUTH_CODE_SECRET: randomUUID(),
     AUTH_IP_RATE_LIMIT: '100000',
+    EXPO_ACCESS_TOKEN: 'test-access-token',
+    EXPO_BASE_URL: process.env.EXPO_BASE_URL,
     PORT: '0',
   };
   const logLines: string[] = [];
@@ -45,7 +48,10 @@ export async function startTestServer(
     createLogger('debug', { write: (line) => logLines.push(line) }),
   );
   const server = await startServer(context);
-  afterAll(() => server.stop());
+  afterAll(async () => {
+    await server.stop();
+    await context.database.close();
+  });
 
   const url = `http://127.0.0.1:${server.port}`;
   const anonymous = supertest.agent(url);
@@ -65,6 +71,16 @@ export async function startTestServer(
     return { email, token, account, client: supertest.agent(url).auth(token, { type: 'bearer' }) };
   }
 
+  /** Signs in to a new account and creates its owner profile. */
+  async function createMember(profileOverrides = {}) {
+    const user = await signIn();
+    return { ...user, profile: await createProfile(user.client, profileOverrides) };
+  }
+
+  function createMembers(memberCount: number) {
+    return Promise.all(Array.from({ length: memberCount }, () => createMember()));
+  }
+
   return {
     context,
     database: context.database,
@@ -75,5 +91,7 @@ export async function startTestServer(
     requestCode,
     verifyCode,
     signIn,
+    createMember,
+    createMembers,
   };
 }
