@@ -24,7 +24,8 @@ module.exports = {
       setupFilesAfterEnv: ['<rootDir>/test/support/setupNativeTests.ts'],
       moduleNameMapper: {
         ...moduleNameMapper,
-        // The package's CommonJS build: the preset does not transform its .mjs files.
+        // The CommonJS builds of these packages: the preset does not transform their ES modules.
+        '^uuid$': require.resolve('uuid'),
         '^lucide-react-native/icons/(.*)$':
           '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
       },

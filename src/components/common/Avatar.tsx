@@ -8,26 +8,26 @@ interface AvatarProps {
   name: string;
   photo?: ImageSource | null;
   size?: number;
+  colorIndex?: number;
 }
 
-function selectAvatarColor(name: string): string | undefined {
-  const codeUnitSum = name.split('').reduce((sum, unit) => sum + unit.charCodeAt(0), 0);
-  return BRAND_COLORS.avatars[codeUnitSum % BRAND_COLORS.avatars.length];
+function hashText(text: string): number {
+  return text.split('').reduce((sum, codeUnit) => sum + codeUnit.charCodeAt(0), 0);
 }
 
 /** Decorative: the adjacent text or the enclosing control names the person. */
-export const Avatar = ({ name, photo, size = 44 }: AvatarProps): ReactElement => {
+export const Avatar = ({
+  name,
+  photo,
+  size = 44,
+  colorIndex = hashText(name),
+}: AvatarProps): ReactElement => {
   const styles = useStyles();
   const [initial = ''] = name.trim();
+  const backgroundColor = BRAND_COLORS.avatars[colorIndex % BRAND_COLORS.avatars.length];
 
   return (
-    <View
-      aria-hidden
-      style={[
-        styles.avatar,
-        { width: size, height: size, backgroundColor: selectAvatarColor(name) },
-      ]}
-    >
+    <View aria-hidden style={[styles.avatar, { width: size, height: size, backgroundColor }]}>
       <Text allowFontScaling={false} style={[styles.initial, { fontSize: size * 0.4 }]}>
         {initial.toUpperCase()}
       </Text>

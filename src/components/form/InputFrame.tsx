@@ -1,22 +1,24 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { RADIUS, SPACING, createStylesHook } from '@/theme';
 
 interface InputFrameProps {
   isFocused?: boolean;
   hasError?: boolean;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 export const InputFrame = ({
   isFocused = false,
   hasError = false,
+  style,
   children,
 }: InputFrameProps): ReactElement => {
   const styles = useStyles();
   return (
-    <View style={[styles.frame, isFocused && styles.focused, hasError && styles.invalid]}>
+    <View style={[styles.frame, isFocused && styles.focused, hasError && styles.invalid, style]}>
       {children}
     </View>
   );

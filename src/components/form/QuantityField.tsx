@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { QuantityInput } from '@/domain/units/quantityInput';
@@ -30,6 +30,8 @@ interface QuantityFieldProps extends FieldProps {
   value: QuantityInput;
   onChange: (value: QuantityInput) => void;
   autoFocus?: boolean;
+  /** Controls shown after the inputs. */
+  children?: ReactNode;
 }
 
 /** A weight or height field: one input, or two for stones and pounds or feet and inches. */
@@ -38,6 +40,7 @@ export const QuantityField = ({
   value,
   onChange,
   autoFocus = false,
+  children,
   ...fieldProps
 }: QuantityFieldProps): ReactElement => (
   <FormField {...fieldProps}>
@@ -57,6 +60,7 @@ export const QuantityField = ({
           />
         </View>
       ))}
+      {children}
     </View>
   </FormField>
 );

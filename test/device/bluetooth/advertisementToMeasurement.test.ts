@@ -12,9 +12,6 @@ import {
 import { buildScanResult } from './FakeBleManager';
 import { FakePhone } from './FakePhone';
 
-// The preset resolves the package's ES module build, but does not transform it.
-jest.mock('uuid', () => jest.requireActual('../../../node_modules/uuid/dist/cjs'));
-
 const IMPEDANCE_FLAGS = FLAGS.stable | FLAGS.impedanceValid;
 const RESULT_FLAGS = IMPEDANCE_FLAGS | FLAGS.loadRemoved;
 

@@ -1,0 +1,72 @@
+import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
+import type { ReactElement } from 'react';
+
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { ListGroup } from '@/components/common/ListGroup';
+import { ListRow } from '@/components/common/ListRow';
+import { SectionHeader } from '@/components/common/SectionHeader';
+import { useDiscoveredScales } from '@/hooks/pairing/useDiscoveredScales';
+import { useCountdown } from '@/hooks/useCountdown';
+import type { DiscoveredScale } from '@/types/scale';
+
+import { DiscoveredScaleRow } from './DiscoveredScaleRow';
+import { ScaleAvailabilityCard } from './ScaleAvailabilityCard';
+import { ScanIllustration } from './ScanIllustration';
+
+const SCAN_DURATION_SECONDS = 30;
+
+interface ScaleScannerProps {
+  onSelect: (scale: DiscoveredScale) => void;
+  onScanAgain: () => void;
+}
+
+/** Scans once, for `SCAN_DURATION_SECONDS` from mount. */
+export const ScaleScanner = ({ onSelect, onScanAgain }: ScaleScannerProps): ReactElement => {
+  const remainingSeconds = useCountdown(SCAN_DURATION_SECONDS);
+  const isScanning = remainingSeconds > 0;
+  const scales = useDiscoveredScales(isScanning);
+  const scanAgainButton = <Button label="Scan again" variant="secondary" onPress={onScanAgain} />;
+
+  if (!isScanning && scales.length === 0) {
+    return (
+      <>
+        <SectionHeader title="No scale found" />
+        <AppText color="textSecondary">
+          Step on your Mi Smart Scale or Mi Body Composition Scale and scan again. If it still
+          doesn’t appear, check the permission.
+        </AppText>
+        <ScaleAvailabilityCard availability="permissionDenied">
+          {scanAgainButton}
+        </ScaleAvailabilityCard>
+      </>
+    );
+  }
+
+  return (
+    <>
+      <AppText color="textSecondary">
+        Step on the scale to wake it, and keep your phone close by.
+      </AppText>
+      <ScanIllustration />
+      <SectionHeader title="Scales nearby">
+        <AppText variant="caption" color="textMuted">
+          {isScanning ? `Searching · ${remainingSeconds} s` : 'Search finished'}
+        </AppText>
+      </SectionHeader>
+      <ListGroup>
+        {scales.length === 0 ? (
+          <ListRow
+            icon={BluetoothSearching}
+            title="Looking for your scale…"
+            subtitle="It shows up while its display is lit."
+          />
+        ) : null}
+        {scales.map((scale) => (
+          <DiscoveredScaleRow key={scale.id} scale={scale} onPress={() => onSelect(scale)} />
+        ))}
+      </ListGroup>
+      {isScanning ? null : scanAgainButton}
+    </>
+  );
+};

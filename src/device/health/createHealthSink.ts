@@ -1,0 +1,5 @@
+import type { HealthSink } from '@/services/device/HealthSink';
+
+export function createHealthSink(): HealthSink {
+  return {};
+}

@@ -1,0 +1,5 @@
+import type { NotificationService } from '@/services/device/NotificationService';
+
+export function createNotificationService(): NotificationService {
+  return {};
+}

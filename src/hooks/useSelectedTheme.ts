@@ -1,0 +1,20 @@
+import { setBackgroundColorAsync } from 'expo-system-ui';
+import { useEffect } from 'react';
+import { useColorScheme } from 'react-native';
+
+import { useSettingsStore } from '@/store/settingsStore';
+import { DARK_THEME, LIGHT_THEME, type Theme } from '@/theme';
+
+/** Resolves the appearance setting, and applies its background to the native root view. */
+export function useSelectedTheme(): Theme {
+  const appearance = useSettingsStore((state) => state.appearance);
+  const systemColorScheme = useColorScheme();
+  const colorScheme = appearance === 'system' ? systemColorScheme : appearance;
+  const theme = colorScheme === 'dark' ? DARK_THEME : LIGHT_THEME;
+
+  useEffect(() => {
+    void setBackgroundColorAsync(theme.colors.background);
+  }, [theme]);
+
+  return theme;
+}

@@ -1,0 +1,8 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+
+export const MeasurementDetailScreen = (): ReactElement => (
+  <Screen header={<ScreenHeader title="MeasurementDetail" />} />
+);

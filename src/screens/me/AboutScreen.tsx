@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+
+export const AboutScreen = (): ReactElement => <Screen header={<ScreenHeader title="About" />} />;

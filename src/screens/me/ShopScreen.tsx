@@ -1,0 +1,6 @@
+import type { ReactElement } from 'react';
+
+import { Screen } from '@/components/layout/Screen';
+import { ScreenHeader } from '@/components/layout/ScreenHeader';
+
+export const ShopScreen = (): ReactElement => <Screen header={<ScreenHeader title="Shop" />} />;

@@ -1,0 +1,1 @@
+export type HealthSink = object;

@@ -1,0 +1,113 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { TestApp } from '../../support/TestApp';
+import { enterText, pressButton } from '../../support/userActions';
+
+let app: TestApp;
+
+beforeEach(() => {
+  app = new TestApp();
+});
+
+afterEach(() => jest.useRealTimers());
+
+it('shows an inline error for a malformed email address', async () => {
+  app.launch();
+
+  await enterText('Email', 'daniel@');
+  await pressButton('Email me a code');
+
+  expect(await screen.findByText(/Enter an email address/)).toBeOnTheScreen();
+});
+
+it('opens Profile Setup after the first sign-in', async () => {
+  app.launch();
+
+  await app.submitSignIn();
+
+  expect(await screen.findByText('About you')).toBeOnTheScreen();
+});
+
+it('accepts a pasted code that contains a space', async () => {
+  app.launch();
+  await app.requestCode();
+  const code = app.api.getLatestCode(app.email);
+
+  await enterText('Sign-in code', `${code.slice(0, 3)} ${code.slice(3)}`);
+
+  expect(await screen.findByText('About you')).toBeOnTheScreen();
+});
+
+it('shows an inline error for a wrong code', async () => {
+  app.launch();
+  await app.requestCode();
+  const wrongCode = app.api.getLatestCode(app.email) === '111111' ? '222222' : '111111';
+
+  await enterText('Sign-in code', wrongCode);
+
+  expect(await screen.findByText(/That code is wrong/)).toBeOnTheScreen();
+});
+
+it('sends a new code on request after 30 seconds', async () => {
+  jest.useFakeTimers();
+  app.launch();
+  await app.requestCode();
+  await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+  await pressButton('Send a new code');
+
+  expect(app.api.requests.filter(({ endpoint }) => endpoint === 'POST /auth/start')).toHaveLength(
+    2,
+  );
+});
+
+it('shows the retry card when the server is unreachable', async () => {
+  app.api.setOffline(true);
+  app.launch();
+
+  await enterText('Email', app.email);
+  await pressButton('Email me a code');
+
+  expect(await screen.findByText('Can’t reach Kinscale')).toBeOnTheScreen();
+});
+
+it('repeats the request from the retry card', async () => {
+  app.api.failNextRequest('POST /auth/start');
+  app.launch();
+  await enterText('Email', app.email);
+  await pressButton('Email me a code');
+
+  await pressButton('Try again');
+
+  expect(await screen.findByLabelText('Sign-in code')).toBeOnTheScreen();
+});
+
+it('explains a rate limit', async () => {
+  app.api.failNextRequest('POST /auth/start', 429, 'rate_limited');
+  app.launch();
+
+  await enterText('Email', app.email);
+  await pressButton('Email me a code');
+
+  expect(await screen.findByText('Too many attempts')).toBeOnTheScreen();
+});
+
+it('returns to Sign-in after a 401', async () => {
+  app.addProfile();
+  await app.launchSignedIn();
+
+  app.api.expireTokens();
+  await app.syncNow();
+
+  expect(await screen.findByText(/You were signed out/)).toBeOnTheScreen();
+});
+
+it('opens the tabs on an offline cold start', async () => {
+  app.addProfile();
+  await app.launchSignedIn();
+  await app.setOffline(true);
+
+  await app.restart();
+
+  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+});
