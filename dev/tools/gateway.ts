@@ -6,7 +6,7 @@ import express from 'express';
 import { createProxyMiddleware } from 'http-proxy-middleware';
 
 import type { MailInbox } from './mailInbox';
-import { listenOnLoopback, LOOPBACK_HOST } from './ports';
+import { LOOPBACK_HOST, startListening } from './ports';
 
 const LOOPBACK_ORIGIN_PATTERN = /^http:\/\/(localhost|127\.0\.0\.1):\d+$/;
 
@@ -15,8 +15,12 @@ interface GatewayOptions {
   mailInbox: MailInbox;
   /** Defaults to a free port. */
   port?: number;
+  /** Defaults to loopback. */
+  host?: string;
   /** A web export of the dev entry to serve at the root. */
   staticDirectory?: string;
+  /** A running Metro server to proxy at the root, in place of `staticDirectory`. */
+  metroUrl?: string;
 }
 
 export interface Gateway {
@@ -38,12 +42,14 @@ export async function startGateway(options: GatewayOptions): Promise<Gateway> {
     response.json(options.mailInbox.findLatestCode(typeof email === 'string' ? email : undefined));
   });
   if (options.staticDirectory !== undefined) app.use(express.static(options.staticDirectory));
+  if (options.metroUrl !== undefined) app.use(createProxyMiddleware({ target: options.metroUrl }));
 
   const server = createServer(app);
-  const port = await listenOnLoopback(server, options.port);
+  const host = options.host ?? LOOPBACK_HOST;
+  const port = await startListening(server, options.port, host);
 
   return {
-    url: `http://${LOOPBACK_HOST}:${port}`,
+    url: `http://${host}:${port}`,
     async stop() {
       server.close();
       server.closeAllConnections();

@@ -2,7 +2,7 @@ import { simpleParser } from 'mailparser';
 import { SMTPServer } from 'smtp-server';
 
 import type { SignInCode } from '../signInCode';
-import { listenOnLoopback, LOOPBACK_HOST } from './ports';
+import { LOOPBACK_HOST, startListening } from './ports';
 
 const SIGN_IN_CODE_PATTERN = /\b\d{6}\b/;
 
@@ -39,7 +39,7 @@ export async function startMailInbox(
     },
   });
   smtpServer.on('error', (error: Error) => console.error(`Mail inbox error: ${error.message}`));
-  const port = await listenOnLoopback(smtpServer.server);
+  const port = await startListening(smtpServer.server);
 
   return {
     smtpUrl: `smtp://${LOOPBACK_HOST}:${port}`,

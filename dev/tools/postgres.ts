@@ -36,7 +36,12 @@ export async function queryDatabase<Row extends pg.QueryResultRow>(
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
   });
-  await client.connect();
+  await client.connect().catch((error: NodeJS.ErrnoException) => {
+    throw new Error(
+      `Cannot connect to PostgreSQL at ${client.host}:${client.port} (${error.message || error.code}). ` +
+        'Start it, or set DATABASE_URL=postgres://user:password@host:5432/kinscale.',
+    );
+  });
   try {
     return (await client.query<Row>(sql, params)).rows;
   } finally {

@@ -1,0 +1,5 @@
+import type { FileService } from '@/services/device/FileService';
+
+export function createBrowserFileService(): FileService {
+  return {};
+}

@@ -1,0 +1,3 @@
+import type { SectionProps } from './SectionProps';
+
+export const IntegrationsSection = (_props: SectionProps): null => null;

@@ -1,0 +1,5 @@
+import type { DevControls } from '../DevControls';
+
+export interface SectionProps {
+  controls: DevControls;
+}

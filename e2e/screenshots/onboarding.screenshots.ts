@@ -1,0 +1,78 @@
+import { captureScreen } from '../support/captureScreen';
+import { expect, test } from '../support/fixtures';
+import { generateEmail } from '../support/TestAccount';
+
+test('sign-in', async ({ app, page }) => {
+  await app.launch();
+  await expect(app.getButton('Email me a code')).toBeVisible();
+  await captureScreen(page, 'sign-in');
+
+  await app.setOffline(true);
+  await page.getByLabel('Email', { exact: true }).fill(generateEmail());
+  await app.getButton('Email me a code').click();
+  await captureScreen(page, 'sign-in-unreachable');
+
+  await app.setOffline(false);
+  await app.getButton('Try again').click();
+  await page.getByLabel('Sign-in code').fill('481');
+  await captureScreen(page, 'sign-in-code');
+
+  await page.getByLabel('Sign-in code').fill('481000');
+  await expect(app.getText(/That code is wrong/)).toBeVisible();
+  await captureScreen(page, 'sign-in-wrong-code');
+});
+
+test('restore', async ({ app, page }) => {
+  const changesRoute = new Promise((resolve) => page.route('**/api/changes*', resolve));
+  await app.launch();
+  await app.submitSignIn(generateEmail());
+  await expect(app.getText('Restoring your history')).toBeVisible();
+  await captureScreen(page, 'restore');
+
+  await (await changesRoute).abort();
+  await expect(app.getButton('Try again')).toBeVisible();
+  await captureScreen(page, 'restore-interrupted');
+});
+
+test('profile setup', async ({ app, page }) => {
+  await app.launch();
+  await app.submitSignIn(generateEmail());
+  await app.getButton('Continue').click();
+  await captureScreen(page, 'profile-setup-errors');
+
+  await app.fillProfileForm();
+  await captureScreen(page, 'profile-setup');
+
+  await app.getButton(/^Birth date/).click();
+  await captureScreen(page, 'profile-setup-birth-date');
+  await app.getButton('Done').click();
+
+  await page.getByRole('radio', { name: 'ft', exact: true }).click();
+  await app.getButton('Add a photo').click();
+  await captureScreen(page, 'profile-setup-photo');
+});
+
+test('pair scale', async ({ app, page }) => {
+  await app.launch();
+  await page.evaluate(() => devControls.scaleLink.setPermissionRequired(true));
+  await app.submitSignIn(generateEmail());
+  await app.fillProfileForm();
+  await app.getButton('Continue').click();
+  await expect(app.getText('Let Kinscale find your scale')).toBeVisible();
+  await captureScreen(page, 'pair-scale-explanation');
+
+  await app.getButton('Continue').click();
+  await captureScreen(page, 'pair-scale');
+
+  await page.evaluate(() => devControls.scaleLink.setLocationServicesOn(false));
+  await captureScreen(page, 'pair-scale-location-off');
+
+  await page.evaluate(() => devControls.scaleLink.setBluetoothOn(false));
+  await captureScreen(page, 'pair-scale-bluetooth-off');
+
+  await page.evaluate(() => devControls.scaleLink.setPermissionDenied(true));
+  await captureScreen(page, 'pair-scale-denied');
+
+  await page.evaluate(() => devControls.scaleLink.setSupported(false));
+  await captureScreen(page, 'pair-scale-unsupported');
+});

@@ -1,0 +1,28 @@
+import { expect, test as baseTest } from '@playwright/test';
+
+import { AppDriver } from './AppDriver';
+import { TestAccount } from './TestAccount';
+
+// Chromium logs every failed request itself, also those that a test causes.
+const FAILED_REQUEST_PATTERN = /^Failed to load resource/;
+
+export const test = baseTest.extend<{ app: AppDriver; account: TestAccount }>({
+  baseURL: process.env.E2E_GATEWAY_URL,
+
+  /** Fails the test when the app throws or logs a warning. */
+  app: async ({ page }, provide) => {
+    const consoleProblems: string[] = [];
+    page.on('pageerror', (error) => consoleProblems.push(error.message));
+    page.on('console', (message) => {
+      const isProblem = ['warning', 'error'].includes(message.type());
+      if (isProblem && !FAILED_REQUEST_PATTERN.test(message.text()))
+        consoleProblems.push(message.text());
+    });
+    await provide(new AppDriver(page));
+    expect(consoleProblems).toEqual([]);
+  },
+
+  account: async ({}, provide) => provide(await TestAccount.create()),
+});
+
+export { expect };
