@@ -13,6 +13,8 @@ export const NETWORK_FAULTS = [
 /** Null delivers the request and its response. */
 export type NetworkFault = (typeof NETWORK_FAULTS)[number] | null;
 
+const MAX_CONSECUTIVE_REQUESTS = 200;
+
 const httpAdapter = getAdapter('http');
 
 /** One client's connection to the real server, with faults that a test chooses. */
@@ -55,10 +57,12 @@ export class FakeNetwork {
 
   /** Resolves when the client has finished its work or waits for a delayed response. */
   async waitUntilIdle() {
-    do {
+    for (let requestCount = 0; requestCount < MAX_CONSECUTIVE_REQUESTS; requestCount += 1) {
       await Promise.allSettled(this.serverCalls.splice(0));
       await flushPromises();
-    } while (this.serverCalls.length > 0);
+      if (this.serverCalls.length === 0) return;
+    }
+    throw new Error(`The client is still sending after ${MAX_CONSECUTIVE_REQUESTS} requests`);
   }
 
   private callServer(config: InternalAxiosRequestConfig) {

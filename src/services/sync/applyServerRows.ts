@@ -13,7 +13,10 @@ import { PROFILES_TABLE } from '@/services/database/tableNames';
 import { rebaseEntries } from './rebaseEntries';
 import { retryRowsOfProfiles } from './retryRowsOfProfiles';
 
-/** Stores `serverRows` with their outbox entries reapplied on top. Skips deleted rows. */
+/**
+ * Stores `serverRows` with their outbox entries reapplied on top. A row deleted on this phone is
+ * not stored again, but the entries before its deletion still need the new base revision.
+ */
 export async function applyServerRows<Name extends SyncedTableName>(
   transaction: Transaction,
   tableName: Name,
@@ -26,18 +29,14 @@ export async function applyServerRows<Name extends SyncedTableName>(
     [JSON.stringify(ids)],
   );
   const deletedIds = new Set(tombstones.map(({ id }) => id));
-  const liveRows = serverRows.filter(({ id }) => !deletedIds.has(id));
-  const entriesByRowId = await getEntriesByRowId<Name>(
-    transaction,
-    liveRows.map(({ id }) => id),
-  );
+  const entriesByRowId = await getEntriesByRowId<Name>(transaction, ids);
 
   const rows: StoredRow<Name>[] = [];
   const remainingEntries: OutboxEntry<Name>[] = [];
-  for (const serverRow of liveRows) {
+  for (const serverRow of serverRows) {
     const entries = entriesByRowId.get(serverRow.id);
     const rebased = entries && (await rebaseEntries(transaction, serverRow, entries));
-    rows.push(rebased?.row ?? serverRow);
+    if (!deletedIds.has(serverRow.id)) rows.push(rebased?.row ?? serverRow);
     remainingEntries.push(...(rebased?.entries ?? []));
   }
 

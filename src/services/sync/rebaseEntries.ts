@@ -22,7 +22,7 @@ const FIELD_REBASERS: { [Name in SyncedTableName]?: FieldRebaser<Name> } = {
 
 /**
  * Reapplies one row's `entries` on top of `serverRow`. Returns the resulting row and the entries
- * that still change it. The server has the row, so every remaining entry is an update.
+ * that still change it. The server has the row, so a remaining creation becomes an update.
  */
 export async function rebaseEntries<Name extends SyncedTableName>(
   reader: SqlReader,
@@ -32,6 +32,7 @@ export async function rebaseEntries<Name extends SyncedTableName>(
   let row = serverRow;
   const rebasedEntries: OutboxEntry<Name>[] = [];
   for (const entry of entries) {
+    if (entry.operation === 'delete') return { row, entries: [...rebasedEntries, entry] };
     const rebaseFields: FieldRebaser<Name> | undefined = FIELD_REBASERS[entry.tableName];
     const updatedFields = entry.operation === 'update' ? entry.fields : {};
     const fields = rebaseFields ? await rebaseFields(reader, row, entry) : updatedFields;

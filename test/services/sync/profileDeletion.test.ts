@@ -4,7 +4,7 @@ import {
   moveMeasurement,
   setMeasurementNote,
 } from '@/services/database/measurements';
-import { deleteProfile } from '@/services/database/profiles';
+import { deleteProfile, updateProfile } from '@/services/database/profiles';
 import { assignReading, listUnassignedReadings } from '@/services/database/unassignedReadings';
 
 import { buildGoal, buildMeasurement, buildReading } from '../../support/builders';
@@ -37,6 +37,19 @@ describe('a profile deleted on this phone', () => {
     await client.sync();
 
     expect(await client.listMeasurements()).toMatchObject([ofAlex]);
+  });
+
+  it('reaches the server after an earlier edit of it has conflicted', async () => {
+    const { api, account, client } = await startSyncedClient();
+    account.saveRow('profile', priya.id, { ...priya, heightCm: 166 });
+    await runOffline(api, client, async () => {
+      await client.write(updateProfile, priya.id, { name: 'Pri' });
+      await client.write(deleteProfile, priya.id);
+    });
+
+    await client.sync();
+
+    expect(account.findRow('profile', priya.id)).toBeNull();
   });
 
   it('leaves no unassigned reading when another phone deleted it too', async () => {
