@@ -1,0 +1,17 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
+import { useFocusedDatabaseQuery } from '@/hooks/useFocusedDatabaseQuery';
+import { GOALS_TABLE, MEASUREMENTS_TABLE } from '@/services/database/tableNames';
+import { readGoalStatus, type GoalStatus } from '@/services/goals/readGoalStatus';
+
+/** Reads the goal and the latest weight of the selected profile. */
+export function useGoalStatusQuery(): UseQueryResult<GoalStatus> {
+  const profileId = useSelectedProfile().id;
+
+  return useFocusedDatabaseQuery({
+    queryKey: ['goalStatus', profileId],
+    tableNames: [GOALS_TABLE, MEASUREMENTS_TABLE],
+    read: (reader) => readGoalStatus(reader, profileId),
+  });
+}
