@@ -5,6 +5,7 @@ import cors from 'cors';
 import express from 'express';
 import { createProxyMiddleware } from 'http-proxy-middleware';
 
+import { serveDemoPhoto } from '../demo/community/serveDemoPhoto';
 import type { MailInbox } from './mailInbox';
 import { LOOPBACK_HOST, startListening } from './ports';
 
@@ -41,6 +42,7 @@ export async function startGateway(options: GatewayOptions): Promise<Gateway> {
     response.set('Cache-Control', 'no-store');
     response.json(options.mailInbox.findLatestCode(typeof email === 'string' ? email : undefined));
   });
+  app.get('/demo/post-photos/:name', serveDemoPhoto);
   if (options.staticDirectory !== undefined) app.use(express.static(options.staticDirectory));
   if (options.metroUrl !== undefined) app.use(createProxyMiddleware({ target: options.metroUrl }));
 
