@@ -29,7 +29,7 @@ export type SyncedTableName = keyof SyncedRows;
 /** `revision` is that of the last server row seen, or 0 if there was none. */
 export type StoredRow<Name extends SyncedTableName> = SyncedRows[Name] & { revision: number };
 
-export type FieldName<Name extends SyncedTableName> = keyof SyncedRows[Name] & string;
+type FieldName<Name extends SyncedTableName> = keyof SyncedRows[Name] & string;
 
 export const READING_FIELD_NAMES = [
   'id',

@@ -16,7 +16,7 @@ interface SyncWorkerOptions {
   onStatusChange(status: SyncStatus): void;
 }
 
-export interface StoppableSyncWorker extends SyncWorker {
+interface StoppableSyncWorker extends SyncWorker {
   /** Ends scheduling and status reports. A running attempt ends when `database` is closed. */
   stop(): void;
 }

@@ -29,6 +29,8 @@ export async function rebaseEntries<Name extends SyncedTableName>(
   serverRow: StoredRow<Name>,
   entries: readonly OutboxEntry<Name>[],
 ): Promise<{ row: StoredRow<Name>; entries: OutboxEntry<Name>[] }> {
+  // The newest entry decides the row's sync state, which must not change if that entry is dropped.
+  const errorCode = entries.at(-1)?.errorCode ?? null;
   let row = serverRow;
   const rebasedEntries: OutboxEntry<Name>[] = [];
   for (const entry of entries) {
@@ -37,7 +39,7 @@ export async function rebaseEntries<Name extends SyncedTableName>(
     const updatedFields = entry.operation === 'update' ? entry.fields : {};
     const fields = rebaseFields ? await rebaseFields(reader, row, entry) : updatedFields;
     if (Object.keys(getChangedFields(entry.tableName, row, fields)).length === 0) continue;
-    rebasedEntries.push({ ...entry, operation: 'update', fields, previousRow: row });
+    rebasedEntries.push({ ...entry, operation: 'update', fields, previousRow: row, errorCode });
     row = { ...row, ...fields };
   }
   return { row, entries: rebasedEntries };

@@ -4,6 +4,7 @@ import {
   editManualMeasurement,
   insertMeasurement,
   insertMeasurements,
+  setMeasurementNote,
 } from '@/services/database/measurements';
 import { retryFailedRow } from '@/services/database/outbox';
 import { createProfile, deleteProfile } from '@/services/database/profiles';
@@ -58,6 +59,22 @@ it('saves the other rows of a batch that has a refused row', async () => {
   await client.sync();
 
   expect(account.listRows('measurement')).toMatchObject([{ id: measurement.id }]);
+});
+
+it('sends a failed edit with a later one that another phone has also made', async () => {
+  const { api, account, client } = await startSyncedClient();
+  const typed = buildMeasurement(alex, { source: 'manual' });
+  await client.write(insertMeasurement, typed);
+  await client.sync();
+  api.failNextRequest('PUT /measurements', 400, 'invalid_request');
+  await client.write(editManualMeasurement, typed.id, { weightKg: 80 });
+  await client.sync();
+  account.saveRow('measurement', typed.id, { ...typed, note: 'Same note' });
+
+  await client.write(setMeasurementNote, typed.id, 'Same note');
+  await client.sync();
+
+  expect(await client.listMeasurements()).toMatchObject([{ weightKg: 80, syncState: 'synced' }]);
 });
 
 describe('a failed row', () => {
