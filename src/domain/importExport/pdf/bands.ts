@@ -1,0 +1,17 @@
+import { getBand, type Band, type BandLevel } from '@/domain/bodyComposition/getBand';
+import { calculateAgeYears } from '@/domain/profiles/calculateAgeYears';
+import { getLocalDate } from '@/domain/time/localTime';
+import type { Measurement, MetricKey } from '@/types/measurement';
+import type { Profile } from '@/types/profile';
+
+/** Keeps the bands legible in a black-and-white print. */
+export const BAND_ARROWS: Record<BandLevel, string> = { low: '↓ ', normal: '', high: '↑ ' };
+
+export function getMeasurementBand(
+  key: MetricKey,
+  measurement: Measurement,
+  profile: Profile,
+): Band | null {
+  const ageYears = calculateAgeYears(profile.birthDate, getLocalDate(measurement));
+  return getBand(key, measurement, { sex: profile.sex, ageYears });
+}

@@ -1,0 +1,34 @@
+export const ROWS_PER_STEP = 500;
+
+/** A long calculation that yields its progress, from 0 to 1, wherever it can be paused. */
+export type Steps<Result> = Generator<number, Result, void>;
+
+export function runSteps<Result>(steps: Steps<Result>): Result {
+  let step = steps.next();
+  while (!step.done) step = steps.next();
+  return step.value;
+}
+
+/** Maps the progress of `steps` onto the interval from `start` to `end`. */
+export function* scaleProgress<Result>(
+  steps: Steps<Result>,
+  start: number,
+  end: number,
+): Steps<Result> {
+  let step = steps.next();
+  while (!step.done) {
+    yield start + step.value * (end - start);
+    step = steps.next();
+  }
+  return step.value;
+}
+
+export function* forEachInSteps<Item>(
+  items: readonly Item[],
+  visitItem: (item: Item) => void,
+): Steps<void> {
+  for (let startIndex = 0; startIndex < items.length; startIndex += ROWS_PER_STEP) {
+    yield startIndex / items.length;
+    items.slice(startIndex, startIndex + ROWS_PER_STEP).forEach(visitItem);
+  }
+}
