@@ -1,6 +1,55 @@
+import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 
+import { AppText } from '@/components/common/AppText';
+import { Button } from '@/components/common/Button';
+import { ErrorCard } from '@/components/common/ErrorCard';
+import { Skeleton } from '@/components/common/Skeleton';
+import { FamilyMemberCard } from '@/components/family/FamilyMemberCard';
+import { ProfileLimitNote } from '@/components/family/ProfileLimitNote';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { useFamilyMembers } from '@/hooks/family/useFamilyMembers';
+import { useProfiles } from '@/hooks/profiles/useProfiles';
+import { MAX_PROFILE_COUNT } from '@/services/database/profiles';
+import { RADIUS } from '@/theme';
+import type { StackScreenProps } from '@/types/navigation';
 
-export const FamilyScreen = (): ReactElement => <Screen header={<ScreenHeader title="Family" />} />;
+export const FamilyScreen = ({ navigation }: StackScreenProps<'Family'>): ReactElement => {
+  const profiles = useProfiles();
+  const { data: members, isPending, isLoadingError, refetch } = useFamilyMembers();
+  const isAtLimit = profiles.length >= MAX_PROFILE_COUNT;
+
+  return (
+    <Screen
+      header={<ScreenHeader title="Family" />}
+      footer={
+        <>
+          {isAtLimit ? <ProfileLimitNote /> : null}
+          <Button
+            label="Add profile"
+            icon={UserPlus}
+            isDisabled={isAtLimit}
+            onPress={() => navigation.navigate('ProfileEdit')}
+          />
+        </>
+      }
+    >
+      <AppText color="textSecondary">
+        Everyone just steps on. Kinscale recognises each person by their weight, and asks when it
+        isn’t sure.
+      </AppText>
+      {isPending
+        ? profiles.map(({ id }) => <Skeleton key={id} height={118} borderRadius={RADIUS.card} />)
+        : null}
+      {isLoadingError ? <ErrorCard onRetry={() => void refetch()} /> : null}
+      {members?.map((profile) => (
+        <FamilyMemberCard
+          key={profile.id}
+          profile={profile}
+          onPress={() => navigation.navigate('ProfileEdit', { profileId: profile.id })}
+        />
+      ))}
+    </Screen>
+  );
+};

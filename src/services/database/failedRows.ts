@@ -1,0 +1,40 @@
+import type { Measurement } from '@/types/measurement';
+
+import type { SqlReader, Transaction } from './Database';
+import { selectMeasurements } from './measurementQueries';
+import { retryFailedRow } from './outbox';
+import type { SyncedTableName } from './syncedTables';
+
+/** Selects the newest outbox entry of each row, if that entry has failed. */
+const FAILED_ENTRIES = `FROM outbox AS entry WHERE error_code IS NOT NULL
+  AND sequence = (SELECT MAX(sequence) FROM outbox WHERE row_id = entry.row_id)`;
+
+interface FailedRow {
+  tableName: SyncedTableName;
+  rowId: string;
+  errorCode: string;
+}
+
+/** Returns the rows that the server refused, newest change first. */
+export function listFailedRows(reader: SqlReader): Promise<FailedRow[]> {
+  return reader.getAllAsync<FailedRow>(
+    `SELECT table_name AS tableName, row_id AS rowId, error_code AS errorCode
+     ${FAILED_ENTRIES} ORDER BY sequence DESC`,
+    [],
+  );
+}
+
+/** Returns the newest `maxCount` measurements that the server refused. */
+export function listFailedMeasurements(
+  reader: SqlReader,
+  maxCount: number,
+): Promise<Measurement[]> {
+  const condition = `id IN (SELECT row_id ${FAILED_ENTRIES})`;
+  return selectMeasurements(reader, condition, [maxCount], 'ORDER BY taken_at DESC LIMIT ?');
+}
+
+export async function retryAllFailedRows(transaction: Transaction): Promise<void> {
+  for (const { tableName, rowId } of await listFailedRows(transaction)) {
+    await retryFailedRow(transaction, tableName, rowId);
+  }
+}
