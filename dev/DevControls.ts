@@ -13,6 +13,8 @@ export interface DevControls {
   cameraPermission: FakeCameraPermission;
   healthSink: FakeHealthSink;
   notificationService: FakeNotificationService;
+  /** Replaces the current session with one of a new account that has the demo family. */
+  signInToDemoAccount(): Promise<void>;
 }
 
 declare global {

@@ -11,6 +11,7 @@ import type { DeviceServices } from '@/services/device/DeviceServices';
 
 import { createBrowserFileService } from './browser/createBrowserFileService';
 import { createBrowserTokenStore } from './browser/createBrowserTokenStore';
+import { signInToDemoAccount } from './demo/signInToDemoAccount';
 import type { DevControls } from './DevControls';
 import { FakeCameraPermission } from './fakes/FakeCameraPermission';
 import { FakeHealthSink } from './fakes/FakeHealthSink';
@@ -28,6 +29,10 @@ export function createDevServices(): { services: DeviceServices; controls: DevCo
     cameraPermission: new FakeCameraPermission(),
     healthSink: new FakeHealthSink(),
     notificationService: new FakeNotificationService(),
+    async signInToDemoAccount() {
+      if (!globalThis.devAppServices) throw new Error('The app has not started yet');
+      await signInToDemoAccount(GATEWAY_URL, globalThis.devAppServices);
+    },
   };
   const services: DeviceServices = {
     httpClient,

@@ -12,8 +12,8 @@ import { SignInCodeSection } from './SignInCodeSection';
 
 export const ControlPanel = ({ controls }: SectionProps): ReactElement => (
   <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+    <DemoSection controls={controls} />
     <SignInCodeSection />
-    <DemoSection />
     <ScaleSection controls={controls} />
     <PhoneSection controls={controls} />
     <IntegrationsSection controls={controls} />

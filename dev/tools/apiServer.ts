@@ -22,12 +22,32 @@ export interface ApiServer {
   stop(): Promise<void>;
 }
 
-function spawnServerScript(scriptPath: string, env: NodeJS.ProcessEnv): ChildProcess {
-  return spawn(process.execPath, ['--import', 'tsx', scriptPath], {
+function spawnServerScript(
+  scriptPath: string,
+  env: NodeJS.ProcessEnv,
+  args: string[] = [],
+): ChildProcess {
+  return spawn(process.execPath, ['--import', 'tsx', scriptPath, ...args], {
     cwd: SERVER_DIRECTORY,
     env,
     stdio: ['ignore', 'inherit', 'inherit'],
   });
+}
+
+async function runServerScript(
+  scriptPath: string,
+  env: NodeJS.ProcessEnv,
+  args?: string[],
+): Promise<void> {
+  const child = spawnServerScript(scriptPath, env, args);
+  await once(child, 'exit');
+  if (child.exitCode !== 0)
+    throw new Error(`server/${scriptPath} exited with code ${child.exitCode}.`);
+}
+
+export function runOperatorCommand(databaseUrl: string, args: string[]): Promise<void> {
+  const env = { ...process.env, DATABASE_URL: databaseUrl };
+  return runServerScript('src/cli/operator.ts', env, args);
 }
 
 function isRunning(child: ChildProcess): boolean {
@@ -64,11 +84,7 @@ export async function startApiServer(options: ApiServerOptions): Promise<ApiServ
     PORT: String(port),
   };
 
-  const migration = spawnServerScript('src/cli/migrate.ts', env);
-  await once(migration, 'exit');
-  if (migration.exitCode !== 0) {
-    throw new Error(`The database migration exited with code ${migration.exitCode}.`);
-  }
+  await runServerScript('src/cli/migrate.ts', env);
 
   const child = spawnServerScript('src/main.ts', env);
   const url = `http://${LOOPBACK_HOST}:${port}`;

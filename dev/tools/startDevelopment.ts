@@ -1,8 +1,10 @@
 import { once } from 'node:events';
 
+import { DEV_SUPPORT_EMAIL } from '../supportEmail';
 import { startApiServer } from './apiServer';
 import { DEV_DIRECTORY, spawnExpo } from './expoCli';
 import { startGateway } from './gateway';
+import { loadSampleCatalogue } from './loadSampleCatalogue';
 import { startMailInbox } from './mailInbox';
 import { findFreePort } from './ports';
 import { createDatabaseIfMissing, getDevelopmentDatabaseUrl } from './postgres';
@@ -29,6 +31,7 @@ async function runDevEntry(gatewayUrl: string): Promise<void> {
   const metro = spawnExpo(DEV_DIRECTORY, args, {
     BROWSER: 'none',
     EXPO_PUBLIC_DEV_GATEWAY_URL: gatewayUrl,
+    EXPO_PUBLIC_SUPPORT_EMAIL: DEV_SUPPORT_EMAIL,
     // Headless mode disables discovery on the local network.
     EXPO_UNSTABLE_HEADLESS: LAN_HOST ? '0' : '1',
   });
@@ -50,6 +53,7 @@ async function startDevelopment(): Promise<void> {
     port: API_PORT,
   });
   try {
+    await loadSampleCatalogue(databaseUrl);
     const gateway = await startGateway({
       apiUrl: apiServer.url,
       mailInbox,
