@@ -53,7 +53,7 @@ export class AppDriver {
   }
 
   async openTab(name: string) {
-    await this.page.getByRole('tab', { name }).click();
+    await this.page.getByRole('tab', { name, exact: true }).click();
   }
 
   /** Resolves after the last frame of the weigh-in. */
