@@ -1,7 +1,11 @@
 import { create } from 'zustand';
 
 import type { WeighInController } from '@/services/weighIn/WeighInController';
-import { INITIAL_WEIGH_IN_STATE, type WeighInState } from '@/services/weighIn/WeighInState';
+import {
+  INITIAL_WEIGH_IN_STATE,
+  type PendingAssignment,
+  type WeighInState,
+} from '@/services/weighIn/WeighInState';
 
 interface WeighInStoreState extends WeighInState {
   /** Null while no account with a profile is signed in. */
@@ -46,4 +50,16 @@ export function acceptOfferedReading(): void {
 
 export function dismissOfferedReading(): void {
   useWeighInStore.getState().controller?.dismissOffer();
+}
+
+/** True from the first live frame until the scale has finished. */
+export function selectIsWeighInActive(state: WeighInState): boolean {
+  return state.liveWeightKg !== null || state.isMeasuringComposition;
+}
+
+/** Skips the readings that have expired or were assigned on another phone. */
+export function selectChooserAssignment(state: WeighInStoreState): PendingAssignment | undefined {
+  return state.chooserReadingIds
+    .map((readingId) => state.pendingAssignments.find(({ reading }) => reading.id === readingId))
+    .find((assignment) => assignment !== undefined);
 }

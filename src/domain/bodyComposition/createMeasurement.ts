@@ -1,15 +1,13 @@
-import { calculateAgeYears } from '@/domain/profiles/calculateAgeYears';
-import { getLocalDate } from '@/domain/time/localTime';
 import type { Measurement, Reading } from '@/types/measurement';
 import type { Profile } from '@/types/profile';
 
 import { calculateBodyIndices } from './calculateBodyIndices';
+import { getDemographics } from './getDemographics';
 
 /** Assigns `reading` to `profile`, with indices for the profile's age on the reading's local date. */
 export function createMeasurement(reading: Reading, profile: Profile): Measurement {
   const indices = calculateBodyIndices({
-    sex: profile.sex,
-    ageYears: calculateAgeYears(profile.birthDate, getLocalDate(reading)),
+    ...getDemographics(profile, reading),
     heightCm: profile.heightCm,
     weightKg: reading.weightKg,
     impedanceOhm: reading.impedanceOhm,

@@ -3,8 +3,8 @@ import type { ScaleFrame } from '@/types/scale';
 
 import type { DetectionState, TrackedWeighIn, WeighIn } from './detectionState';
 
-const MIN_WEIGHT_KG = 3;
-const MAX_WEIGHT_KG = 250;
+export const MIN_WEIGHT_KG = 3;
+export const MAX_WEIGHT_KG = 250;
 const LOAD_TIMEOUT_MS = 60_000;
 const SPURIOUS_WEIGHT_LIMIT_KG = 10;
 const SPURIOUS_WINDOW_MS = 60_000;

@@ -1,8 +1,16 @@
 import type { ReactElement } from 'react';
 
-import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { MeasurementLoader } from '@/components/measurements/MeasurementLoader';
+import { WeightEntryForm } from '@/components/measurements/WeightEntryForm';
+import type { StackScreenProps } from '@/types/navigation';
 
-export const WeightEntryScreen = (): ReactElement => (
-  <Screen header={<ScreenHeader title="WeightEntry" />} />
-);
+export const WeightEntryScreen = ({ route }: StackScreenProps<'WeightEntry'>): ReactElement => {
+  const measurementId = route.params?.measurementId;
+  if (measurementId === undefined) return <WeightEntryForm />;
+
+  return (
+    <MeasurementLoader measurementId={measurementId}>
+      {({ measurement }) => <WeightEntryForm measurement={measurement} />}
+    </MeasurementLoader>
+  );
+};

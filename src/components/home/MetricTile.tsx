@@ -1,0 +1,75 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Card } from '@/components/common/Card';
+import { Quantity } from '@/components/common/Quantity';
+import { Touchable } from '@/components/common/Touchable';
+import { BandBar } from '@/components/measurements/BandBar';
+import { BAND_LABELS } from '@/components/measurements/bandLabels';
+import { METRIC_ICONS } from '@/constants/metricIcons';
+import { METRICS } from '@/constants/metrics';
+import type { Band } from '@/domain/bodyComposition/getBand';
+import { useUnitFormatter } from '@/hooks/useUnitFormatter';
+import { SPACING, useTheme } from '@/theme';
+import type { MetricKey } from '@/types/measurement';
+
+interface MetricTileProps {
+  metricKey: MetricKey;
+  value: number | null;
+  band: Band | null;
+  onPress: () => void;
+}
+
+export const MetricTile = ({ metricKey, value, band, onPress }: MetricTileProps): ReactElement => {
+  const formatter = useUnitFormatter();
+  const { colors } = useTheme();
+  const Icon = METRIC_ICONS[metricKey];
+  const { label } = METRICS[metricKey];
+  const valueText = value === null ? 'no value' : formatter.formatMetric(metricKey, value);
+  const labelParts = band ? [label, valueText, BAND_LABELS[band.level]] : [label, valueText];
+
+  return (
+    <Touchable
+      testID="metric-tile"
+      aria-label={labelParts.join(', ')}
+      onPress={onPress}
+      style={styles.button}
+    >
+      <Card style={styles.card}>
+        <View style={styles.heading}>
+          <Icon size={15} color={colors.textMuted} />
+          <AppText variant="caption" color="textMuted" style={styles.label}>
+            {label}
+          </AppText>
+        </View>
+        <View style={styles.result}>
+          <Quantity
+            parts={formatter.getQuantityParts(metricKey, value)}
+            color={value === null ? 'textMuted' : 'text'}
+          />
+          {band ? (
+            <AppText variant="badge" color={band.level}>
+              {BAND_LABELS[band.level]}
+            </AppText>
+          ) : null}
+        </View>
+        <BandBar value={value} band={band} />
+      </Card>
+    </Touchable>
+  );
+};
+
+const styles = StyleSheet.create({
+  button: { flexGrow: 1 },
+  card: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.xs, padding: SPACING.md },
+  heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  label: { flex: 1 },
+  result: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    justifyContent: 'space-between',
+    columnGap: SPACING.xs,
+  },
+});

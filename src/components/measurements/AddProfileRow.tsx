@@ -1,0 +1,40 @@
+import { StackActions } from '@react-navigation/native';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import type { ReactElement } from 'react';
+
+import { ListRow } from '@/components/common/ListRow';
+import { useProfiles } from '@/hooks/profiles/useProfiles';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { MAX_PROFILE_COUNT } from '@/services/database/profiles';
+import type { RootStackParamList } from '@/types/navigation';
+
+interface AddProfileRowProps {
+  /** The reading that the new profile receives. */
+  unassignedReadingId?: string;
+  onNavigate: () => void;
+}
+
+export const AddProfileRow = ({
+  unassignedReadingId,
+  onNavigate,
+}: AddProfileRowProps): ReactElement => {
+  const navigation = useAppNavigation();
+  const isAtLimit = useProfiles().length >= MAX_PROFILE_COUNT;
+
+  function openProfileForm(): void {
+    const params: RootStackParamList['ProfileEdit'] = { unassignedReadingId };
+    onNavigate();
+    // `navigate` would reuse a ProfileEdit screen that is open for another profile.
+    navigation.dispatch(StackActions.push('ProfileEdit', params));
+  }
+
+  return (
+    <ListRow
+      icon={UserPlus}
+      title="Add a family member"
+      subtitle={isAtLimit ? `Maximum ${MAX_PROFILE_COUNT} profiles.` : undefined}
+      isDisabled={isAtLimit}
+      onPress={openProfileForm}
+    />
+  );
+};

@@ -1,0 +1,75 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { ListGroup } from '@/components/common/ListGroup';
+import { SectionHeader } from '@/components/common/SectionHeader';
+import { getBand } from '@/domain/bodyComposition/getBand';
+import { getDemographics } from '@/domain/bodyComposition/getDemographics';
+import type { MeasurementComparison } from '@/hooks/measurements/useMeasurementComparison';
+import { useTimePhrases } from '@/hooks/measurements/useTimePhrases';
+import { useUnitFormatter } from '@/hooks/useUnitFormatter';
+import type { MetricKey } from '@/types/measurement';
+import type { Profile } from '@/types/profile';
+
+import { MetricRow } from './MetricRow';
+import { MetricSheet } from './MetricSheet';
+
+interface MetricListProps extends MeasurementComparison {
+  title: string;
+  metricKeys: readonly MetricKey[];
+  profile: Profile;
+}
+
+export const MetricList = ({
+  title,
+  metricKeys,
+  measurement,
+  previousMeasurement,
+  profile,
+}: MetricListProps): ReactElement => {
+  const formatter = useUnitFormatter();
+  const timePhrases = useTimePhrases();
+  const [selectedKey, setSelectedKey] = useState<MetricKey | null>(null);
+  const demographics = getDemographics(profile, measurement);
+
+  function formatChange(key: MetricKey): string | null {
+    const value = measurement[key];
+    const previousValue = previousMeasurement?.[key] ?? null;
+    if (value === null || previousValue === null) return null;
+    return formatter.formatChange(key, previousValue, value);
+  }
+
+  return (
+    <>
+      <View>
+        <SectionHeader title={title} />
+        {previousMeasurement ? (
+          <AppText variant="caption" color="textMuted">
+            Changes {timePhrases.formatSince(previousMeasurement, measurement)}
+          </AppText>
+        ) : null}
+      </View>
+      <ListGroup>
+        {metricKeys.map((key) => (
+          <MetricRow
+            key={key}
+            metricKey={key}
+            value={measurement[key]}
+            band={getBand(key, measurement, demographics)}
+            changeText={formatChange(key)}
+            onPress={() => setSelectedKey(key)}
+          />
+        ))}
+      </ListGroup>
+      {selectedKey ? (
+        <MetricSheet
+          metricKey={selectedKey}
+          measurement={measurement}
+          profile={profile}
+          onClose={() => setSelectedKey(null)}
+        />
+      ) : null}
+    </>
+  );
+};

@@ -1,0 +1,43 @@
+import Weight from 'lucide-react-native/icons/weight';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Button } from '@/components/common/Button';
+import { Card } from '@/components/common/Card';
+import { RowContent } from '@/components/common/RowContent';
+import { useUnitFormatter } from '@/hooks/useUnitFormatter';
+import { acceptOfferedReading, dismissOfferedReading, useWeighInStore } from '@/store/weighInStore';
+import { SPACING } from '@/theme';
+
+/** Offers the result that the scale took without the phone, if there is one. */
+export const OfferedReadingCard = (): ReactElement | null => {
+  const formatter = useUnitFormatter();
+  const reading = useWeighInStore((state) => state.offeredReading);
+  if (reading === null) return null;
+
+  return (
+    <Card aria-live="polite" style={styles.card}>
+      <RowContent
+        icon={Weight}
+        title={`Your scale has a reading of ${formatter.formatWeight(reading.weightKg)}`}
+        subtitle="It was taken without this phone."
+      />
+      <View style={styles.actions}>
+        <Button
+          label="Dismiss"
+          variant="secondary"
+          size="compact"
+          onPress={dismissOfferedReading}
+          style={styles.action}
+        />
+        <Button label="Save" size="compact" onPress={acceptOfferedReading} style={styles.action} />
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { paddingTop: SPACING.xs },
+  actions: { flexDirection: 'row', gap: SPACING.sm },
+  action: { flex: 1 },
+});

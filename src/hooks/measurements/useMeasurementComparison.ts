@@ -1,0 +1,50 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import type { SqlReader } from '@/services/database/Database';
+import {
+  getLatestMeasurement,
+  getMeasurement,
+  getPreviousMeasurement,
+} from '@/services/database/measurementQueries';
+import { MEASUREMENTS_TABLE, PROFILES_TABLE } from '@/services/database/tableNames';
+import type { Measurement } from '@/types/measurement';
+import type { WithSyncState } from '@/types/sync';
+
+const TABLE_NAMES = [MEASUREMENTS_TABLE, PROFILES_TABLE];
+
+export interface MeasurementComparison {
+  measurement: WithSyncState<Measurement>;
+  /** Null for the first measurement of a profile. */
+  previousMeasurement: Measurement | null;
+}
+
+async function readComparison(
+  reader: SqlReader,
+  measurement: WithSyncState<Measurement> | null,
+): Promise<MeasurementComparison | null> {
+  if (measurement === null) return null;
+  return { measurement, previousMeasurement: await getPreviousMeasurement(reader, measurement) };
+}
+
+/** The data is null if the measurement or its profile was deleted. */
+export function useMeasurementComparison(
+  measurementId: string,
+): UseQueryResult<MeasurementComparison | null> {
+  return useDatabaseQuery({
+    queryKey: ['measurementComparison', measurementId],
+    tableNames: TABLE_NAMES,
+    read: async (reader) => readComparison(reader, await getMeasurement(reader, measurementId)),
+  });
+}
+
+/** The data is null if the profile has no measurement. */
+export function useLatestComparison(
+  profileId: string,
+): UseQueryResult<MeasurementComparison | null> {
+  return useDatabaseQuery({
+    queryKey: ['latestComparison', profileId],
+    tableNames: TABLE_NAMES,
+    read: async (reader) => readComparison(reader, await getLatestMeasurement(reader, profileId)),
+  });
+}

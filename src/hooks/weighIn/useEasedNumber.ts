@@ -1,0 +1,34 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { Easing, useReducedMotion } from 'react-native-reanimated';
+
+import { clampNumber } from '@/domain/units/rounding';
+
+// About the interval between two frames of a real scale, so that the motion is continuous.
+const DURATION_MS = 400;
+const easeOut = Easing.out(Easing.quad);
+
+/** Returns a number that starts at 0 and eases towards `target`. A null `target` keeps the last. */
+export function useEasedNumber(target: number | null): number {
+  const isMotionReduced = useReducedMotion();
+  const [endValue, setEndValue] = useState(target ?? 0);
+  const [value, setValue] = useState(0);
+  const getCurrentValue = useEffectEvent(() => value);
+  if (target !== null && target !== endValue) setEndValue(target);
+
+  useEffect(() => {
+    if (isMotionReduced) return undefined;
+    const startValue = getCurrentValue();
+    const startMs = Date.now();
+    let requestId = requestAnimationFrame(updateValue);
+
+    function updateValue(): void {
+      const progress = clampNumber((Date.now() - startMs) / DURATION_MS, 0, 1);
+      setValue(endValue + (startValue - endValue) * (1 - easeOut(progress)));
+      if (progress < 1) requestId = requestAnimationFrame(updateValue);
+    }
+
+    return () => cancelAnimationFrame(requestId);
+  }, [endValue, isMotionReduced]);
+
+  return isMotionReduced ? endValue : value;
+}
