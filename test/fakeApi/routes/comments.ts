@@ -50,8 +50,10 @@ export function createCommentRoutes({ community }: FakeApiState): FakeRoute[] {
     {
       endpoint: 'DELETE /comments/{id}',
       handle({ account, params: { id } }) {
+        if (community.deletedIds.has(id)) return;
         const comment = community.commentsById.get(id);
-        if (comment) assertAuthor(comment, account);
+        if (!comment) throw new FakeHttpError(404, 'not_found');
+        assertAuthor(comment, account);
         community.commentsById.delete(id);
         community.deletedIds.add(id);
       },

@@ -58,8 +58,9 @@ export function createPostRoutes({ community }: FakeApiState): FakeRoute[] {
     {
       endpoint: 'DELETE /posts/{id}',
       handle({ account, params: { id } }) {
-        const post = community.postsById.get(id);
-        if (post) assertAuthor(post, account);
+        if (community.deletedIds.has(id)) return;
+        const isOwnPost = community.postsById.get(id)?.author === account;
+        if (!isOwnPost) assertAuthor(community.getVisiblePost(account, id), account);
         community.postsById.delete(id);
         community.deletedIds.add(id);
       },
