@@ -1,6 +1,6 @@
 import * as ImagePicker from 'expo-image-picker';
 
-import type { PhotoOptions, PhotoPicker } from '@/services/device/PhotoPicker';
+import type { PhotoOptions, PhotoPicker, PhotoSource } from '@/services/device/PhotoPicker';
 
 import { compressPhoto } from './compressPhoto';
 
@@ -17,6 +17,32 @@ async function compressAssets(
   return photos;
 }
 
+function launchPicker(
+  source: PhotoSource,
+  { maxCount, isSquare = false }: PhotoOptions,
+): Promise<ImagePicker.ImagePickerResult> {
+  // A `selectionLimit` of 0 means unlimited.
+  if (maxCount < 1) throw new RangeError(`maxCount must be at least 1, received ${maxCount}`);
+  const commonOptions: ImagePicker.ImagePickerOptions = {
+    mediaTypes: ['images'],
+    allowsEditing: isSquare,
+    aspect: [1, 1],
+  };
+  if (source === 'camera') return ImagePicker.launchCameraAsync(commonOptions);
+  return ImagePicker.launchImageLibraryAsync({
+    ...commonOptions,
+    allowsMultipleSelection: maxCount > 1,
+    selectionLimit: maxCount,
+  });
+}
+
+/** Android 8 and 9 ask for storage access when the camera launches, and reject on a refusal. */
+function isPermissionRejection(error: unknown): boolean {
+  return (
+    error instanceof Error && 'code' in error && error.code === 'ERR_USER_REJECTED_PERMISSIONS'
+  );
+}
+
 export function createPhotoPicker(): PhotoPicker {
   return {
     async isSourceDenied(source) {
@@ -30,17 +56,14 @@ export function createPhotoPicker(): PhotoPicker {
       if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
         return { status: 'denied' };
       }
-      const launchPicker =
-        source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-      const result = await launchPicker({
-        mediaTypes: ['images'],
-        allowsEditing: options.isSquare ?? false,
-        aspect: [1, 1],
-        allowsMultipleSelection: options.maxCount > 1,
-        selectionLimit: options.maxCount,
-      });
-      if (result.canceled) return { status: 'cancelled' };
-      return { status: 'picked', photos: await compressAssets(result.assets, options) };
+      try {
+        const result = await launchPicker(source, options);
+        if (result.canceled) return { status: 'cancelled' };
+        return { status: 'picked', photos: await compressAssets(result.assets, options) };
+      } catch (error) {
+        if (isPermissionRejection(error)) return { status: 'denied' };
+        throw error;
+      }
     },
 
     async recoverPendingPhotos(options) {

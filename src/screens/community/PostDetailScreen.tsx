@@ -1,8 +1,62 @@
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import type { ReactElement } from 'react';
 
+import { Button } from '@/components/common/Button';
+import { StateCard } from '@/components/common/StateCard';
+import { ContentSkeleton } from '@/components/community/ContentSkeleton';
+import { LoadErrorCard } from '@/components/community/LoadErrorCard';
+import { PostMenu } from '@/components/community/PostMenu';
+import { PostThread } from '@/components/community/PostThread';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { useContentMenu } from '@/hooks/community/useContentMenu';
+import { usePost } from '@/hooks/community/usePost';
+import type { Post } from '@/services/community/types';
+import type { StackScreenProps } from '@/types/navigation';
 
-export const PostDetailScreen = (): ReactElement => (
-  <Screen header={<ScreenHeader title="PostDetail" />} />
-);
+export const PostDetailScreen = ({
+  navigation,
+  route,
+}: StackScreenProps<'PostDetail'>): ReactElement => {
+  const { post, isOffline, isFetching, refresh } = usePost(route.params.postId);
+  const { menuProps, openMenu } = useContentMenu<Post>();
+
+  function renderPlaceholder(): ReactElement {
+    if (post === null) {
+      return (
+        <StateCard
+          icon={EyeOff}
+          tone="neutral"
+          title="This post is no longer available"
+          message="It was deleted by its author, or hidden."
+        >
+          <Button
+            label="Back to Community"
+            variant="secondary"
+            onPress={() => navigation.popTo('Tabs', { screen: 'Community' })}
+          />
+        </StateCard>
+      );
+    }
+    if (isOffline)
+      return <LoadErrorCard subject="this post" isRetrying={isFetching} onRetry={refresh} />;
+    return <ContentSkeleton label="Loading the post" cardCount={1} hasPhoto />;
+  }
+
+  return (
+    <>
+      {post ? (
+        <PostThread
+          key={post.id}
+          post={post}
+          isOffline={isOffline}
+          onRefreshPost={refresh}
+          onOpenPostMenu={openMenu}
+        />
+      ) : (
+        <Screen header={<ScreenHeader title="Post" />}>{renderPlaceholder()}</Screen>
+      )}
+      {menuProps ? <PostMenu {...menuProps} onPostRemoved={() => navigation.goBack()} /> : null}
+    </>
+  );
+};

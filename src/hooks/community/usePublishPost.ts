@@ -1,0 +1,54 @@
+import { useIsMutating, useQueryClient } from '@tanstack/react-query';
+
+import type { PostDraft } from '@/domain/community/contentRules';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { publishDraft } from '@/services/community/publishDraft';
+import { playHaptic } from '@/services/haptics';
+import { usePublishStore } from '@/store/publishStore';
+import { showErrorToast } from '@/store/toastStore';
+
+import { useCommunityMutation } from './useCommunityMutation';
+import { useCommunityServices } from './useCommunityServices';
+
+const MUTATION_KEY = ['publishPost'];
+
+interface PublishControl {
+  /** Also true for an upload that an earlier visit to the screen started. */
+  isPublishing: boolean;
+  error: Error | null;
+  publishPost: (draft: PostDraft) => void;
+}
+
+function setUploadProgress(uploadProgress: number): void {
+  usePublishStore.setState({ uploadProgress });
+}
+
+export function usePublishPost(): PublishControl {
+  const navigation = useAppNavigation();
+  const queryClient = useQueryClient();
+  const services = useCommunityServices();
+  const isPublishing = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
+  const { mutate, error } = useCommunityMutation({
+    mutationKey: MUTATION_KEY,
+    sendRequest: (_, draft: PostDraft) => publishDraft(services, draft, setUploadProgress),
+    updateCache: (cache, post) => cache.addPost(post),
+    successMessage: 'Post published',
+    onSuccess: (post) => {
+      playHaptic('success');
+      usePublishStore.setState({ lastPublishedPostId: post.id });
+    },
+    onError: () => {
+      if (!navigation.isFocused())
+        showErrorToast('Your post wasn’t published. The draft is saved.');
+    },
+  });
+
+  function publishPost(draft: PostDraft): void {
+    // A second tap can arrive before the button is disabled.
+    if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) > 0) return;
+    setUploadProgress(0);
+    mutate(draft);
+  }
+
+  return { isPublishing, error, publishPost };
+}
