@@ -1,5 +1,3 @@
-import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
-import FileText from 'lucide-react-native/icons/file-text';
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 
@@ -9,6 +7,8 @@ import { formatDateRange } from '@/domain/importExport/dateRanges';
 import type { DateRange } from '@/domain/statistics/periods';
 import { useExport } from '@/hooks/importExport/useExport';
 import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
+
+import { EXPORT_FORMATS } from './exportFormats';
 
 /** Shares the selected profile's measurements from `firstDate` to `lastDate` as PDF or CSV. */
 export const ShareReportButton = ({ firstDate, lastDate }: DateRange): ReactElement => {
@@ -32,15 +32,11 @@ export const ShareReportButton = ({ firstDate, lastDate }: DateRange): ReactElem
         onClose={() => setIsSheetVisible(false)}
         actions={[
           {
-            title: 'PDF report',
-            subtitle: 'Chart, summary and table for a doctor',
-            icon: FileText,
+            ...EXPORT_FORMATS.pdf,
             onPress: () => startExport({ format: 'pdf', profile, range }),
           },
           {
-            title: 'CSV file',
-            subtitle: 'Every value, for a spreadsheet',
-            icon: FileSpreadsheet,
+            ...EXPORT_FORMATS.csv,
             onPress: () => startExport({ format: 'csv', profiles: [profile], range }),
           },
         ]}

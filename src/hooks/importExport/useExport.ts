@@ -11,7 +11,7 @@ import { createCsvExport, createReportExport } from '@/services/importExport/exp
 import { showErrorToast, showToast } from '@/store/toastStore';
 import type { Profile } from '@/types/profile';
 
-export const EMPTY_PERIOD_MESSAGE = 'No measurements to share in this period.';
+const EMPTY_PERIOD_MESSAGE = 'No measurements to share in this period.';
 
 /** A null `range` is the whole history. */
 type ExportRequest =

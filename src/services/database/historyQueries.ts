@@ -1,3 +1,4 @@
+import type { StoredWeight } from '@/domain/importExport/DuplicateIndex';
 import type { DateRange } from '@/domain/statistics/periods';
 import type { Measurement } from '@/types/measurement';
 
@@ -42,5 +43,14 @@ export function listMeasurementPage(
     'profile_id = ? AND (taken_at, id) > (?, ?) AND +local_date BETWEEN ? AND ?',
     [profileId, previous?.takenAt ?? '', previous?.id ?? '', firstDate, lastDate],
     `ORDER BY taken_at, id LIMIT ${PAGE_SIZE}`,
+  );
+}
+
+/** Returns what the duplicate check needs of each measurement of `profileId`. */
+export function listStoredWeights(reader: SqlReader, profileId: string): Promise<StoredWeight[]> {
+  return reader.getAllAsync<StoredWeight>(
+    `SELECT taken_at AS takenAt, utc_offset_minutes AS utcOffsetMinutes, weight_kg AS weightKg
+     FROM measurements WHERE profile_id = ?`,
+    [profileId],
   );
 }

@@ -1,16 +1,11 @@
 import { createChartGeometry } from '@/domain/statistics/chartGeometry';
-import type { BucketSize } from '@/domain/statistics/series';
+import { AVERAGE_LABELS } from '@/domain/statistics/chartText';
 
 import type { ReportData } from './ReportData';
 
 const VIEW_BOX = '0 0 700 170';
 const PLOT = { left: 20, top: 8, right: 640, bottom: 146 };
 const MAX_MARKER_COUNT = 62;
-const POINT_LABELS: Record<BucketSize, string> = {
-  hour: 'Hourly average',
-  day: 'Daily average',
-  month: 'Monthly average',
-};
 
 export function renderChart({ weightSeries, formatter, uses24HourClock }: ReportData): string {
   const chart = createChartGeometry(weightSeries, { plot: PLOT, formatter, uses24HourClock });
@@ -27,7 +22,7 @@ export function renderChart({ weightSeries, formatter, uses24HourClock }: Report
 
   return `<section class="unbroken">
     <h2>Weight (${formatter.weightUnit === 'st' ? 'st and lb' : formatter.weightUnit})
-      <span class="legend"><i></i>${POINT_LABELS[weightSeries.bucketSize]}${trendLegend}</span>
+      <span class="legend"><i></i>${AVERAGE_LABELS[weightSeries.bucketSize]}${trendLegend}</span>
     </h2>
     <svg viewBox="${VIEW_BOX}" role="img" aria-label="Weight over the period">
       <path class="area" d="${chart.areaPath}"/>

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+
+import { ListGroup } from '@/components/common/ListGroup';
+import type { Assignment, TargetId } from '@/domain/importExport/assignPeople';
+import { useProfiles } from '@/hooks/profiles/useProfiles';
+import { MAX_PROFILE_COUNT } from '@/services/database/profiles';
+
+import { AssignmentRow } from './AssignmentRow';
+
+interface AssignmentListProps {
+  assignments: readonly Assignment[];
+  onChoose: (personKey: string, targetId: TargetId) => void;
+}
+
+export const AssignmentList = ({
+  assignments,
+  onChoose,
+}: AssignmentListProps): ReactElement | null => {
+  const newProfileCount = assignments.filter(({ target }) => target?.kind === 'new').length;
+  const canAddProfile = useProfiles().length + newProfileCount < MAX_PROFILE_COUNT;
+  const isOnlyPerson = assignments.length === 1;
+  if (assignments.length === 0) return null;
+
+  return (
+    <ListGroup title={isOnlyPerson ? 'Import to' : `${assignments.length} people in this file`}>
+      {assignments.map((assignment) => (
+        <AssignmentRow
+          key={assignment.person.key}
+          assignment={assignment}
+          isOnlyPerson={isOnlyPerson}
+          canAddProfile={canAddProfile}
+          onChoose={(targetId) => onChoose(assignment.person.key, targetId)}
+        />
+      ))}
+    </ListGroup>
+  );
+};

@@ -1,0 +1,98 @@
+import Ban from 'lucide-react-native/icons/ban';
+import UserPlus from 'lucide-react-native/icons/user-plus';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { Badge } from '@/components/common/Badge';
+import { Button } from '@/components/common/Button';
+import { ListRow } from '@/components/common/ListRow';
+import { getTargetId, type Assignment, type TargetId } from '@/domain/importExport/assignPeople';
+import type { FilePerson } from '@/domain/importExport/prepareHistory';
+import type { UnitFormatter } from '@/domain/units/createUnitFormatter';
+import { formatCount } from '@/domain/units/numberFormatting';
+import { useProfiles } from '@/hooks/profiles/useProfiles';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useUnitFormatter } from '@/hooks/useUnitFormatter';
+import { MAX_PROFILE_COUNT } from '@/services/database/profiles';
+
+import { OptionSheet, toProfileOption, type SheetOption } from './OptionSheet';
+
+const NEW_PROFILE_OPTION: SheetOption = {
+  id: 'new',
+  title: 'New profile',
+  subtitle: 'With the details in the file',
+  icon: UserPlus,
+};
+const SKIP_OPTION: SheetOption = { id: 'skip', title: 'Don’t import', icon: Ban };
+
+interface AssignmentRowProps {
+  assignment: Assignment;
+  isOnlyPerson: boolean;
+  /** False if the existing profiles and those that the import creates reach the limit. */
+  canAddProfile: boolean;
+  onChoose: (targetId: TargetId) => void;
+}
+
+function getPersonLabel({ name, heightCm }: FilePerson, formatter: UnitFormatter): string | null {
+  return name ?? (heightCm === null ? null : `Height ${formatter.formatHeight(heightCm)}`);
+}
+
+/** One person of the file, with the profile that receives their rows. */
+export const AssignmentRow = ({
+  assignment: { person, target },
+  isOnlyPerson,
+  canAddProfile,
+  onChoose,
+}: AssignmentRowProps): ReactElement => {
+  const navigation = useAppNavigation();
+  const formatter = useUnitFormatter();
+  const [isSheetVisible, setIsSheetVisible] = useState(false);
+
+  const options = useProfiles().map(toProfileOption);
+  if (person.profile && (canAddProfile || target?.kind === 'new')) options.push(NEW_PROFILE_OPTION);
+  if (!isOnlyPerson) options.push(SKIP_OPTION);
+  const selectedOption = options.find(({ id }) => id === getTargetId(target));
+
+  const personLabel = getPersonLabel(person, formatter);
+  const middleWeightKg = person.rows[Math.floor(person.rows.length / 2)]?.row.weightKg ?? null;
+  const details = `${formatCount(person.rows.length, 'row')} · around ${formatter.formatMetric('weightKg', middleWeightKg)}`;
+  const content =
+    isOnlyPerson && personLabel === null && selectedOption
+      ? { title: selectedOption.title, leading: selectedOption.leading }
+      : { title: personLabel ?? 'No name', subtitle: details, value: selectedOption?.title };
+
+  function handleAddProfile(): void {
+    setIsSheetVisible(false);
+    navigation.navigate('ProfileEdit');
+  }
+
+  return (
+    <>
+      <ListRow {...content} onPress={() => setIsSheetVisible(true)}>
+        {selectedOption ? null : (
+          <View>
+            <Badge label="Choose" tone="high" />
+          </View>
+        )}
+      </ListRow>
+      <OptionSheet
+        title="Whose rows are these?"
+        subtitle={personLabel === null ? details : `${personLabel} · ${details}`}
+        options={options}
+        selectedId={selectedOption?.id}
+        isVisible={isSheetVisible}
+        onSelect={onChoose}
+        onClose={() => setIsSheetVisible(false)}
+        footer={
+          <Button
+            label={canAddProfile ? 'Add a profile' : `Maximum ${MAX_PROFILE_COUNT} profiles`}
+            variant="secondary"
+            icon={UserPlus}
+            isDisabled={!canAddProfile}
+            onPress={handleAddProfile}
+          />
+        }
+      />
+    </>
+  );
+};

@@ -1,0 +1,55 @@
+import Papa from 'papaparse';
+
+import { mapColumns, type ColumnMap } from './mapColumns';
+import { parseUnit, type Unit } from './quantities';
+
+const DELIMITERS = [',', ';', '\t', '|'];
+const MAX_PREAMBLE_LINE_COUNT = 100;
+const MAX_HEADER_LENGTH = 10_000;
+/** Libra's "#Units: kg". */
+const UNIT_DECLARATION = /^\W*units?\s*:\W*([a-z]+)/im;
+
+export interface Layout {
+  delimiter: string;
+  columns: ColumnMap;
+  columnCount: number;
+  /** The mass unit of columns whose header has none, if the file implies one. */
+  defaultUnit: Unit | null;
+  /** The offset in the text and the 1-based number of the line after the header. */
+  bodyOffset: number;
+  bodyLineNumber: number;
+}
+
+/** Finds the first line that names a date and a weight under some delimiter. Lines end in LF. */
+export function findLayout(text: string): Layout | null {
+  let lineOffset = 0;
+  for (const line of text.split('\n', MAX_PREAMBLE_LINE_COUNT)) {
+    // Longer than `line`, because a quoted header can contain a line break.
+    const candidateText = text.slice(lineOffset, lineOffset + MAX_HEADER_LENGTH);
+    for (const delimiter of DELIMITERS) {
+      const { data, meta } = Papa.parse<string[]>(candidateText, {
+        delimiter,
+        newline: '\n',
+        preview: 1,
+        // In fast mode, `meta.cursor` lies one row past the preview.
+        fastMode: false,
+      });
+      const headers = data[0] ?? [];
+      const columns = mapColumns(headers);
+      if (columns === null) continue;
+
+      const declaredUnit = UNIT_DECLARATION.exec(text.slice(0, lineOffset))?.[1] ?? '';
+      const bodyOffset = lineOffset + meta.cursor;
+      return {
+        delimiter,
+        columns,
+        columnCount: headers.length,
+        defaultUnit: columns.isAlwaysKg ? 'kg' : parseUnit(declaredUnit),
+        bodyOffset,
+        bodyLineNumber: text.slice(0, bodyOffset).split('\n').length,
+      };
+    }
+    lineOffset += line.length + 1;
+  }
+  return null;
+}

@@ -1,0 +1,114 @@
+import { COLUMN_ALIASES, parseHeader, type Column, type ColumnRole } from './columnAliases';
+import { KINSCALE_FIELDS, KINSCALE_HEADERS, type KinscaleField } from './kinscaleHeaders';
+
+/** A file can give a body component as a percentage, as a mass, or as both. */
+export interface ComponentColumns {
+  percentage?: Column;
+  mass?: Column;
+}
+
+export type KinscaleColumns = Partial<Record<KinscaleField, Column>>;
+
+export interface ColumnMap {
+  date: Column;
+  time?: Column;
+  timeZone?: Column;
+  weight: Column;
+  /** The pounds beside a `weight` column in stone. */
+  weightPounds?: Column;
+  unit?: Column;
+  fat: ComponentColumns;
+  water: ComponentColumns;
+  bone: ComponentColumns;
+  skeletalMuscle: ComponentColumns;
+  note?: Column;
+  member?: Column;
+  height?: Column;
+  /** Null unless the file is a Kinscale export. */
+  kinscale: KinscaleColumns | null;
+  /** True for the formats that always hold kilograms and do not declare it. */
+  isAlwaysKg: boolean;
+  /** True if two columns claim to be the weight in the same unit. */
+  isAmbiguous: boolean;
+  ignoredHeaders: string[];
+}
+
+function findColumns(columns: Column[], role: ColumnRole): Column[] {
+  return COLUMN_ALIASES[role].flatMap((alias) => columns.filter(({ name }) => name === alias));
+}
+
+function isMassColumn({ name, unit }: Column): boolean {
+  return unit === null ? /mass|bone/.test(name) : unit !== '%';
+}
+
+function findComponentColumns(columns: Column[], role: ColumnRole): ComponentColumns {
+  const candidates = findColumns(columns, role);
+  return {
+    percentage: candidates.find((column) => !isMassColumn(column)),
+    mass: candidates.find(isMassColumn),
+  };
+}
+
+function findKinscaleColumns(columns: Column[]): KinscaleColumns | null {
+  const kinscaleColumns: KinscaleColumns = {};
+  for (const field of KINSCALE_FIELDS) {
+    const { name, unit } = parseHeader(KINSCALE_HEADERS[field]);
+    kinscaleColumns[field] = columns.find((column) => column.name === name && column.unit === unit);
+  }
+  return kinscaleColumns.scaleId && kinscaleColumns.timeZone ? kinscaleColumns : null;
+}
+
+/** Returns null unless `headers` name a date and a weight. */
+export function mapColumns(headers: readonly string[]): ColumnMap | null {
+  const columns = headers.map((header, index) => ({
+    index,
+    header: header.trim(),
+    ...parseHeader(header),
+  }));
+  const findByName = (name: string): Column | undefined =>
+    columns.find((column) => column.name === name);
+
+  const [date] = findColumns(columns, 'date');
+  const weights = findColumns(columns, 'weight').filter(({ unit }) => unit !== '%');
+  const findWeight = (unit: string): Column | undefined =>
+    weights.find((column) => column.unit === unit);
+  const weight = findWeight('kg') ?? findWeight('st') ?? weights[0];
+  if (date === undefined || weight === undefined) return null;
+
+  const isZeppFile = findByName('fatrate') !== undefined;
+  const isOpenScale2File = date.name === 'datetime' && ['lbm', 'lbw'].some(findByName);
+  const kinscale = findKinscaleColumns(columns);
+  const singleColumns = {
+    date,
+    time: findColumns(columns, 'time').find((column) => column !== date),
+    timeZone: findColumns(columns, 'timeZone')[0],
+    weight,
+    weightPounds: weight.unit === 'st' ? findWeight('lb') : undefined,
+    unit: findColumns(columns, 'unit')[0],
+    note: findColumns(columns, 'note')[0],
+    member: findColumns(columns, 'member')[0],
+    height: isZeppFile ? findByName('height') : undefined,
+  };
+  const components = {
+    fat: findComponentColumns(columns, 'fat'),
+    water: findComponentColumns(columns, 'water'),
+    bone: findComponentColumns(columns, 'bone'),
+    skeletalMuscle: findComponentColumns(columns, 'skeletalMuscle'),
+  };
+  const usedColumns = [
+    ...Object.values(singleColumns),
+    ...Object.values(components).flatMap(({ percentage, mass }) => [percentage, mass]),
+    ...Object.values(kinscale ?? {}),
+  ];
+
+  return {
+    ...singleColumns,
+    ...components,
+    kinscale,
+    isAlwaysKg: isZeppFile || isOpenScale2File,
+    isAmbiguous: weights.filter(({ unit }) => unit === weight.unit).length > 1,
+    ignoredHeaders: columns
+      .filter((column) => column.header !== '' && !usedColumns.includes(column))
+      .map(({ header }) => header),
+  };
+}

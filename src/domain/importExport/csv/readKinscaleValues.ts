@@ -1,0 +1,77 @@
+import { z } from 'zod';
+
+import { INDEX_KEYS, METRICS } from '@/constants/metrics';
+import { countCodePoints } from '@/domain/text/countCodePoints';
+import type { BodyIndices, IndexKey } from '@/types/measurement';
+import type { ProfileInput } from '@/types/profile';
+
+import type { DateOrder, KinscaleValues } from '../HistoryRow';
+import { getCell, getRawCell, UnreadableRowError, validateText } from './cells';
+import { removeFormulaGuard } from './formulaGuard';
+import type { KinscaleColumns } from './mapColumns';
+import { parseCalendarDate } from './parseCalendarDate';
+import { parseQuantity, removeThousandsSeparator } from './quantities';
+import type { CsvRecord } from './readRecords';
+
+// These limits and the schema below are those of the server.
+const MAX_QUANTITY = 100_000;
+const MAX_SCALE_ID_LENGTH = 100;
+
+const profileSchema = z.object({
+  name: z.string().refine((name) => name !== '' && countCodePoints(name) <= 20),
+  sex: z.enum(['male', 'female']),
+  birthDate: z.string().refine((date) => date >= '1900' && date < '2101'),
+  heightCm: z.number().min(100).max(220),
+  activity: z.enum(['low', 'normal', 'athlete']),
+  photoThumb: z.null(),
+});
+
+function readNumber(
+  record: CsvRecord,
+  columns: KinscaleColumns,
+  key: IndexKey | 'impedanceOhm',
+): number | null {
+  const text = getCell(record, columns[key]);
+  if (text === '') return null;
+  const unit = key === 'impedanceOhm' ? 'ohm' : METRICS[key].unit;
+  const canReachThousand = unit === 'ohm' || unit === 'kcal';
+  const quantity = parseQuantity(canReachThousand ? removeThousandsSeparator(text) : text);
+  if (quantity === null || quantity.value > (unit === '%' ? 100 : MAX_QUANTITY)) {
+    throw new UnreadableRowError('invalid_value', record, columns[key]);
+  }
+  return quantity.value;
+}
+
+function readProfile(
+  record: CsvRecord,
+  columns: KinscaleColumns,
+  dateOrder: DateOrder | null,
+): ProfileInput | null {
+  const result = profileSchema.safeParse({
+    name: removeFormulaGuard(getRawCell(record, columns.name)),
+    sex: getCell(record, columns.sex).toLowerCase(),
+    birthDate: parseCalendarDate(getCell(record, columns.birthDate), dateOrder),
+    heightCm: parseQuantity(getCell(record, columns.heightCm))?.value,
+    activity: getCell(record, columns.activity).toLowerCase(),
+    photoThumb: null,
+  });
+  return result.data ?? null;
+}
+
+/** Reads every value exactly as it was exported: nothing is derived, and zero stays zero. */
+export function readKinscaleValues(
+  record: CsvRecord,
+  columns: KinscaleColumns,
+  dateOrder: DateOrder | null,
+): KinscaleValues {
+  const indexEntries = INDEX_KEYS.map((key) => [key, readNumber(record, columns, key)]);
+  const scaleId = removeFormulaGuard(getCell(record, columns.scaleId));
+  return {
+    measurement: {
+      ...(Object.fromEntries(indexEntries) as BodyIndices),
+      impedanceOhm: readNumber(record, columns, 'impedanceOhm'),
+      scaleId: validateText(scaleId, MAX_SCALE_ID_LENGTH, record, columns.scaleId),
+    },
+    profile: readProfile(record, columns, dateOrder),
+  };
+}

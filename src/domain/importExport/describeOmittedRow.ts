@@ -1,0 +1,48 @@
+import { MAX_WEIGHT_KG, MIN_WEIGHT_KG } from '@/domain/scale/frameRules';
+import type { UnitFormatter } from '@/domain/units/createUnitFormatter';
+
+import type { DuplicateRow } from './DuplicateIndex';
+import type { SkippedRow } from './HistoryRow';
+
+const MAX_QUOTED_LENGTH = 40;
+
+export type OmittedRow = SkippedRow | DuplicateRow;
+
+function quoteText(text: string): string {
+  return text.length > MAX_QUOTED_LENGTH ? `“${text.slice(0, MAX_QUOTED_LENGTH)}…”` : `“${text}”`;
+}
+
+/** Returns the sentence that tells the user why `row` is not imported. */
+export function describeOmittedRow(row: OmittedRow, formatter: UnitFormatter): string {
+  if ('originalLineNumber' in row) {
+    const original =
+      row.originalLineNumber === null ? 'a saved measurement' : `line ${row.originalLineNumber}`;
+    return `Same minute and weight as ${original}.`;
+  }
+
+  const { header = '', text = '' } = row.cell ?? {};
+  switch (row.reason) {
+    case 'extra_cells':
+      return 'More cells than headings. Put quotes around any value with a comma.';
+    case 'missing_date':
+      return 'The date is missing.';
+    case 'invalid_date':
+      return `${quoteText(text)} isn’t a date that Kinscale can read.`;
+    case 'invalid_time':
+      return `${quoteText(text)} isn’t a time that Kinscale can read.`;
+    case 'date_out_of_range':
+      return `${quoteText(text)} is too far from today.`;
+    case 'future_date':
+      return 'The date is in the future.';
+    case 'missing_weight':
+      return 'The weight is missing.';
+    case 'zero_weight':
+      return 'The weight is zero.';
+    case 'weight_out_of_range':
+      return `${quoteText(text)} isn’t a weight from ${formatter.formatWeight(MIN_WEIGHT_KG)} to ${formatter.formatWeight(MAX_WEIGHT_KG)}.`;
+    case 'invalid_value':
+      return `${quoteText(text)} isn’t a valid value for ${header}.`;
+    case 'text_too_long':
+      return `The text under ${header} is too long.`;
+  }
+}

@@ -1,0 +1,62 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useMutation } from '@tanstack/react-query';
+import { useState } from 'react';
+
+import type { Assignment } from '@/domain/importExport/assignPeople';
+import { useServices } from '@/hooks/useServices';
+import { useSession } from '@/hooks/useSession';
+import { playHaptic } from '@/services/haptics';
+import {
+  importHistory,
+  undoImport,
+  type ImportResult,
+} from '@/services/importExport/importHistory';
+import { showErrorToast, showToast } from '@/store/toastStore';
+
+interface Importer {
+  startImport(assignments: Assignment[]): void;
+  startUndo(result: ImportResult): void;
+  isImporting: boolean;
+  isUndoing: boolean;
+  /** Of the running import or undo, from 0 to 1. */
+  progress: number;
+  /** Undefined before the import and after its undo. */
+  result: ImportResult | undefined;
+}
+
+export function useImport(): Importer {
+  const { database } = useSession();
+  const { createUuid } = useServices();
+  const [progress, setProgress] = useState(0);
+
+  const importMutation = useMutation({
+    mutationFn: (assignments: Assignment[]) =>
+      importHistory(database, assignments, createUuid, setProgress),
+    onMutate: () => setProgress(0),
+    onSuccess: () => playHaptic('success'),
+    onError: () => showErrorToast('The import failed, and nothing was added. Please try again.'),
+  });
+  const undoMutation = useMutation({
+    mutationFn: (result: ImportResult) => undoImport(database, result, setProgress),
+    onMutate: () => setProgress(0),
+    onSuccess: () => {
+      importMutation.reset();
+      showToast('Import undone');
+    },
+    onError: () => showErrorToast('The import couldn’t be undone. Please try again.'),
+  });
+
+  // Leaving would skip the result, which is the only place to undo the import.
+  usePreventRemove(importMutation.isPending, () =>
+    showToast('Please wait until the import finishes.'),
+  );
+
+  return {
+    startImport: importMutation.mutate,
+    startUndo: undoMutation.mutate,
+    isImporting: importMutation.isPending,
+    isUndoing: undoMutation.isPending,
+    progress,
+    result: importMutation.data,
+  };
+}

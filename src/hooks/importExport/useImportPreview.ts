@@ -1,0 +1,50 @@
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { useId, useState } from 'react';
+
+import {
+  assignPeople,
+  getTargetId,
+  type Assignment,
+  type TargetId,
+} from '@/domain/importExport/assignPeople';
+import type { FilePerson } from '@/domain/importExport/prepareHistory';
+import type { PlanSummary } from '@/domain/importExport/summarizePlan';
+import { useProfiles, useSelectedProfile } from '@/hooks/profiles/useProfiles';
+import { useSession } from '@/hooks/useSession';
+import { MAX_PROFILE_COUNT } from '@/services/database/profiles';
+import { previewImport } from '@/services/importExport/importHistory';
+
+export interface ImportPreviewState {
+  assignments: Assignment[];
+  chooseTarget(personKey: string, targetId: TargetId): void;
+  summaryQuery: UseQueryResult<PlanSummary>;
+}
+
+/** `people` must not change while the calling component is mounted. */
+export function useImportPreview(people: readonly FilePerson[]): ImportPreviewState {
+  const { database } = useSession();
+  const previewId = useId();
+  const profiles = useProfiles();
+  // Read once: a weigh-in selects its profile, which must not redirect the import.
+  const [selectedProfile] = useState(useSelectedProfile());
+  const [targetIdsByPersonKey, setTargetIdsByPersonKey] = useState<Record<string, TargetId>>({});
+
+  const assignments = assignPeople(people, {
+    profiles,
+    selectedProfile,
+    maxProfileCount: MAX_PROFILE_COUNT,
+    targetIdsByPersonKey,
+  });
+  const summaryQuery = useQuery({
+    queryKey: ['importPreview', previewId, assignments.map(({ target }) => getTargetId(target))],
+    queryFn: () => previewImport(database, assignments),
+    gcTime: 0,
+  });
+
+  return {
+    assignments,
+    chooseTarget: (personKey, targetId) =>
+      setTargetIdsByPersonKey((targetIds) => ({ ...targetIds, [personKey]: targetId })),
+    summaryQuery,
+  };
+}
