@@ -21,6 +21,8 @@ module.exports = {
       roots: ['<rootDir>/test'],
       testMatch: ['**/*.test.tsx', '<rootDir>/test/device/**/*.test.ts'],
       resolver: 'react-native-worklets/jest/resolver',
+      // React schedules work with these; a callback left on a fake clock stalls later tests.
+      fakeTimers: { doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate', 'clearImmediate'] },
       setupFilesAfterEnv: ['<rootDir>/test/support/setupNativeTests.ts'],
       moduleNameMapper: {
         ...moduleNameMapper,

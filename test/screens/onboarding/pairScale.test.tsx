@@ -10,8 +10,6 @@ beforeEach(() => {
   app = new TestApp();
 });
 
-afterEach(() => jest.useRealTimers());
-
 async function openPairScale() {
   app.launch();
   await app.submitSignIn();

@@ -9,8 +9,6 @@ beforeEach(() => {
   app = new TestApp();
 });
 
-afterEach(() => jest.useRealTimers());
-
 it('shows an inline error for a malformed email address', async () => {
   app.launch();
 
