@@ -1,6 +1,6 @@
 import type { Profile, ProfileInput } from '@/types/profile';
 
-import type { FilePerson } from './prepareHistory';
+import { normalizeName, type FilePerson } from './prepareHistory';
 
 const HEIGHT_TOLERANCE_CM = 1;
 
@@ -30,7 +30,7 @@ export function getTargetId(target: ImportTarget | null): TargetId | undefined {
 }
 
 function hasSameName({ name }: FilePerson, profile: Profile): boolean {
-  return name?.toLowerCase() === profile.name.toLowerCase();
+  return normalizeName(name) === normalizeName(profile.name);
 }
 
 function isSamePerson(

@@ -38,10 +38,14 @@ function resolveRowTime(time: RowTime): ReadingTime {
   return { takenAt, utcOffsetMinutes: time.utcOffsetMinutes ?? utcOffsetMinutes };
 }
 
+export function normalizeName(name: string | null): string | undefined {
+  return name?.toLowerCase().replace(/\s+/g, ' ');
+}
+
 function createPerson({ memberName, heightCm, kinscaleValues }: HistoryRow): FilePerson {
   const profile = kinscaleValues?.profile ?? null;
   // Two profiles of one family can have the same name.
-  const key = [memberName?.toLowerCase(), heightCm, profile?.birthDate].join('|');
+  const key = [normalizeName(memberName), heightCm, profile?.birthDate].join('|');
   return { key, name: memberName, heightCm, profile, rows: [] };
 }
 

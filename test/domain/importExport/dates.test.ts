@@ -1,0 +1,76 @@
+import { parseHistoryCsv } from '@/domain/importExport/parseHistoryCsv';
+
+import { parseLines, parseRow } from './parsing';
+
+const HEADER = 'Date;Weight (kg)';
+
+function toLines(dates: string[]) {
+  return [HEADER, ...dates.map((date) => `${date};80`)];
+}
+
+it.each([
+  '2025-05-17',
+  '2025/5/17',
+  '2025.05.17',
+  '20250517',
+  '17.05.2025',
+  '5/17/2025',
+  '17-May-25',
+  '17 May 2025',
+  'Saturday, May 17th, 2025',
+  '45794',
+])('reads the date %s', (text) => {
+  expect(parseRow(HEADER, `${text};80`)).toMatchObject({ localDate: '2025-05-17' });
+});
+
+it.each([
+  ['2025-05-17T21:05:10.974', '21:05:10'],
+  ['5/17/2025 9:05:10 PM', '21:05:10'],
+  ['May 17, 2025 at 12:05 am', '00:05:00'],
+  ['17/05/2025, 12:05\u202FPM', '12:05:00'],
+  ['17.05.2025 21.05', '21:05:00'],
+  ['45794.75', '18:00:00'],
+])('reads the time of %s', (text, expectedTime) => {
+  expect(parseRow(HEADER, `${text};80`)).toMatchObject({ localTime: `2025-05-17T${expectedTime}` });
+});
+
+it('keeps a non-zero UTC offset', () => {
+  expect(parseRow(HEADER, '2025-05-17T06:00:00+05:30;80')).toMatchObject({
+    utcInstant: '2025-05-17T00:30:00Z',
+    utcOffsetMinutes: 330,
+  });
+});
+
+it('asks for the order when no day exceeds 12', () => {
+  expect(parseHistoryCsv(toLines(['03/03/2025', '03/04/2025']).join('\n'))).toEqual({
+    status: 'missingOption',
+    missingOption: 'dateOrder',
+    candidates: ['dmy', 'mdy'],
+    example: '03/04/2025',
+  });
+});
+
+it('asks for the order when the rows contradict each other', () => {
+  expect(parseHistoryCsv(toLines(['17/05/2025', '05/18/2025']).join('\n'))).toMatchObject({
+    missingOption: 'dateOrder',
+  });
+});
+
+it('asks for the order when a two-digit year may come first', () => {
+  expect(parseHistoryCsv(toLines(['25-05-17', '25-05-18']).join('\n'))).toMatchObject({
+    candidates: ['dmy', 'ymd'],
+  });
+});
+
+it.each([
+  ['dmy', '2025-04-03'],
+  ['mdy', '2025-03-04'],
+] as const)('applies dateOrder %s', (dateOrder, localDate) => {
+  expect(parseRow(HEADER, '03/04/2025;80', { dateOrder })).toMatchObject({ localDate });
+});
+
+it('applies the order that one row proves to all rows', () => {
+  expect(parseLines(toLines(['03.04.25', '17.05.25'])).rows[0]).toMatchObject({
+    localDate: '2025-04-03',
+  });
+});
