@@ -3,8 +3,6 @@ import { formatNumber } from '@/domain/units/numberFormatting';
 import { clampNumber, roundHalfUp, toHundredths } from '@/domain/units/rounding';
 import type { Goal } from '@/types/goal';
 
-const MIN_DISPLAYED_REMAINDER = 0.1;
-
 export type GoalWeights = Pick<Goal, 'startKg' | 'targetKg'>;
 
 export function isLossGoal({ startKg, targetKg }: GoalWeights): boolean {
@@ -24,7 +22,7 @@ export function calculateGoalPercent(goal: GoalWeights, currentKg: number): numb
   return clampNumber(roundHalfUp(percent, 0), 0, 99);
 }
 
-/** Returns "2.4 kg to go" or "Goal reached". */
+/** Returns "2.4 kg to go", "Goal reached", or "Almost there" if the rest is too small to display. */
 export function formatRemainingWeight(
   goal: GoalWeights,
   currentKg: number,
@@ -32,6 +30,6 @@ export function formatRemainingWeight(
 ): string {
   if (meetsTarget(goal, currentKg)) return 'Goal reached';
   const change = formatter.calculateChange('weightKg', currentKg, goal.targetKg);
-  const remainder = Math.max(Math.abs(change), MIN_DISPLAYED_REMAINDER);
-  return `${formatNumber(remainder, 1)} ${formatter.getDisplayUnit('weightKg')} to go`;
+  if (change === 0) return 'Almost there';
+  return `${formatNumber(Math.abs(change), 1)} ${formatter.getDisplayUnit('weightKg')} to go`;
 }

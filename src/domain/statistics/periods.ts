@@ -52,3 +52,8 @@ export function shiftPeriod(unit: PeriodUnit, anchorDate: string, periodCount: n
 export function containsDate({ firstDate, lastDate }: DateRange, date: string): boolean {
   return firstDate <= date && date <= lastDate;
 }
+
+export function clampDate(date: string, { firstDate, lastDate }: DateRange): string {
+  if (date < firstDate) return firstDate;
+  return date > lastDate ? lastDate : date;
+}

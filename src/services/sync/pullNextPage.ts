@@ -3,6 +3,7 @@ import type { HttpClient } from '@/services/api/createHttpClient';
 import type { Database } from '@/services/database/Database';
 
 import { applyChanges } from './applyChanges';
+import { setPullIncomplete } from './incompletePull';
 import { getPullState, recordPulledPage } from './pullState';
 
 /** Commits a page together with its cursor, so that an interrupted pull resumes after it. */
@@ -15,6 +16,7 @@ export async function pullNextPage(
   await database.write(async (transaction) => {
     await applyChanges(transaction, page.items);
     await recordPulledPage(transaction, page);
+    await setPullIncomplete(transaction, page.hasMore);
   });
   return { hasMore: page.hasMore };
 }

@@ -1,0 +1,79 @@
+import Calendar from 'lucide-react-native/icons/calendar';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '@/components/common/AppText';
+import { Touchable } from '@/components/common/Touchable';
+import { Sheet } from '@/components/overlay/Sheet';
+import { formatPeriod } from '@/domain/statistics/periodText';
+import type { Period } from '@/hooks/periods/usePeriod';
+import { MIN_TOUCH_SIZE, SPACING, useTheme } from '@/theme';
+
+import { MeasurementCalendar } from './MeasurementCalendar';
+import { StepperRow } from './StepperRow';
+
+interface PeriodNavigatorProps {
+  period: Period;
+}
+
+/** The period's name, which opens a calendar, between the previous and next buttons. */
+export const PeriodNavigator = ({ period }: PeriodNavigatorProps): ReactElement => {
+  const { colors } = useTheme();
+  const [isCalendarVisible, setIsCalendarVisible] = useState(false);
+  const { unit, range, selectableRange, today } = period;
+  const title = formatPeriod(unit, range, today);
+
+  function handleSelectDate(date: string): void {
+    period.selectDate(date);
+    setIsCalendarVisible(false);
+  }
+
+  if (unit === 'all') {
+    return (
+      <View style={styles.title}>
+        <AppText variant="bodyStrong">{title}</AppText>
+      </View>
+    );
+  }
+
+  return (
+    <View>
+      <StepperRow
+        unit={unit}
+        range={range}
+        selectableRange={selectableRange}
+        onShift={period.shiftBy}
+      >
+        <Touchable
+          aria-label={`${title}, open calendar`}
+          onPress={() => setIsCalendarVisible(true)}
+          style={[styles.title, styles.shrinkable]}
+        >
+          <Calendar size={16} color={colors.text} />
+          <AppText variant="bodyStrong" align="center" style={styles.shrinkable}>
+            {title}
+          </AppText>
+        </Touchable>
+      </StepperRow>
+      <Sheet
+        title={`Choose a ${unit}`}
+        subtitle="A dot marks each day with a measurement."
+        isVisible={isCalendarVisible}
+        onClose={() => setIsCalendarVisible(false)}
+      >
+        <MeasurementCalendar period={period} onSelectDate={handleSelectDate} />
+      </Sheet>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  title: {
+    minHeight: MIN_TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+  },
+  shrinkable: { flexShrink: 1 },
+});

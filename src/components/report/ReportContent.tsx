@@ -1,0 +1,62 @@
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
+import { useEffect, useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+
+import { Card } from '@/components/common/Card';
+import { ErrorCard } from '@/components/common/ErrorCard';
+import { Skeleton } from '@/components/common/Skeleton';
+import { EmptyPeriod } from '@/components/periods/EmptyPeriod';
+import type { ReportEntry } from '@/domain/statistics/reportRows';
+import type { Period } from '@/hooks/periods/usePeriod';
+import { useReportRows } from '@/hooks/report/useReportRows';
+import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { RADIUS, SPACING } from '@/theme';
+
+import { ReportTable } from './ReportTable';
+
+const SKELETON_HEIGHT = 360;
+
+interface ReportContentProps {
+  period: Period;
+}
+
+/** The table of `period`, or its loading, error or empty state. */
+export const ReportContent = ({ period }: ReportContentProps): ReactElement => {
+  const navigation = useAppNavigation();
+  const paddingBottom = useBottomInset();
+  const { rows, isError, retryQuery } = useReportRows(period.range);
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [period.range.firstDate, period.range.lastDate]);
+
+  function handleOpenEntry(entry: ReportEntry): void {
+    if (entry.kind === 'dailyAverage') period.selectDate(entry.date, 'day');
+    else navigation.navigate('MeasurementDetail', { measurementId: entry.measurementId });
+  }
+
+  function renderState(): ReactElement {
+    if (isError) return <ErrorCard onRetry={retryQuery} />;
+    if (rows === undefined) return <Skeleton height={SKELETON_HEIGHT} borderRadius={RADIUS.card} />;
+    return (
+      <Card hasPadding={false}>
+        <EmptyPeriod icon={CalendarSearch} period={period} />
+      </Card>
+    );
+  }
+
+  if (isError || !rows?.length) {
+    return (
+      <ScrollView contentContainerStyle={[styles.state, { paddingBottom }]}>
+        {renderState()}
+      </ScrollView>
+    );
+  }
+  return <ReportTable rows={rows} onOpenEntry={handleOpenEntry} scrollViewRef={scrollViewRef} />;
+};
+
+const styles = StyleSheet.create({
+  state: { paddingHorizontal: SPACING.lg },
+});

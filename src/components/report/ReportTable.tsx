@@ -1,0 +1,114 @@
+import type { ReactElement, Ref } from 'react';
+import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+
+import { Button } from '@/components/common/Button';
+import { Touchable } from '@/components/common/Touchable';
+import type { ReportEntry, ReportRow } from '@/domain/statistics/reportRows';
+import { useTableLayout } from '@/hooks/report/useTableLayout';
+import { useVisibleRows } from '@/hooks/report/useVisibleRows';
+import { useBottomInset } from '@/hooks/useBottomInset';
+import { RADIUS, SPACING, createStylesHook } from '@/theme';
+
+import { RowLabel } from './RowLabel';
+import { RowValues } from './RowValues';
+import { TableHeader } from './TableHeader';
+import { TableLegend } from './TableLegend';
+
+interface ReportTableProps {
+  rows: ReportRow[];
+  onOpenEntry: (entry: ReportEntry) => void;
+  /** Receives the vertical scroll view. */
+  scrollViewRef: Ref<ScrollView>;
+}
+
+/**
+ * The header is outside the vertical scroll view and the labels are outside the horizontal one, so
+ * neither moves. For screen readers, each label is a button that speaks its whole row.
+ */
+export const ReportTable = ({
+  rows,
+  onOpenEntry,
+  scrollViewRef,
+}: ReportTableProps): ReactElement => {
+  const styles = useStyles();
+  const layout = useTableLayout();
+  const paddingBottom = useBottomInset();
+  const { visibleRows, hasMoreRows, showMoreRows } = useVisibleRows(rows);
+  const scrollX = useSharedValue(0);
+  const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
+  const listsMeasurements = rows[0]?.entry.kind === 'measurement';
+
+  function getRowStyle(rowIndex: number): StyleProp<ViewStyle> {
+    return [{ height: layout.rowHeight }, rowIndex > 0 && styles.separator];
+  }
+
+  return (
+    <View style={styles.table}>
+      <TableHeader
+        labelColumnTitle={listsMeasurements ? 'Time' : 'Day'}
+        layout={layout}
+        scrollX={scrollX}
+      />
+      <ScrollView ref={scrollViewRef} bounces={false} contentContainerStyle={{ paddingBottom }}>
+        <View style={styles.body}>
+          <View style={[styles.labelColumn, { width: layout.labelColumnWidth }]}>
+            {visibleRows.map((row, rowIndex) => (
+              <Touchable
+                key={rowIndex}
+                aria-label={row.spokenText}
+                accessibilityHint={listsMeasurements ? 'Opens the measurement' : 'Opens the day'}
+                onPress={() => onOpenEntry(row.entry)}
+                style={[styles.label, getRowStyle(rowIndex)]}
+              >
+                <RowLabel row={row} />
+              </Touchable>
+            ))}
+          </View>
+          <View aria-hidden style={styles.valueColumns}>
+            <Animated.ScrollView
+              horizontal
+              bounces={false}
+              overScrollMode="never"
+              onScroll={handleScroll}
+            >
+              <View>
+                {visibleRows.map((row, rowIndex) => (
+                  <Touchable
+                    key={rowIndex}
+                    tabIndex={-1}
+                    onPress={() => onOpenEntry(row.entry)}
+                    style={[styles.values, getRowStyle(rowIndex)]}
+                  >
+                    <RowValues row={row} layout={layout} />
+                  </Touchable>
+                ))}
+              </View>
+            </Animated.ScrollView>
+          </View>
+        </View>
+        {hasMoreRows ? <Button label="Show more" variant="text" onPress={showMoreRows} /> : null}
+        <TableLegend />
+      </ScrollView>
+    </View>
+  );
+};
+
+const useStyles = createStylesHook(({ colors }) => ({
+  table: { flex: 1, paddingHorizontal: SPACING.lg },
+  body: {
+    flexDirection: 'row',
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    borderBottomLeftRadius: RADIUS.card,
+    borderBottomRightRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  labelColumn: { borderRightWidth: 1, borderColor: colors.border },
+  valueColumns: { flex: 1 },
+  label: { alignItems: 'flex-start', justifyContent: 'center', paddingLeft: SPACING.md },
+  values: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.lg },
+  separator: { borderTopWidth: 1, borderColor: colors.border },
+}));

@@ -1,0 +1,42 @@
+import { memo, type ReactElement } from 'react';
+import { Text } from 'react-native';
+
+import type { BandLevel } from '@/domain/bodyComposition/getBand';
+import type { ReportRow } from '@/domain/statistics/reportRows';
+import { MAX_TABLE_FONT_SCALE, type TableLayout } from '@/hooks/report/useTableLayout';
+import { FONT_FAMILY, createStylesHook } from '@/theme';
+
+export const LEVEL_PREFIXES: Record<BandLevel, string> = { low: '↓ ', normal: '', high: '↑ ' };
+
+interface RowValuesProps {
+  row: ReportRow;
+  layout: TableLayout;
+}
+
+/** A month has about 500 cells, so each is one `Text` with precomputed styles. */
+export const RowValues = memo(function RowValues({ row, layout }: RowValuesProps): ReactElement[] {
+  const styles = useStyles();
+
+  return row.cells.map(({ metricKey, level, text }) => (
+    <Text
+      key={metricKey}
+      maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
+      style={[
+        styles.cell,
+        styles[level],
+        metricKey === 'weightKg' && styles.weight,
+        { width: layout.getColumnWidth(metricKey) },
+      ]}
+    >
+      {LEVEL_PREFIXES[level] + text}
+    </Text>
+  ));
+});
+
+const useStyles = createStylesHook(({ colors }) => ({
+  cell: { fontSize: 14, lineHeight: 18, fontVariant: ['tabular-nums'], textAlign: 'right' },
+  low: { color: colors.low, fontFamily: FONT_FAMILY.semibold },
+  normal: { color: colors.text, fontFamily: FONT_FAMILY.regular },
+  high: { color: colors.high, fontFamily: FONT_FAMILY.semibold },
+  weight: { fontFamily: FONT_FAMILY.bold },
+}));

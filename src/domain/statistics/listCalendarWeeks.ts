@@ -1,0 +1,18 @@
+import type { Day } from 'date-fns';
+
+import { getPeriodRange, type DateRange } from './periods';
+import { addCalendarDays } from './series';
+import { DAYS_PER_WEEK } from './weightTrend';
+
+/** Enough for every month, so that the calendar's height is constant. */
+const WEEK_COUNT = 6;
+
+/** Returns the `yyyy-MM-dd` dates of the weeks that cover `month`, adjacent months included. */
+export function listCalendarWeeks(month: DateRange, weekStartsOn: Day): string[][] {
+  const { firstDate } = getPeriodRange('week', month.firstDate, weekStartsOn);
+  return Array.from({ length: WEEK_COUNT }, (_week, weekIndex) =>
+    Array.from({ length: DAYS_PER_WEEK }, (_day, dayIndex) =>
+      addCalendarDays(firstDate, weekIndex * DAYS_PER_WEEK + dayIndex),
+    ),
+  );
+}

@@ -1,0 +1,28 @@
+import type { DateRange } from '@/domain/statistics/periods';
+import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
+import { useFocusedDatabaseQuery } from '@/hooks/useFocusedDatabaseQuery';
+import { listAverages } from '@/services/database/measurementAverages';
+import { getHistoryRange } from '@/services/database/measurementDates';
+import { MEASUREMENTS_TABLE } from '@/services/database/tableNames';
+
+/** Returns the dates of the selected profile's first and last measurement. */
+export function useHistoryRange(): DateRange | null {
+  const profileId = useSelectedProfile().id;
+  const { data: historyRange = null } = useFocusedDatabaseQuery({
+    queryKey: ['historyRange', profileId],
+    tableNames: [MEASUREMENTS_TABLE],
+    read: (reader) => getHistoryRange(reader, profileId),
+  });
+  return historyRange;
+}
+
+/** Returns the dates in `range` on which the selected profile has a measurement. */
+export function useMeasurementDates(range: DateRange): string[] {
+  const profileId = useSelectedProfile().id;
+  const { data: dailyWeights = [] } = useFocusedDatabaseQuery({
+    queryKey: ['dailyWeights', profileId, range],
+    tableNames: [MEASUREMENTS_TABLE],
+    read: (reader) => listAverages(reader, profileId, 'weightKg', range, 'day'),
+  });
+  return dailyWeights.map(({ date }) => date);
+}

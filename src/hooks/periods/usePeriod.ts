@@ -1,0 +1,69 @@
+import { useState } from 'react';
+
+import {
+  containsDate,
+  extendToWholeMonths,
+  getPeriodRange,
+  shiftPeriod,
+  type DateRange,
+  type PeriodUnit,
+} from '@/domain/statistics/periods';
+import { useCalendarSettings } from '@/hooks/useCalendarSettings';
+
+import { useHistoryRange } from './useMeasurementDates';
+import { useToday } from './useToday';
+
+type PeriodOption = PeriodUnit | 'all';
+
+export interface Period {
+  unit: PeriodOption;
+  range: DateRange;
+  today: string;
+  /** The dates of the selected profile's first and last measurement; null without any. */
+  historyRange: DateRange | null;
+  /** The dates that the user can navigate to. */
+  selectableRange: DateRange;
+  selectUnit(unit: PeriodOption): void;
+  /** Shows the period that contains `date`. `unit` defaults to the current one. */
+  selectDate(date: string, unit?: PeriodOption): void;
+  shiftBy(periodCount: number): void;
+}
+
+/** The period that a screen shows. The current period advances with the date; a past one stays. */
+export function usePeriod(): Period {
+  const today = useToday();
+  const { weekStartsOn } = useCalendarSettings();
+  const historyRange = useHistoryRange();
+  const [unit, setUnit] = useState<PeriodOption>('month');
+  const [pinnedDate, setPinnedDate] = useState<string | null>(null);
+
+  const anchorDate = pinnedDate ?? today;
+  const selectableRange = {
+    firstDate: historyRange && historyRange.firstDate < today ? historyRange.firstDate : today,
+    // After a flight westwards, a measurement's local date can be later than today.
+    lastDate: historyRange && historyRange.lastDate > today ? historyRange.lastDate : today,
+  };
+
+  function getRange(rangeUnit: PeriodOption, date: string): DateRange {
+    if (rangeUnit === 'all') return extendToWholeMonths(selectableRange);
+    return getPeriodRange(rangeUnit, date, weekStartsOn);
+  }
+
+  function showPeriod(nextUnit: PeriodOption, date: string): void {
+    setUnit(nextUnit);
+    setPinnedDate(containsDate(getRange(nextUnit, date), today) ? null : date);
+  }
+
+  return {
+    unit,
+    range: getRange(unit, anchorDate),
+    today,
+    historyRange,
+    selectableRange,
+    selectUnit: (nextUnit) => showPeriod(nextUnit, anchorDate),
+    selectDate: (date, nextUnit = unit) => showPeriod(nextUnit, date),
+    shiftBy(periodCount) {
+      if (unit !== 'all') showPeriod(unit, shiftPeriod(unit, anchorDate, periodCount));
+    },
+  };
+}
