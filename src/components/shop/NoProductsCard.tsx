@@ -1,0 +1,46 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
+import type { ReactElement } from 'react';
+
+import { Button } from '@/components/common/Button';
+import { ErrorCard } from '@/components/common/ErrorCard';
+import { StateCard } from '@/components/common/StateCard';
+import { ApiError } from '@/services/api/ApiError';
+
+interface NoProductsCardProps {
+  /** Null if the catalogue is empty. */
+  error: Error | null;
+  onRetry: () => void;
+}
+
+export const NoProductsCard = ({ error, onRetry }: NoProductsCardProps): ReactElement => {
+  if (error === null) {
+    return (
+      <StateCard
+        icon={ShoppingBag}
+        title="Nothing in the shop yet"
+        message="Scales and accessories will appear here. Check back soon."
+      />
+    );
+  }
+  if (error instanceof ApiError && error.code === 'network_error') {
+    return (
+      <StateCard
+        icon={CloudOff}
+        tone="high"
+        title="You’re offline"
+        message="The shop needs an internet connection. Check yours and try again."
+      >
+        <Button label="Try again" variant="secondary" icon={RotateCw} onPress={onRetry} />
+      </StateCard>
+    );
+  }
+  return (
+    <ErrorCard
+      title="The shop didn’t load"
+      message="The problem is on our side. Please try again in a moment."
+      onRetry={onRetry}
+    />
+  );
+};

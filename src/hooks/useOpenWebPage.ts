@@ -1,0 +1,11 @@
+import { showErrorToast } from '@/store/toastStore';
+
+import { useServices } from './useServices';
+
+/** Returns a function that opens `url` in the in-app browser, and shows a toast if that fails. */
+export function useOpenWebPage(): (url: string) => void {
+  const { linkOpener } = useServices();
+  return (url) => {
+    linkOpener.openWebPage(url).catch(() => showErrorToast('That page couldn’t be opened.'));
+  };
+}
