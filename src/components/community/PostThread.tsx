@@ -68,6 +68,7 @@ export const PostThread = ({
     >
       <PagedList
         ref={listRef}
+        testID="comments"
         query={comments}
         onRefresh={refreshThread}
         onContentSizeChange={handleContentSizeChange}

@@ -11,7 +11,7 @@ interface CommentSender {
 }
 
 export function createCommentSender(
-  { httpClient, createUuid }: CommunityServices,
+  { httpClient, createUuid }: Pick<CommunityServices, 'httpClient' | 'createUuid'>,
   postId: string,
 ): CommentSender {
   let attemptId: string | null = null;

@@ -1,0 +1,33 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { createMember } from '../../support/communityMembers';
+import { TestApp } from '../../support/TestApp';
+import { openTab } from '../../support/userActions';
+
+/** `daniel` is the app's own account on a second client; `maya` is another member. */
+export async function createCommunityFixture() {
+  const app = new TestApp();
+  return {
+    app,
+    daniel: await createMember(app.api, 'Daniel'),
+    maya: await createMember(app.api, 'Maya'),
+  };
+}
+
+export async function openCommunity(app: TestApp) {
+  await app.launchSignedIn();
+  await openTab('Community');
+}
+
+export async function restartInCommunity(app: TestApp) {
+  await app.restart();
+  await openTab('Community');
+}
+
+export function expectTextToDisappear(text: string) {
+  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
+}
+
+export function listTexts(pattern: RegExp) {
+  return screen.getAllByText(pattern).map((element) => element.props.children);
+}

@@ -1,0 +1,184 @@
+import { act, screen, waitFor } from '@testing-library/react-native';
+
+import type { HttpClient } from '@/services/api/createHttpClient';
+import { listPosts } from '@/services/api/posts';
+
+import type { TestApp } from '../../support/TestApp';
+import { enterText, pressButton } from '../../support/userActions';
+import {
+  createCommunityFixture,
+  expectTextToDisappear,
+  openCommunity,
+  restartInCommunity,
+} from './communityFixture';
+
+let app: TestApp;
+let daniel: HttpClient;
+
+beforeEach(async () => {
+  ({ app, daniel } = await createCommunityFixture());
+  await openCommunity(app);
+  await pressButton('New post');
+  await screen.findByLabelText('Your story');
+});
+
+async function fillDraft(text = 'First run') {
+  await enterText('Your story', text);
+  await pressButton('Gallery');
+  await screen.findByText('1 of 4 photos');
+}
+
+async function publishAndWaitForFeed() {
+  await pressButton('Publish');
+  await screen.findByLabelText('Options for Daniel’s post');
+}
+
+async function restartInComposer() {
+  await restartInCommunity(app);
+  await pressButton('New post');
+}
+
+it('shows the published post in the feed, with emoji and HTML as text', async () => {
+  await fillDraft('<b>First run</b> 🎉');
+
+  await publishAndWaitForFeed();
+
+  expect(screen.getByText('<b>First run</b> 🎉')).toBeOnTheScreen();
+});
+
+it('starts empty after a post is published', async () => {
+  await fillDraft();
+  await publishAndWaitForFeed();
+
+  await pressButton('New post');
+
+  expect(await screen.findByLabelText('Your story')).toHaveDisplayValue('');
+  expect(screen.queryByLabelText('Remove photo 1')).toBeNull();
+});
+
+it('explains what the community sees only before the first post', async () => {
+  await screen.findByText('What the community sees');
+  await fillDraft();
+  await publishAndWaitForFeed();
+
+  await pressButton('New post');
+
+  await screen.findByText('Visible to all members');
+  expect(screen.queryByText('What the community sees')).toBeNull();
+});
+
+it('requires a photo and text', async () => {
+  await pressButton('Publish');
+
+  expect(await screen.findByText('Add at least one photo.')).toBeOnTheScreen();
+  expect(screen.getByText('Write a few words to go with your photos.')).toBeOnTheScreen();
+});
+
+it('counts an emoji as one character', async () => {
+  await enterText('Your story', 'Go 🎉');
+
+  expect(screen.getByText('4 / 1000')).toBeOnTheScreen();
+});
+
+it('refuses text beyond 1,000 characters', async () => {
+  await fillDraft('a'.repeat(1002));
+
+  await pressButton('Publish');
+
+  expect(await screen.findByText('Shorten this by 2 characters.')).toBeOnTheScreen();
+  expect(app.api.requests.map(({ endpoint }) => endpoint)).not.toContain('POST /posts');
+});
+
+it('accepts at most four photos', async () => {
+  await fillDraft();
+  app.services.photoPicker.selectedPhotos = ['MQ==', 'Mg==', 'Mw==', 'NA=='];
+
+  await pressButton('Gallery');
+
+  expect(await screen.findByText('4 of 4 photos')).toBeOnTheScreen();
+  expect(screen.queryByText('Gallery')).toBeNull();
+});
+
+it('removes a photo', async () => {
+  await fillDraft();
+
+  await pressButton('Remove photo 1');
+
+  await expectTextToDisappear('1 of 4 photos');
+});
+
+it('offers only the gallery after the camera is denied', async () => {
+  app.services.photoPicker.deniedSources.add('camera');
+
+  await pressButton('Camera');
+
+  await expectTextToDisappear('Camera');
+  expect(screen.getByText('Gallery')).toBeOnTheScreen();
+});
+
+it('restores the draft after a restart', async () => {
+  await fillDraft();
+
+  await restartInComposer();
+
+  expect(await screen.findByLabelText('Your story')).toHaveDisplayValue('First run');
+  expect(screen.getByText('1 of 4 photos')).toBeOnTheScreen();
+});
+
+it('recovers the photo when the app is destroyed while the camera is open', async () => {
+  const pickPhotos = jest
+    .spyOn(app.services.photoPicker, 'pickPhotos')
+    .mockResolvedValue({ status: 'cancelled' });
+  await pressButton('Camera');
+  await waitFor(() => expect(pickPhotos).toHaveBeenCalled());
+  app.services.photoPicker.pendingPhotos = ['cGhvdG8='];
+
+  await restartInComposer();
+
+  expect(await screen.findByText('1 of 4 photos')).toBeOnTheScreen();
+});
+
+it('continues the upload after the screen is closed', async () => {
+  await fillDraft();
+  const pausedRequest = app.api.pauseNextRequest('POST /posts');
+  await pressButton('Publish');
+  await screen.findByRole('progressbar', { name: 'Upload progress' });
+  await pressButton('Back');
+
+  await act(async () => (await pausedRequest)());
+
+  expect(await screen.findByText('First run')).toBeOnTheScreen();
+});
+
+it('tells a suspended account why it cannot publish', async () => {
+  app.api.suspendAccount(app.email);
+  await fillDraft();
+
+  await pressButton('Publish');
+
+  expect(await screen.findByText(/Your account is suspended from posting/)).toBeOnTheScreen();
+});
+
+it('publishes once when a lost response is retried after a restart', async () => {
+  await fillDraft();
+  app.api.dropNextResponse('POST /posts');
+  await pressButton('Publish');
+  await screen.findByText(/Your draft is saved/);
+  await restartInComposer();
+  await screen.findByText('Your earlier try got through');
+
+  await publishAndWaitForFeed();
+
+  expect((await listPosts(daniel)).items).toMatchObject([{ text: 'First run' }]);
+  expect(screen.getAllByText('First run')).toHaveLength(1);
+});
+
+it('discards the draft after a confirmation', async () => {
+  await fillDraft();
+
+  await pressButton('Discard draft');
+  await pressButton('Discard');
+
+  await pressButton('New post');
+  expect(await screen.findByLabelText('Your story')).toHaveDisplayValue('');
+});

@@ -1,0 +1,248 @@
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { RefreshControl } from 'react-native';
+
+import { blockAccount } from '@/services/api/blocks';
+import type { HttpClient } from '@/services/api/createHttpClient';
+import { deletePost, getPost } from '@/services/api/posts';
+import type { Post } from '@/services/community/types';
+
+import { addPost } from '../../support/communityMembers';
+import type { TestApp } from '../../support/TestApp';
+import { openTab, pressButton, selectOption } from '../../support/userActions';
+import {
+  createCommunityFixture,
+  expectTextToDisappear,
+  listTexts,
+  openCommunity,
+  restartInCommunity,
+} from './communityFixture';
+
+let app: TestApp;
+let daniel: HttpClient;
+let maya: HttpClient;
+
+beforeEach(async () => {
+  ({ app, daniel, maya } = await createCommunityFixture());
+});
+
+it('invites the first post when the feed is empty', async () => {
+  await openCommunity(app);
+
+  expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
+});
+
+it('loads on a retry after the first request failed', async () => {
+  await addPost(maya, 'Sunrise hike');
+  app.api.failNextRequest('GET /posts');
+  await openCommunity(app);
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Sunrise hike')).toBeOnTheScreen();
+});
+
+it('neither skips nor repeats a post when one is published between two pages', async () => {
+  const expectedIds: string[] = [];
+  for (let index = 0; index < 25; index++)
+    expectedIds.unshift((await addPost(maya, `Walk ${index}`)).id);
+  await openCommunity(app);
+  await screen.findByText('Walk 24');
+  await addPost(maya, 'Walk 25');
+
+  await fireEventAsync(screen.getByTestId('feed'), 'endReached');
+
+  await waitFor(() =>
+    expect(screen.getByTestId('feed').props.data.map(({ id }) => id)).toEqual(expectedIds),
+  );
+});
+
+it('collapses a long post until it is tapped', async () => {
+  const { text } = await addPost(maya, 'Step by step.'.repeat(30));
+  await openCommunity(app);
+  expect(await screen.findByText(text)).toHaveProp('numberOfLines', 4);
+
+  await pressButton(/Read more/);
+
+  expect(screen.getByText(text).props.numberOfLines).toBeUndefined();
+});
+
+it('aligns right-to-left text to the right', async () => {
+  await addPost(maya, 'مشيت اليوم');
+  await openCommunity(app);
+
+  expect(await screen.findByText('مشيت اليوم')).toHaveStyle({ textAlign: 'right' });
+});
+
+it('shows an author’s posts again after unblocking', async () => {
+  const post = await addPost(maya, 'Sunrise hike');
+  await blockAccount(daniel, post.authorAccountId);
+  await app.launchSignedIn();
+  await openTab('Me');
+  await pressButton(/Account/);
+  await pressButton(/^Blocked/);
+
+  await pressButton('Unblock Maya');
+  await screen.findByText('You haven’t blocked anyone');
+  await pressButton('Back');
+  await pressButton('Back');
+  await openTab('Community');
+
+  expect(await screen.findByText('Sunrise hike')).toBeOnTheScreen();
+});
+
+describe('with a post by another member', () => {
+  let post: Post;
+
+  beforeEach(async () => {
+    post = await addPost(maya, 'Sunrise hike', 2);
+    await openCommunity(app);
+    await screen.findByText('Sunrise hike');
+  });
+
+  function listLikeMethods() {
+    return app.api.requests
+      .filter(({ endpoint }) => endpoint.endsWith('/like'))
+      .map(({ endpoint }) => endpoint.split(' ')[0]);
+  }
+
+  it('requests photos with the bearer token', () => {
+    expect(screen.UNSAFE_getAllByType(Image).map(({ props }) => props.source)).toContainEqual({
+      uri: `https://api.kinscale.test${post.photos[0]}`,
+      headers: { Authorization: `Bearer ${app.session.token}` },
+      cacheKey: post.photos[0],
+    });
+  });
+
+  it('puts a new post first after a pull to refresh', async () => {
+    await addPost(maya, 'Evening hike');
+
+    await fireEventAsync(screen.getByTestId('feed').findByType(RefreshControl), 'refresh');
+
+    await waitFor(() => expect(listTexts(/hike$/)).toEqual(['Evening hike', 'Sunrise hike']));
+  });
+
+  it('refreshes when the tab regains focus', async () => {
+    await openTab('Me');
+    await deletePost(maya, post.id);
+
+    await openTab('Community');
+
+    expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
+  });
+
+  it('shows a like before the server responds', async () => {
+    const pausedRequest = app.api.pauseNextRequest(`POST /posts/${post.id}/like`);
+
+    await pressButton('Like, 0 likes');
+
+    expect(await screen.findByLabelText('Unlike, 1 like')).toBeOnTheScreen();
+    await act(async () => (await pausedRequest)());
+  });
+
+  it('rolls back a like that fails', async () => {
+    app.api.failNextRequest(`POST /posts/${post.id}/like`);
+
+    await pressButton('Like, 0 likes');
+
+    await screen.findByText('Something went wrong. Please try again.');
+    expect(await screen.findByLabelText('Like, 0 likes')).toBeOnTheScreen();
+  });
+
+  it('ends in the state of the last tap when the first request is slow', async () => {
+    const pausedRequest = app.api.pauseNextRequest(`POST /posts/${post.id}/like`);
+    await pressButton('Like, 0 likes');
+    await pressButton('Unlike, 1 like');
+
+    await act(async () => (await pausedRequest)());
+
+    await waitFor(() => expect(listLikeMethods()).toEqual(['POST', 'DELETE']));
+    expect(await getPost(daniel, post.id)).toMatchObject({ isLiked: false, likeCount: 0 });
+    expect(await screen.findByLabelText('Like, 0 likes')).toBeOnTheScreen();
+  });
+
+  it('removes a deleted post when it is liked', async () => {
+    await deletePost(maya, post.id);
+
+    await pressButton('Like, 0 likes');
+
+    await expectTextToDisappear('Sunrise hike');
+  });
+
+  it('sends a report with its reason and removes the post', async () => {
+    await pressButton('Options for Maya’s post');
+    await pressButton('Report post');
+    await selectOption('Harmful health advice');
+
+    await pressButton('Send report');
+
+    await expectTextToDisappear('Sunrise hike');
+    expect(app.api.requests).toContainEqual(
+      expect.objectContaining({
+        endpoint: `POST /posts/${post.id}/report`,
+        body: { reason: 'harmful_advice' },
+      }),
+    );
+  });
+
+  it('offers neither editing nor deletion', async () => {
+    await pressButton('Options for Maya’s post');
+
+    await screen.findByText('Report post');
+    expect(screen.queryByText(/(Edit|Delete) post/)).toBeNull();
+  });
+
+  describe('after a restart without a connection', () => {
+    async function restartOffline() {
+      app.api.setOffline(true);
+      await restartInCommunity(app);
+      await screen.findByText('Offline');
+    }
+
+    it('shows the stored page read-only', async () => {
+      await restartOffline();
+
+      expect(await screen.findByText('Sunrise hike')).toBeOnTheScreen();
+      expect(screen.getByLabelText('Like, 0 likes')).toBeDisabled();
+      expect(screen.getByLabelText('Options for Maya’s post')).toBeDisabled();
+      expect(screen.getByLabelText('New post')).toBeDisabled();
+    });
+
+    it('shows an earlier like', async () => {
+      await pressButton('Like, 0 likes');
+      await screen.findByLabelText('Unlike, 1 like');
+
+      await restartOffline();
+
+      expect(await screen.findByLabelText('Unlike, 1 like')).toBeOnTheScreen();
+    });
+
+    it('does not show the posts of a blocked author', async () => {
+      await pressButton('Options for Maya’s post');
+      await pressButton('Block Maya');
+      await pressButton('Block');
+      await screen.findByText('Maya is blocked');
+
+      await restartOffline();
+
+      expect(screen.queryByText('Sunrise hike')).toBeNull();
+    });
+
+    it('opens a stored post', async () => {
+      await restartOffline();
+
+      await pressButton('Sunrise hike');
+
+      expect(await screen.findByText('Showing the saved post.')).toBeOnTheScreen();
+    });
+  });
+
+  it('leaves the offline state when the connection returns', async () => {
+    await app.setOffline(true);
+    await screen.findByText('Offline');
+
+    await app.setOffline(false);
+
+    await expectTextToDisappear('Offline');
+  });
+});
