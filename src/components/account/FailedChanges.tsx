@@ -22,7 +22,6 @@ export const FailedChanges = (): ReactElement => {
 
   return (
     <>
-      <SyncFailureNotice syncError={latestErrorCode} onRetry={() => retry.mutate()} />
       {profiles.length + measurements.length > 0 ? (
         <ListGroup>
           {profiles.map(({ id, name }) => (
@@ -42,6 +41,7 @@ export const FailedChanges = (): ReactElement => {
           ))}
         </ListGroup>
       ) : null}
+      <SyncFailureNotice syncError={latestErrorCode} onRetry={() => retry.mutate()} />
     </>
   );
 };

@@ -36,8 +36,7 @@ export const FamilyScreen = ({ navigation }: StackScreenProps<'Family'>): ReactE
       }
     >
       <AppText color="textSecondary">
-        Everyone just steps on. Kinscale recognises each person by their weight, and asks when it
-        isn’t sure.
+        Kinscale recognises each person by their weight, and asks when it isn’t sure.
       </AppText>
       {isPending
         ? profiles.map(({ id }) => <Skeleton key={id} height={118} borderRadius={RADIUS.card} />)

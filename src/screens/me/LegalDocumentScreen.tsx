@@ -16,7 +16,8 @@ export const LegalDocumentScreen = ({ route }: StackScreenProps<'LegalDocument'>
 
   return (
     <Screen header={<ScreenHeader title={title} />} contentStyle={styles.content}>
-      <Card>
+      {/* Focusable, so that a hardware keyboard can scroll the text. */}
+      <Card tabIndex={0}>
         <AppText variant="row">{summary}</AppText>
       </Card>
       {sections.map(({ heading, paragraphs }) => (

@@ -11,10 +11,10 @@ import Weight from 'lucide-react-native/icons/weight';
 import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/common/ListGroup';
-import { ListRow } from '@/components/common/ListRow';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { OwnerCard } from '@/components/me/OwnerCard';
+import { SettingRow } from '@/components/me/SettingRow';
 import { APPEARANCE_LABELS, HEIGHT_UNIT_SYMBOLS } from '@/constants/settingOptions';
 import { useAccountSettingLabels } from '@/hooks/me/useAccountSettingLabels';
 import { useProfiles } from '@/hooks/profiles/useProfiles';
@@ -32,25 +32,25 @@ export const MeScreen = (): ReactElement => {
     <Screen header={<TabHeader title="Me" />}>
       <OwnerCard onPress={() => navigate('Account')} />
       <ListGroup>
-        <ListRow
+        <SettingRow
           icon={Users}
           title="Family"
           value={`${profileCount} of ${MAX_PROFILE_COUNT}`}
           onPress={() => navigate('Family')}
         />
-        <ListRow
+        <SettingRow
           icon={Weight}
           title="My Scale"
           value={labels.scale}
           onPress={() => navigate('MyScale')}
         />
-        <ListRow
+        <SettingRow
           icon={Bell}
           title="Notifications"
           value={labels.notifications}
           onPress={() => navigate('Notifications')}
         />
-        <ListRow
+        <SettingRow
           icon={HeartPulse}
           title="Linked Apps"
           value={labels.linkedApps}
@@ -58,28 +58,28 @@ export const MeScreen = (): ReactElement => {
         />
       </ListGroup>
       <ListGroup>
-        <ListRow
+        <SettingRow
           icon={Ruler}
           title="Units"
           value={`${weightUnit}, ${HEIGHT_UNIT_SYMBOLS[heightUnit]}`}
           onPress={() => navigate('Units')}
         />
-        <ListRow
+        <SettingRow
           icon={SunMoon}
           title="Appearance"
           value={APPEARANCE_LABELS[appearance]}
           onPress={() => navigate('Appearance')}
         />
-        <ListRow
+        <SettingRow
           icon={ArrowDownUp}
           title="Import and export"
           onPress={() => navigate('ImportExport')}
         />
       </ListGroup>
       <ListGroup>
-        <ListRow icon={ShoppingBag} title="Shop" onPress={() => navigate('Shop')} />
-        <ListRow icon={BookOpen} title="Sources" onPress={() => navigate('Sources')} />
-        <ListRow icon={Info} title="About" onPress={() => navigate('About')} />
+        <SettingRow icon={ShoppingBag} title="Shop" onPress={() => navigate('Shop')} />
+        <SettingRow icon={BookOpen} title="Sources" onPress={() => navigate('Sources')} />
+        <SettingRow icon={Info} title="About" onPress={() => navigate('About')} />
       </ListGroup>
     </Screen>
   );
