@@ -1,3 +1,12 @@
+import type { ReactElement } from 'react';
+
+import { HealthStoreControls } from './HealthStoreControls';
+import { NotificationControls } from './NotificationControls';
 import type { SectionProps } from './SectionProps';
 
-export const IntegrationsSection = (_props: SectionProps): null => null;
+export const IntegrationsSection = ({ controls }: SectionProps): ReactElement => (
+  <>
+    <NotificationControls controls={controls} />
+    <HealthStoreControls controls={controls} />
+  </>
+);

@@ -1,1 +1,10 @@
-export const NotificationHandler = (): null => null;
+import { useNotificationTaps } from '@/hooks/notifications/useNotificationTaps';
+import { usePushRegistration } from '@/hooks/notifications/usePushRegistration';
+import { useReminderSchedule } from '@/hooks/notifications/useReminderSchedule';
+
+export const NotificationHandler = (): null => {
+  useReminderSchedule();
+  usePushRegistration();
+  useNotificationTaps();
+  return null;
+};

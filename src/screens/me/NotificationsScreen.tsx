@@ -1,8 +1,40 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { ErrorCard } from '@/components/common/ErrorCard';
+import { Notice } from '@/components/common/Notice';
+import { Skeleton } from '@/components/common/Skeleton';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { NotificationPermissionCard } from '@/components/notifications/NotificationPermissionCard';
+import { NotificationSwitches } from '@/components/notifications/NotificationSwitches';
+import { useNotificationPrefs } from '@/hooks/notifications/useNotificationPrefs';
+import { useSyncStore } from '@/store/syncStore';
+import { RADIUS, SPACING } from '@/theme';
 
-export const NotificationsScreen = (): ReactElement => (
-  <Screen header={<ScreenHeader title="Notifications" />} />
-);
+export const NotificationsScreen = (): ReactElement => {
+  const prefsQuery = useNotificationPrefs();
+  const isServerReachable = useSyncStore((state) => state.isServerReachable);
+
+  return (
+    <Screen header={<ScreenHeader title="Notifications" />} contentStyle={styles.content}>
+      {isServerReachable ? null : (
+        <Notice
+          icon={CloudOff}
+          tone="high"
+          title="Offline"
+          message="The reminder works without a connection. Other changes apply once you’re back online."
+        />
+      )}
+      <NotificationPermissionCard />
+      {prefsQuery.isPending ? <Skeleton height={240} borderRadius={RADIUS.card} /> : null}
+      {prefsQuery.isError ? <ErrorCard onRetry={() => void prefsQuery.refetch()} /> : null}
+      {prefsQuery.isSuccess ? <NotificationSwitches prefs={prefsQuery.data} /> : null}
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.xl },
+});

@@ -3,6 +3,7 @@ import { CREATE_OUTBOX } from './002-create-outbox';
 import { CREATE_HEALTH_DATA } from './003-create-health-data';
 import { CREATE_ACCOUNT_SETTINGS } from './004-create-account-settings';
 import { CREATE_PULL_STATE } from './005-create-pull-state';
+import { CREATE_HEALTH_STORE } from './006-create-health-store';
 
 // Append only: each file records how many migrations of its list it has applied.
 
@@ -14,4 +15,5 @@ export const ACCOUNT_MIGRATIONS = [
   CREATE_HEALTH_DATA,
   CREATE_ACCOUNT_SETTINGS,
   CREATE_PULL_STATE,
+  CREATE_HEALTH_STORE,
 ];

@@ -1,5 +1,7 @@
 import type { HealthSink } from '@/services/device/HealthSink';
 
+import { HealthKitSink } from './HealthKitSink';
+
 export function createHealthSink(): HealthSink {
-  return {};
+  return new HealthKitSink();
 }
