@@ -1,5 +1,6 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { ScaleIllustration } from '@/components/brand/ScaleIllustration';
 import { Button } from '@/components/common/Button';
@@ -7,13 +8,17 @@ import { StateCard } from '@/components/common/StateCard';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useWeighInStore } from '@/store/weighInStore';
 
+// In a shorter window, the illustration pushes the instruction below the tab bar.
+const MIN_ILLUSTRATED_WINDOW_HEIGHT = 720;
+
 export const FirstMeasurementCard = (): ReactElement => {
   const navigation = useAppNavigation();
+  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
   const isPaired = useWeighInStore((state) => state.offlineCause !== 'notPaired');
 
   return (
     <StateCard
-      illustration={<ScaleIllustration size={isPaired ? 148 : 104} />}
+      illustration={hasIllustration ? <ScaleIllustration size={112} /> : null}
       title="Step on the scale to take your first measurement."
       message={
         isPaired

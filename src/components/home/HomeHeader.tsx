@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
@@ -13,18 +13,28 @@ import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { SPACING, useTheme } from '@/theme';
 
+// The header width, at the default text size, below which "Good afternoon" is truncated.
+const MIN_GREETING_WIDTH = 320;
+
 export const HomeHeader = (): ReactElement => {
   const navigation = useAppNavigation();
   const { colors } = useTheme();
   const profile = useSelectedProfile();
-  const greeting = getGreeting(useCurrentTime());
+  const now = useCurrentTime();
+  const { fontScale } = useWindowDimensions();
+  const [isNarrow, setIsNarrow] = useState(false);
 
   return (
-    <View style={styles.header}>
+    <View
+      onLayout={({ nativeEvent }) =>
+        setIsNarrow(nativeEvent.layout.width < MIN_GREETING_WIDTH * fontScale)
+      }
+      style={styles.header}
+    >
       <ProfileSwitcher style={styles.flexible}>
         <View style={styles.flexible}>
           <AppText variant="caption" color="textMuted" numberOfLines={1}>
-            {greeting}
+            {isNarrow ? 'Hello' : getGreeting(now)}
           </AppText>
           <View style={styles.nameRow}>
             <AppText variant="section" numberOfLines={1} style={styles.name}>

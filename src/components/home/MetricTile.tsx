@@ -62,10 +62,12 @@ export const MetricTile = ({ metricKey, value, band, onPress }: MetricTileProps)
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1 },
-  card: { flexGrow: 1, justifyContent: 'space-between', gap: SPACING.xs, padding: SPACING.md },
+  card: { flexGrow: 1, justifyContent: 'space-between', gap: 2, padding: SPACING.md },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   label: { flex: 1 },
   result: {
+    minHeight: 33,
+    marginTop: 2,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'baseline',

@@ -1,9 +1,8 @@
 import Footprints from 'lucide-react-native/icons/footprints';
 import type { ReactElement } from 'react';
 
-import { DIAL_CARD_HEIGHT } from '@/components/brand/DialCard';
+import { DialCard } from '@/components/brand/DialCard';
 import { Badge } from '@/components/common/Badge';
-import { Skeleton } from '@/components/common/Skeleton';
 import { SyncBadge } from '@/components/common/SyncBadge';
 import { Touchable } from '@/components/common/Touchable';
 import { TrendBadge } from '@/components/stats/TrendBadge';
@@ -11,26 +10,24 @@ import type { MeasurementComparison } from '@/hooks/measurements/useMeasurementC
 import { useTimePhrases } from '@/hooks/measurements/useTimePhrases';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { selectIsWeighInActive, useWeighInStore } from '@/store/weighInStore';
-import { RADIUS } from '@/theme';
 
 import { DialFace } from './DialFace';
 import { LiveDial } from './LiveDial';
 import { WeightChangeBadge } from './WeightChangeBadge';
 
 interface WeightDialProps {
-  /** Null if the selected profile has no measurement. */
-  comparison: MeasurementComparison | null;
-  isLoading: boolean;
+  /** Null if the selected profile has no measurement, and undefined until that is known. */
+  comparison: MeasurementComparison | null | undefined;
 }
 
 /** Shows the weigh-in in progress, or else the latest measurement. */
-export const WeightDial = ({ comparison, isLoading }: WeightDialProps): ReactElement => {
+export const WeightDial = ({ comparison }: WeightDialProps): ReactElement => {
   const navigation = useAppNavigation();
   const timePhrases = useTimePhrases();
   const isWeighInActive = useWeighInStore(selectIsWeighInActive);
 
   if (isWeighInActive) return <LiveDial />;
-  if (isLoading) return <Skeleton height={DIAL_CARD_HEIGHT} borderRadius={RADIUS.sheet} />;
+  if (comparison === undefined) return <DialCard position={null}>{null}</DialCard>;
   if (comparison === null) {
     return (
       <DialFace

@@ -51,23 +51,21 @@ export const MetricRow = ({
     >
       <View style={styles.summary}>
         <IconTile icon={METRIC_ICONS[metricKey]} />
-        <View style={styles.content}>
-          <View style={styles.name}>
-            <AppText variant="bodyStrong">{label}</AppText>
-            {changeText ? (
-              <AppText variant="caption" color="textMuted">
-                {changeText}
-              </AppText>
-            ) : null}
-          </View>
-          <View style={styles.result}>
-            <Quantity
-              parts={formatter.getQuantityParts(metricKey, value)}
-              variant="section"
-              color={value === null ? 'textMuted' : 'text'}
-            />
-            {band ? <Badge label={BAND_LABELS[band.level]} tone={band.level} /> : null}
-          </View>
+        <View style={styles.name}>
+          <AppText variant="bodyStrong">{label}</AppText>
+          {changeText ? (
+            <AppText variant="caption" color="textMuted">
+              {changeText}
+            </AppText>
+          ) : null}
+        </View>
+        <View style={styles.result}>
+          <Quantity
+            parts={formatter.getQuantityParts(metricKey, value)}
+            variant="section"
+            color={value === null ? 'textMuted' : 'text'}
+          />
+          {band ? <Badge label={BAND_LABELS[band.level]} tone={band.level} /> : null}
         </View>
       </View>
       {band ? <MetricRange metricKey={metricKey} value={value} band={band} /> : null}
@@ -78,13 +76,14 @@ export const MetricRow = ({
 const styles = StyleSheet.create({
   row: { gap: 6, paddingVertical: 10 },
   summary: { flexDirection: 'row', alignItems: 'center', gap: 10 },
-  content: {
+  name: { maxWidth: '52%' },
+  // Wraps the badge below the value on a narrow screen.
+  result: {
     flex: 1,
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    columnGap: SPACING.xs,
+    justifyContent: 'flex-end',
+    columnGap: SPACING.sm,
   },
-  name: { flexGrow: 1 },
-  result: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm, marginLeft: 'auto' },
 });

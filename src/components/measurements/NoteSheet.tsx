@@ -12,6 +12,8 @@ import { SAVE_FAILED_MESSAGE, useDatabaseMutation } from '@/hooks/useDatabaseMut
 import { setMeasurementNote } from '@/services/database/measurements';
 import type { Measurement } from '@/types/measurement';
 
+export const NOTE_PLACEHOLDER = 'After a run, before breakfast…';
+
 const resolver = zodResolver(z.object({ note: noteSchema }));
 
 interface NoteSheetProps {
@@ -39,7 +41,7 @@ export const NoteSheet = ({ measurement, onClose }: NoteSheetProps): ReactElemen
     >
       <TextField
         label="Note"
-        placeholder="After a run, before breakfast…"
+        placeholder={NOTE_PLACEHOLDER}
         autoFocus
         multiline
         value={field.value}

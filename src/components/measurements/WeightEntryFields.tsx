@@ -15,6 +15,8 @@ import { useUnitFormatter } from '@/hooks/useUnitFormatter';
 import { SPACING } from '@/theme';
 import type { Profile } from '@/types/profile';
 
+import { NOTE_PLACEHOLDER } from './NoteSheet';
+
 interface WeightEntryFieldsProps {
   control: WeightEntryControl;
   profile: Profile;
@@ -71,7 +73,10 @@ export const WeightEntryFields = ({
       </View>
       <TextField
         label="Note (optional)"
+        placeholder={NOTE_PLACEHOLDER}
         multiline
+        // iOS scrolls a focused multiline input above the keyboard only if it cannot scroll itself.
+        scrollEnabled={false}
         value={note.field.value}
         onChangeText={note.field.onChange}
         error={note.fieldState.error?.message}

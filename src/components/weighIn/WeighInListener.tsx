@@ -20,10 +20,10 @@ export const WeighInListener = (): ReactElement => {
   const assignment = useWeighInStore(selectChooserAssignment);
   const [measurementToMove, setMeasurementToMove] = useState<Measurement | null>(null);
 
-  useWeighInController((measurement) => {
-    const profile = profiles.find(({ id }) => id === measurement.profileId);
-    selectProfile(measurement.profileId);
-    if (profile && profiles.length > 1) {
+  useWeighInController((measurement, profile) => {
+    const hasOtherProfiles = profiles.some(({ id }) => id !== profile.id);
+    selectProfile(profile.id);
+    if (hasOtherProfiles) {
       showToast(`Saved to ${profile.name}`, {
         label: 'Change',
         onPress: () => setMeasurementToMove(measurement),

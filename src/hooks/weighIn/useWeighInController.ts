@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent } from 'react';
+import { useEffectEvent, useLayoutEffect } from 'react';
 
 import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
 import { useServices } from '@/hooks/useServices';
@@ -8,27 +8,31 @@ import { WeighInController } from '@/services/weighIn/WeighInController';
 import { showErrorToast } from '@/store/toastStore';
 import { openChooser, useWeighInStore } from '@/store/weighInStore';
 import type { Measurement } from '@/types/measurement';
+import type { Profile } from '@/types/profile';
 
 const WRITE_FAILED_MESSAGE = 'Kinscale can’t save right now and keeps trying. Is your phone full?';
 
 /** Runs the session's `WeighInController` and publishes its state in `useWeighInStore`. */
-export function useWeighInController(onMeasurementSaved: (measurement: Measurement) => void): void {
+export function useWeighInController(
+  onMeasurementSaved: (measurement: Measurement, profile: Profile) => void,
+): void {
   const { database } = useSession();
   const { scaleLink, createUuid } = useServices();
   const selectedProfile = useSelectedProfile();
   const getSelectedProfileId = useEffectEvent(() => selectedProfile.id);
   const handleMeasurementSaved = useEffectEvent(onMeasurementSaved);
 
-  useEffect(() => {
+  // A layout effect, so that listening starts before the screens' queries occupy the database.
+  useLayoutEffect(() => {
     const controller = new WeighInController({
       database,
       scaleLink,
       createUuid,
       getSelectedProfileId: () => getSelectedProfileId(),
       onStateChange: (state) => useWeighInStore.setState(state),
-      onMeasurementSaved: (measurement) => {
+      onMeasurementSaved: (measurement, profile) => {
         playHaptic('success');
-        handleMeasurementSaved(measurement);
+        handleMeasurementSaved(measurement, profile);
       },
       onReadingUnassigned: (readingId) => {
         playHaptic('success');

@@ -29,7 +29,7 @@ export const HomeScreen = (): ReactElement => {
 
   return (
     <Screen header={<HomeHeader />} scrollViewRef={scrollViewRef}>
-      <WeightDial comparison={comparison ?? null} isLoading={isPending} />
+      <WeightDial comparison={comparison} />
       <OfferedReadingCard />
       <UnassignedReadingsCard />
       <OfflineBanner />

@@ -1,3 +1,4 @@
+import { hasLoad } from '@/domain/scale/frameRules';
 import type { ScaleFrame } from '@/types/scale';
 
 import { RestartableTimer } from './RestartableTimer';
@@ -19,7 +20,7 @@ export class LiveStateTracker {
 
   /** `isNewWeighIn` is true for the first stable frame of a weigh-in. */
   handleFrame(frame: ScaleFrame, isNewWeighIn: boolean): void {
-    if (isNewWeighIn || (!frame.stable && !frame.isLoadRemoved)) this.setWeight(frame);
+    if (isNewWeighIn || (!frame.stable && hasLoad(frame))) this.setWeight(frame);
     else if (this.hasUnstableWeight) this.clearWeight();
 
     if (!frame.isImpedancePending) this.setMeasuring(false);

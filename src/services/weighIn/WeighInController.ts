@@ -11,6 +11,7 @@ import {
 import { assignReading, deleteUnassignedReading } from '@/services/database/unassignedReadings';
 import type { ScaleLink } from '@/services/device/ScaleLink';
 import type { Measurement } from '@/types/measurement';
+import type { Profile } from '@/types/profile';
 import type { Unsubscribe } from '@/types/subscription';
 
 import { loadDetectionState } from './detectionHistory';
@@ -32,8 +33,8 @@ interface WeighInControllerOptions {
   getSelectedProfileId(): string | null;
   /** Receives every state that follows `INITIAL_WEIGH_IN_STATE`. */
   onStateChange(state: WeighInState): void;
-  /** `assignedBy` is `user` after `assignReading`, and `matching` otherwise. */
-  onMeasurementSaved(measurement: Measurement, assignedBy: 'matching' | 'user'): void;
+  /** Follows profile matching and `assignReading`. */
+  onMeasurementSaved(measurement: Measurement, profile: Profile): void;
   /** A new reading needs the chooser. It is already in `pendingAssignments`. */
   onReadingUnassigned(readingId: string): void;
   /** A database operation failed. It is retried until it succeeds. */
@@ -76,10 +77,11 @@ export class WeighInController {
     this.writeQueue.enqueue(
       async (transaction) => {
         const profile = await getProfile(transaction, profileId);
-        return profile && assignReading(transaction, readingId, profile);
+        const measurement = profile && (await assignReading(transaction, readingId, profile));
+        return { measurement, profile };
       },
-      (measurement) => {
-        if (measurement) this.options.onMeasurementSaved(measurement, 'user');
+      ({ measurement, profile }) => {
+        if (measurement && profile) this.options.onMeasurementSaved(measurement, profile);
       },
     );
   }
@@ -136,7 +138,7 @@ export class WeighInController {
 
   private reportOutcome(outcome: SaveOutcome): void {
     if (outcome.type === 'matched') {
-      this.options.onMeasurementSaved(outcome.measurement, 'matching');
+      this.options.onMeasurementSaved(outcome.measurement, outcome.profile);
     } else if (outcome.type === 'unassigned') {
       this.refreshAssignments(() => this.options.onReadingUnassigned(outcome.readingId));
     }

@@ -9,9 +9,10 @@ import {
   insertUnassignedReading,
 } from '@/services/database/unassignedReadings';
 import type { Measurement, Reading } from '@/types/measurement';
+import type { Profile } from '@/types/profile';
 
 export type SaveOutcome =
-  | { type: 'matched'; measurement: Measurement }
+  | { type: 'matched'; measurement: Measurement; profile: Profile }
   | { type: 'unassigned'; readingId: string }
   | { type: 'alreadyKnown' };
 
@@ -45,5 +46,5 @@ export async function saveReading(
 
   const measurement = createMeasurement(reading, profile);
   await insertMeasurement(transaction, measurement);
-  return { type: 'matched', measurement };
+  return { type: 'matched', measurement, profile };
 }

@@ -112,3 +112,10 @@ describe('composition measurement', () => {
     expect(fixture.getState().isMeasuringComposition).toBe(false);
   });
 });
+
+it('shows no live weight for an awake scale without a load', async () => {
+  const fixture = await createFixture();
+  await fixture.emitFrame({ weightKg: 0, stable: false, impedanceOhm: null });
+
+  expect(fixture.getState().liveWeightKg).toBeNull();
+});

@@ -64,7 +64,7 @@ describe('a reading that matches two profiles', () => {
 
     expect(fixture.onMeasurementSaved).toHaveBeenCalledWith(
       expect.objectContaining({ id: readingId, profileId: lighter.id }),
-      'user',
+      expect.objectContaining({ id: lighter.id }),
     );
     expect(fixture.getState().pendingAssignments).toEqual([]);
   });

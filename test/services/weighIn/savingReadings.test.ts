@@ -38,7 +38,7 @@ it('saves the weight before the impedance arrives', async () => {
 
   expect(fixture.onMeasurementSaved).toHaveBeenCalledWith(
     expect.objectContaining({ weightKg: 72.4, impedanceOhm: null }),
-    'matching',
+    expect.objectContaining({ isOwner: true }),
   );
 });
 
