@@ -4,7 +4,6 @@ import Copy from 'lucide-react-native/icons/copy';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 
-import { AppText } from '@/components/common/AppText';
 import { ListGroup } from '@/components/common/ListGroup';
 import { Notice } from '@/components/common/Notice';
 import type { PreparedHistory } from '@/domain/importExport/prepareHistory';
@@ -12,6 +11,7 @@ import type { PlanSummary } from '@/domain/importExport/summarizePlan';
 import { formatCount } from '@/domain/units/numberFormatting';
 
 import { CountRow } from './CountRow';
+import { HeaderReportText } from './HeaderReportText';
 import { OmittedRowCount } from './OmittedRowCount';
 import { PreviewChartCard } from './PreviewChartCard';
 
@@ -49,10 +49,6 @@ export const PreviewSummary = ({ history, summary }: PreviewSummaryProps): React
     {summary.profilePreviews.map((preview, index) => (
       <PreviewChartCard key={index} {...preview} />
     ))}
-    {history.ignoredHeaders.length > 0 ? (
-      <AppText variant="caption" color="textMuted">
-        {`Columns not imported: ${history.ignoredHeaders.join(', ')}. BMI comes from the profile’s height.`}
-      </AppText>
-    ) : null}
+    <HeaderReportText {...history.headerReport} />
   </>
 );

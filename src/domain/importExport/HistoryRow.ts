@@ -62,13 +62,20 @@ export interface SkippedRow {
   cell?: { header: string; text: string };
 }
 
+/** The headers of the columns whose treatment the user should know about. */
+export interface HeaderReport {
+  ignored: string[];
+  /** Body components without a declared unit. */
+  readAsPercent: string[];
+  readInWeightUnit: string[];
+}
+
 export interface ParsedHistory {
   status: 'parsed';
   /** In file order. */
   rows: HistoryRow[];
   skippedRows: SkippedRow[];
-  /** The headers of the columns that are not imported. */
-  ignoredHeaders: string[];
+  headerReport: HeaderReport;
 }
 
 /** `example` is a cell that cannot be read without `missingOption`. */

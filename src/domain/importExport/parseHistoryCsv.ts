@@ -38,7 +38,7 @@ function* readRows(
       skippedRows.push(error.skippedRow);
     }
   });
-  return { status: 'parsed', rows, skippedRows, ignoredHeaders: layout.columns.ignoredHeaders };
+  return { status: 'parsed', rows, skippedRows, headerReport: layout.columns.headerReport };
 }
 
 export function* parseHistoryCsvInSteps(

@@ -4,7 +4,7 @@ import { parseISO } from 'date-fns/parseISO';
 import { toReadingTime, type ReadingTime } from '@/domain/time/localTime';
 import type { ProfileInput } from '@/types/profile';
 
-import type { HistoryRow, ParsedHistory, RowTime, SkippedRow } from './HistoryRow';
+import type { HeaderReport, HistoryRow, ParsedHistory, RowTime, SkippedRow } from './HistoryRow';
 import { forEachInSteps, type Steps } from './steps';
 
 export interface TimedRow extends ReadingTime {
@@ -27,7 +27,7 @@ export interface PreparedHistory {
   people: FilePerson[];
   /** In file order. */
   skippedRows: SkippedRow[];
-  ignoredHeaders: string[];
+  headerReport: HeaderReport;
 }
 
 /** Where the file states no UTC offset, uses the phone's offset on the row's own date. */
@@ -65,13 +65,14 @@ export function* prepareHistory(history: ParsedHistory, now: Date): Steps<Prepar
     const newPerson = createPerson(row);
     const person = peopleByKey.get(newPerson.key) ?? newPerson;
     peopleByKey.set(person.key, person);
-    person.rows.push({ row, takenAt, utcOffsetMinutes });
+    // The server requires whole minutes, which a few historical offsets are not.
+    person.rows.push({ row, takenAt, utcOffsetMinutes: Math.round(utcOffsetMinutes) });
   });
 
   return {
     status: 'prepared',
     people: [...peopleByKey.values()].sort((a, b) => b.rows.length - a.rows.length),
     skippedRows: skippedRows.sort((a, b) => a.lineNumber - b.lineNumber),
-    ignoredHeaders: history.ignoredHeaders,
+    headerReport: history.headerReport,
   };
 }

@@ -29,13 +29,13 @@ it('reads the Unix timestamp of Mi Fit', () => {
 });
 
 it('ignores a vendor’s total muscle and visceral rating', () => {
-  const { rows, ignoredHeaders } = parseLines([
+  const { rows, headerReport } = parseLines([
     `timestamp,${ZEPP_COLUMNS}`,
     `1747464543,${ZEPP_VALUES}`,
   ]);
 
   expect(rows[0]).toMatchObject({ musclePct: null, muscleKg: null });
-  expect(ignoredHeaders).toEqual(['bmi', 'metabolism', 'muscleRate', 'visceralFat']);
+  expect(headerReport.ignored).toEqual(['bmi', 'metabolism', 'muscleRate', 'visceralFat']);
 });
 
 it('reads openScale 2 as kilograms, with zero as not measured', () => {
@@ -57,6 +57,15 @@ it('asks for the unit of openScale 3', () => {
     status: 'missingOption',
     missingOption: 'massUnit',
     example: '81.2',
+  });
+});
+
+it('reports how it reads the columns of openScale 3 that have no unit', () => {
+  const lines = ['DATE,BODY_FAT,BONE,WATER,WEIGHT', '2025-05-17,20.5,3.3,54.5,81.2'];
+
+  expect(parseLines(lines, { massUnit: 'kg' }).headerReport).toMatchObject({
+    readAsPercent: ['BODY_FAT', 'WATER'],
+    readInWeightUnit: ['BONE'],
   });
 });
 

@@ -1,5 +1,6 @@
 import Papa from 'papaparse';
 
+import { parseHeader } from './columnAliases';
 import { mapColumns, type ColumnMap } from './mapColumns';
 import { parseUnit, type Unit } from './quantities';
 
@@ -20,6 +21,35 @@ export interface Layout {
   bodyLineNumber: number;
 }
 
+interface LeadingRecord {
+  cells: string[];
+  endOffset: number;
+}
+
+function readLeadingRecord(text: string, delimiter: string): LeadingRecord {
+  const { data, meta } = Papa.parse<string[]>(text, {
+    delimiter,
+    newline: '\n',
+    preview: 1,
+    // In fast mode, `meta.cursor` lies one row past the preview.
+    fastMode: false,
+  });
+  return { cells: data[0] ?? [], endOffset: meta.cursor };
+}
+
+/** Merges a second row that holds nothing but units into the headers. */
+function readHeaders(text: string, delimiter: string): LeadingRecord {
+  const first = readLeadingRecord(text, delimiter);
+  const second = readLeadingRecord(text.slice(first.endOffset), delimiter);
+  const parts = second.cells.map(parseHeader);
+  const isUnitRow = parts.every(({ name }) => name === '') && parts.some(({ unit }) => unit);
+  if (!isUnitRow) return first;
+  return {
+    cells: first.cells.map((cell, index) => `${cell} ${second.cells[index] ?? ''}`),
+    endOffset: first.endOffset + second.endOffset,
+  };
+}
+
 /** Finds the first line that names a date and a weight under some delimiter. Lines end in LF. */
 export function findLayout(text: string): Layout | null {
   let lineOffset = 0;
@@ -27,23 +57,16 @@ export function findLayout(text: string): Layout | null {
     // Longer than `line`, because a quoted header can contain a line break.
     const candidateText = text.slice(lineOffset, lineOffset + MAX_HEADER_LENGTH);
     for (const delimiter of DELIMITERS) {
-      const { data, meta } = Papa.parse<string[]>(candidateText, {
-        delimiter,
-        newline: '\n',
-        preview: 1,
-        // In fast mode, `meta.cursor` lies one row past the preview.
-        fastMode: false,
-      });
-      const headers = data[0] ?? [];
-      const columns = mapColumns(headers);
+      const headers = readHeaders(candidateText, delimiter);
+      const columns = mapColumns(headers.cells);
       if (columns === null) continue;
 
       const declaredUnit = UNIT_DECLARATION.exec(text.slice(0, lineOffset))?.[1] ?? '';
-      const bodyOffset = lineOffset + meta.cursor;
+      const bodyOffset = lineOffset + headers.endOffset;
       return {
         delimiter,
         columns,
-        columnCount: headers.length,
+        columnCount: headers.cells.length,
         defaultUnit: columns.isAlwaysKg ? 'kg' : parseUnit(declaredUnit),
         bodyOffset,
         bodyLineNumber: text.slice(0, bodyOffset).split('\n').length,

@@ -1,3 +1,4 @@
+import type { HeaderReport } from '../HistoryRow';
 import { COLUMN_ALIASES, parseHeader, type Column, type ColumnRole } from './columnAliases';
 import { KINSCALE_FIELDS, KINSCALE_HEADERS, type KinscaleField } from './kinscaleHeaders';
 
@@ -30,7 +31,7 @@ export interface ColumnMap {
   isAlwaysKg: boolean;
   /** True if two columns claim to be the weight in the same unit. */
   isAmbiguous: boolean;
-  ignoredHeaders: string[];
+  headerReport: HeaderReport;
 }
 
 function findColumns(columns: Column[], role: ColumnRole): Column[] {
@@ -58,6 +59,10 @@ function findKinscaleColumns(columns: Column[]): KinscaleColumns | null {
   return kinscaleColumns.scaleId && kinscaleColumns.timeZone ? kinscaleColumns : null;
 }
 
+function listUnitlessHeaders(columns: (Column | undefined)[]): string[] {
+  return columns.flatMap((column) => (column?.unit === null ? [column.header] : []));
+}
+
 /** Returns null unless `headers` name a date and a weight. */
 export function mapColumns(headers: readonly string[]): ColumnMap | null {
   const columns = headers.map((header, index) => ({
@@ -77,6 +82,7 @@ export function mapColumns(headers: readonly string[]): ColumnMap | null {
 
   const isZeppFile = findByName('fatrate') !== undefined;
   const isOpenScale2File = date.name === 'datetime' && ['lbm', 'lbw'].some(findByName);
+  const isAlwaysKg = isZeppFile || isOpenScale2File;
   const kinscale = findKinscaleColumns(columns);
   const singleColumns = {
     date,
@@ -95,9 +101,12 @@ export function mapColumns(headers: readonly string[]): ColumnMap | null {
     bone: findComponentColumns(columns, 'bone'),
     skeletalMuscle: findComponentColumns(columns, 'skeletalMuscle'),
   };
+  const percentageColumns = Object.values(components).map(({ percentage }) => percentage);
+  const massColumns = Object.values(components).map(({ mass }) => mass);
   const usedColumns = [
     ...Object.values(singleColumns),
-    ...Object.values(components).flatMap(({ percentage, mass }) => [percentage, mass]),
+    ...percentageColumns,
+    ...massColumns,
     ...Object.values(kinscale ?? {}),
   ];
 
@@ -105,10 +114,14 @@ export function mapColumns(headers: readonly string[]): ColumnMap | null {
     ...singleColumns,
     ...components,
     kinscale,
-    isAlwaysKg: isZeppFile || isOpenScale2File,
+    isAlwaysKg,
     isAmbiguous: weights.filter(({ unit }) => unit === weight.unit).length > 1,
-    ignoredHeaders: columns
-      .filter((column) => column.header !== '' && !usedColumns.includes(column))
-      .map(({ header }) => header),
+    headerReport: {
+      ignored: columns
+        .filter((column) => column.header !== '' && !usedColumns.includes(column))
+        .map(({ header }) => header),
+      readAsPercent: isAlwaysKg ? [] : listUnitlessHeaders(percentageColumns),
+      readInWeightUnit: isAlwaysKg ? [] : listUnitlessHeaders(massColumns),
+    },
   };
 }

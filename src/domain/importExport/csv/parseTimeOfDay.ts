@@ -1,5 +1,6 @@
+import { secondsInDay } from 'date-fns/constants';
+
 const MAX_UTC_OFFSET_MINUTES = 18 * 60;
-export const SECONDS_PER_DAY = 86_400;
 
 /** Hour, minute, second, AM or PM, and the remaining text. A fraction of a second is dropped. */
 const CLOCK_TIME =
@@ -38,7 +39,7 @@ export function parseUtcOffset(text: string): number | null {
 /** Parses "21:05", "9:05:00 PM" or "06:41:12.000Z". Returns null for an invalid time. */
 export function parseTimeOfDay(text: string): TimeOfDay | null {
   if (DAY_FRACTION.test(text)) {
-    const secondOfDay = Math.round(Number(text.replace(',', '.')) * SECONDS_PER_DAY);
+    const secondOfDay = Math.round(Number(text.replace(',', '.')) * secondsInDay);
     return { secondOfDay, utcOffsetMinutes: null };
   }
 

@@ -1,14 +1,15 @@
 import { z } from 'zod';
 
-import { INDEX_KEYS, METRICS } from '@/constants/metrics';
+import { METRICS } from '@/constants/metrics';
 import { countCodePoints } from '@/domain/text/countCodePoints';
-import type { BodyIndices, IndexKey } from '@/types/measurement';
+import type { IndexKey } from '@/types/measurement';
 import type { ProfileInput } from '@/types/profile';
 
 import type { DateOrder, KinscaleValues } from '../HistoryRow';
 import { getCell, getRawCell, UnreadableRowError, validateText } from './cells';
 import { removeFormulaGuard } from './formulaGuard';
 import type { KinscaleColumns } from './mapColumns';
+import { expandNumericDate } from './numericDates';
 import { parseCalendarDate } from './parseCalendarDate';
 import { parseQuantity, removeThousandsSeparator } from './quantities';
 import type { CsvRecord } from './readRecords';
@@ -26,11 +27,9 @@ const profileSchema = z.object({
   photoThumb: z.null(),
 });
 
-function readNumber(
-  record: CsvRecord,
-  columns: KinscaleColumns,
-  key: IndexKey | 'impedanceOhm',
-): number | null {
+type NumericField = IndexKey | 'impedanceOhm';
+
+function readNumber(record: CsvRecord, columns: KinscaleColumns, key: NumericField): number | null {
   const text = getCell(record, columns[key]);
   if (text === '') return null;
   const unit = key === 'impedanceOhm' ? 'ohm' : METRICS[key].unit;
@@ -50,7 +49,7 @@ function readProfile(
   const result = profileSchema.safeParse({
     name: removeFormulaGuard(getRawCell(record, columns.name)),
     sex: getCell(record, columns.sex).toLowerCase(),
-    birthDate: parseCalendarDate(getCell(record, columns.birthDate), dateOrder),
+    birthDate: parseCalendarDate(expandNumericDate(getCell(record, columns.birthDate)), dateOrder),
     heightCm: parseQuantity(getCell(record, columns.heightCm))?.value,
     activity: getCell(record, columns.activity).toLowerCase(),
     photoThumb: null,
@@ -64,12 +63,26 @@ export function readKinscaleValues(
   columns: KinscaleColumns,
   dateOrder: DateOrder | null,
 ): KinscaleValues {
-  const indexEntries = INDEX_KEYS.map((key) => [key, readNumber(record, columns, key)]);
+  const readValue = (key: NumericField): number | null => readNumber(record, columns, key);
   const scaleId = removeFormulaGuard(getCell(record, columns.scaleId));
   return {
     measurement: {
-      ...(Object.fromEntries(indexEntries) as BodyIndices),
-      impedanceOhm: readNumber(record, columns, 'impedanceOhm'),
+      bmi: readValue('bmi'),
+      fatPct: readValue('fatPct'),
+      musclePct: readValue('musclePct'),
+      waterPct: readValue('waterPct'),
+      boneKg: readValue('boneKg'),
+      visceralFat: readValue('visceralFat'),
+      bmrKcal: readValue('bmrKcal'),
+      proteinPct: readValue('proteinPct'),
+      subcutaneousFatPct: readValue('subcutaneousFatPct'),
+      metabolicAge: readValue('metabolicAge'),
+      fatMassKg: readValue('fatMassKg'),
+      muscleKg: readValue('muscleKg'),
+      waterKg: readValue('waterKg'),
+      leanMassKg: readValue('leanMassKg'),
+      proteinKg: readValue('proteinKg'),
+      impedanceOhm: readValue('impedanceOhm'),
       scaleId: validateText(scaleId, MAX_SCALE_ID_LENGTH, record, columns.scaleId),
     },
     profile: readProfile(record, columns, dateOrder),

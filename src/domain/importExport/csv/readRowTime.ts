@@ -3,35 +3,14 @@ import { millisecondsInMinute, millisecondsInSecond } from 'date-fns/constants';
 import type { DateOrder, RowTime } from '../HistoryRow';
 import { getCell, UnreadableRowError } from './cells';
 import type { ColumnMap } from './mapColumns';
+import { expandNumericDate, formatEpochMs } from './numericDates';
 import { parseCalendarDate } from './parseCalendarDate';
-import { parseTimeOfDay, parseUtcOffset, SECONDS_PER_DAY, splitDateTime } from './parseTimeOfDay';
+import { parseTimeOfDay, parseUtcOffset, splitDateTime } from './parseTimeOfDay';
 import type { CsvRecord } from './readRecords';
 
 // The server accepts the years 1970 to 2100; a day's margin covers every time zone.
 const MIN_DATE = '1970-01-02';
 const MAX_DATE = '2100-12-30';
-
-const UNIX_SECONDS = /^\d{9,10}([.,]\d+)?$/;
-const UNIX_MILLISECONDS = /^\d{13}$/;
-/** A spreadsheet's unformatted date: days since 1899-12-30, here from 1982 to 2064. */
-const SERIAL_DATE = /^[345]\d{4}([.,]\d+)?$/;
-const SERIAL_DATE_OF_UNIX_EPOCH = 25_569;
-
-/** Returns `yyyy-MM-ddTHH:mm:ss` in UTC. */
-function formatEpochMs(epochMs: number): string {
-  return new Date(epochMs).toISOString().slice(0, 'yyyy-MM-ddTHH:mm:ss'.length);
-}
-
-/** Converts a Unix timestamp or a serial date to ISO 8601. Returns any other `text` unchanged. */
-function expandNumericDate(text: string): string {
-  const value = Number(text.replace(',', '.'));
-  if (UNIX_SECONDS.test(text)) return `${formatEpochMs(value * millisecondsInSecond)}Z`;
-  if (UNIX_MILLISECONDS.test(text)) return `${formatEpochMs(value)}Z`;
-  if (!SERIAL_DATE.test(text)) return text;
-  const epochSeconds = Math.round((value - SERIAL_DATE_OF_UNIX_EPOCH) * SECONDS_PER_DAY);
-  const dateTime = formatEpochMs(epochSeconds * millisecondsInSecond);
-  return Number.isInteger(value) ? splitDateTime(dateTime).dateText : dateTime;
-}
 
 function readZoneOffset(record: CsvRecord, { timeZone }: ColumnMap): number | null {
   const text = getCell(record, timeZone);

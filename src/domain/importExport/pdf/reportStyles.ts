@@ -3,7 +3,13 @@ import { LIGHT_COLORS as colors } from '@/theme/colors';
 import { PAGE_LAYOUT } from './pageLayout';
 
 export const REPORT_STYLES = `
-  @page { size: A4; margin: ${PAGE_LAYOUT.margin}pt; }
+  @page {
+    size: A4; margin: ${PAGE_LAYOUT.margin}pt;
+    @bottom-right {
+      content: 'Page ' counter(page) ' of ' counter(pages);
+      font: 10px sans-serif; color: ${colors.textMuted};
+    }
+  }
   * { box-sizing: border-box; margin: 0; }
   body {
     font: 11px/1.4 Inter, -apple-system, Roboto, Helvetica, Arial, sans-serif;

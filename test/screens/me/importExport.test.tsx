@@ -1,0 +1,147 @@
+import { screen, waitFor } from '@testing-library/react-native';
+
+import { toReadingTime } from '@/domain/time/localTime';
+import type { Profile } from '@/types/profile';
+
+import { FAMILY_CSV, WITHINGS_POUNDS_CSV } from '../../support/historyFiles';
+import { TestApp } from '../../support/TestApp';
+import { fillProfileForm, openTab, pressButton, selectOption } from '../../support/userActions';
+
+let app: TestApp;
+let owner: Profile;
+
+beforeEach(() => {
+  app = new TestApp();
+  owner = app.addProfile({ name: 'Alex' });
+});
+
+async function openImportExport() {
+  await app.launchSignedIn();
+  await openTab('Me');
+  await pressButton(/^Import and export/);
+}
+
+async function chooseFile(text: string, name = 'weight.csv') {
+  app.services.fileService.setPickedText(text, { name });
+  await openImportExport();
+  await pressButton('Import history');
+  await pressButton('Choose a file');
+}
+
+async function confirmImport() {
+  await pressButton(/^Import \d/);
+  await screen.findByText(/ added$/);
+  await app.syncNow();
+  return app.serverAccount.listRows('measurement');
+}
+
+async function waitForSharedFile() {
+  const { sharedFiles } = app.services.fileService;
+  await waitFor(() => expect(sharedFiles).toHaveLength(1));
+  return sharedFiles[0];
+}
+
+it('imports with the unit and date order that the user chooses', async () => {
+  await chooseFile('Date,Weight\n03/04/2025 12:00Z,160');
+
+  await selectOption(/^Pounds/);
+  await pressButton('Continue');
+  await selectOption(/^Month first/);
+  await pressButton('Continue');
+
+  expect(await confirmImport()).toMatchObject([
+    { takenAt: '2025-03-04T12:00:00.000Z', weightKg: 72.57 },
+  ]);
+});
+
+it('lists an unreadable row with its line and reason', async () => {
+  await chooseFile('Date,Weight (kg)\n2025-02-28,80\n2025-02-30,80');
+
+  await pressButton(/^Unreadable/);
+
+  expect(await screen.findByText('Line 3')).toBeOnTheScreen();
+  expect(screen.getByText('“2025-02-30” isn’t a date that Kinscale can read.')).toBeOnTheScreen();
+});
+
+it('disables the import until every person has a target', async () => {
+  await chooseFile(FAMILY_CSV);
+  await screen.findByText('Duplicates');
+
+  expect(screen.getByRole('button', { name: 'Import' })).toBeDisabled();
+});
+
+it('imports a person into a profile that is added from the preview', async () => {
+  await chooseFile(FAMILY_CSV);
+
+  await pressButton(/^Mum/);
+  await pressButton('Add a profile');
+  await fillProfileForm({ name: 'Mum' });
+  await pressButton('Save');
+  const measurements = await confirmImport();
+
+  const mum = app.serverAccount.listRows('profile').find(({ name }) => name === 'Mum');
+  expect(measurements.filter(({ profileId }) => profileId === mum.id)).toMatchObject([
+    { weightKg: 61.2 },
+  ]);
+});
+
+it('does not reach a goal with an imported weight', async () => {
+  app.addGoal(owner, { targetKg: 70 });
+  await chooseFile('Date,Weight (kg)\n2026-02-01,69');
+
+  await confirmImport();
+
+  expect(app.serverAccount.listRows('goal')).toMatchObject([{ reachedAt: null }]);
+});
+
+it('writes no imported weight to a linked health store', async () => {
+  app.serverAccount.saveRow('healthLink', app.serverAccount.id, {
+    enabled: true,
+    lastWrittenAt: null,
+  });
+  app.services.healthSink.store.setState({ status: 'granted' });
+  await chooseFile(`Date,Weight (kg)\n${new Date(Date.now() + 600_000).toISOString()},69`);
+
+  await confirmImport();
+
+  expect(app.services.healthSink.store.getState().samples).toEqual([]);
+});
+
+it('says what to do with a workbook', async () => {
+  await chooseFile('', 'weight.xlsx');
+
+  expect(await screen.findByText('Save this workbook as CSV first')).toBeOnTheScreen();
+});
+
+it('exports the whole family to one CSV', async () => {
+  app.addMeasurement(owner);
+  app.addMeasurement(app.addProfile({ name: 'Priya' }));
+  await openImportExport();
+
+  await pressButton(/^Profile/);
+  await selectOption('Whole family');
+  await pressButton(/^CSV file/);
+
+  expect((await waitForSharedFile()).content).toMatch(/\nAlex,.*\r\nPriya,/);
+});
+
+it('shows an error when sharing fails', async () => {
+  app.addMeasurement(owner);
+  jest.spyOn(app.services.fileService, 'sharePdf').mockRejectedValue(new Error('Disk full'));
+  await openImportExport();
+
+  await pressButton(/^PDF report/);
+
+  expect(await screen.findByText(/The file couldn’t be shared/)).toBeOnTheScreen();
+});
+
+it('shares the period of Report as a PDF', async () => {
+  app.addMeasurement(owner, toReadingTime(new Date()));
+  await app.launchSignedIn();
+  await openTab('Report');
+
+  await pressButton('Share report');
+  await pressButton(/^PDF report/);
+
+  expect((await waitForSharedFile()).content).toContain('72.4 kg');
+});
