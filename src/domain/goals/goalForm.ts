@@ -1,5 +1,6 @@
 import { z } from 'zod';
 
+import { MAX_WEIGHT_KG, MIN_WEIGHT_KG } from '@/domain/scale/frameRules';
 import type { UnitFormatter } from '@/domain/units/createUnitFormatter';
 import {
   EMPTY_QUANTITY_INPUT,
@@ -11,9 +12,7 @@ import { clampNumber } from '@/domain/units/rounding';
 import type { Goal } from '@/types/goal';
 import type { WeightUnit } from '@/types/preferences';
 
-const MIN_START_KG = 3;
 export const MIN_TARGET_KG = 30;
-export const MAX_GOAL_KG = 250;
 
 export interface GoalFormValues {
   /** Used only while the profile has no measurement. */
@@ -54,8 +53,9 @@ export function createGoalFormSchema({
   }
 
   function createWeightSchema(minimumKg: number): z.ZodType<number, QuantityInput> {
-    const error = `Enter a weight between ${formatter.formatWeight(minimumKg)} and ${formatter.formatWeight(MAX_GOAL_KG)}.`;
-    const clampWeight = (weightKg: number): number => clampNumber(weightKg, minimumKg, MAX_GOAL_KG);
+    const error = `Enter a weight between ${formatter.formatWeight(minimumKg)} and ${formatter.formatWeight(MAX_WEIGHT_KG)}.`;
+    const clampWeight = (weightKg: number): number =>
+      clampNumber(weightKg, minimumKg, MAX_WEIGHT_KG);
     return z
       .custom<QuantityInput>()
       .transform((input) => parseWeightInput(input, formatter.weightUnit))
@@ -78,7 +78,7 @@ export function createGoalFormSchema({
     .object({
       start:
         latestWeightKg === null
-          ? createWeightSchema(MIN_START_KG)
+          ? createWeightSchema(MIN_WEIGHT_KG)
           : z.custom<QuantityInput>().transform(() => latestWeightKg),
       target: createWeightSchema(MIN_TARGET_KG),
       targetDate: z

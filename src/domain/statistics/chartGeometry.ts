@@ -1,3 +1,4 @@
+import { KG_PER_POUND } from '@/domain/units/conversion';
 import type { UnitFormatter } from '@/domain/units/createUnitFormatter';
 import type { MetricKey } from '@/types/measurement';
 
@@ -72,11 +73,11 @@ export function createChartGeometry(
   { plot, formatter, goalKg = null, uses24HourClock = true }: ChartOptions,
 ): ChartGeometry {
   const { metricKey, range, bucketSize } = series;
-  const toDisplayValue = (value: number): number => formatter.toDisplayValue(metricKey, value);
-  const values = [...series.points, ...series.trendPoints].map(({ value }) =>
-    toDisplayValue(value),
-  );
-  const goalValue = goalKg === null ? null : toDisplayValue(goalKg);
+  // Not `formatter.toDisplayValue`: its rounding would add steps to the trend line.
+  const toDisplayUnit = (value: number): number =>
+    formatter.getDisplayUnit(metricKey) === 'lb' ? value / KG_PER_POUND : value;
+  const values = [...series.points, ...series.trendPoints].map(({ value }) => toDisplayUnit(value));
+  const goalValue = goalKg === null ? null : toDisplayUnit(goalKg);
   const valueAxis = createValueAxis(values, goalValue, metricKey, formatter);
   const timeAxis = createTimeAxis(range, bucketSize, uses24HourClock);
 
@@ -93,7 +94,7 @@ export function createChartGeometry(
   const toChartPoint = (point: SeriesPoint): ChartPoint => ({
     ...point,
     x: toX(toEpochDay(point.date)),
-    y: toY(toDisplayValue(point.value)),
+    y: toY(toDisplayUnit(point.value)),
   });
   const getGoalY = (value: number): number =>
     ({ above: plot.top, inside: toY(value), below: plot.bottom })[position];

@@ -12,7 +12,7 @@ const MAX_INTERVAL_COUNT = 5;
 const PADDING_RATIO = 0.12;
 /** The axis spans at least this share of the values, so that noise does not fill the chart. */
 const MIN_SPAN_RATIO = 0.025;
-const MIN_SPAN_RESOLUTION_STEPS = 4;
+const MIN_SPAN_RESOLUTION_STEPS = 8;
 /** A goal further from the values than this many spans would flatten the line. */
 const MAX_GOAL_DISTANCE_SPANS = 2;
 

@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 
+import type { UnitFormatter } from '@/domain/units/createUnitFormatter';
 import { clampNumber } from '@/domain/units/rounding';
 import { useUnitFormatter } from '@/hooks/useUnitFormatter';
 import type { MetricKey } from '@/types/measurement';
@@ -8,9 +9,11 @@ import type { MetricKey } from '@/types/measurement';
 export const MAX_TABLE_FONT_SCALE = 1.4;
 
 const ROW_HEIGHT = 44;
-const LABEL_COLUMN_WIDTH = 92;
-const VALUE_COLUMN_WIDTH = 66;
-const WEIGHT_COLUMN_WIDTHS = { kg: 68, lb: 74, st: 122 };
+const LABEL_COLUMN_WIDTH = 88;
+const THREE_DIGIT_COLUMN_WIDTH = 58;
+const FOUR_DIGIT_COLUMN_WIDTH = 68;
+const FOUR_DIGIT_UNITS = ['lb', 'kcal'];
+const WEIGHT_COLUMN_WIDTHS = { kg: 66, lb: 70, st: 122 };
 
 export interface TableLayout {
   rowHeight: number;
@@ -18,18 +21,24 @@ export interface TableLayout {
   getColumnWidth(metricKey: MetricKey): number;
 }
 
+function getUnscaledColumnWidth(metricKey: MetricKey, formatter: UnitFormatter): number {
+  if (metricKey === 'weightKg') return WEIGHT_COLUMN_WIDTHS[formatter.weightUnit];
+  return FOUR_DIGIT_UNITS.includes(formatter.getDisplayUnit(metricKey))
+    ? FOUR_DIGIT_COLUMN_WIDTH
+    : THREE_DIGIT_COLUMN_WIDTH;
+}
+
 /** Cell sizes are explicit, because the header, the labels and the values are separate views. */
 export function useTableLayout(): TableLayout {
-  const { weightUnit } = useUnitFormatter();
+  const formatter = useUnitFormatter();
   const scale = clampNumber(useWindowDimensions().fontScale, 1, MAX_TABLE_FONT_SCALE);
 
   return useMemo(
     () => ({
       rowHeight: Math.round(ROW_HEIGHT * scale),
       labelColumnWidth: LABEL_COLUMN_WIDTH * scale,
-      getColumnWidth: (metricKey) =>
-        (metricKey === 'weightKg' ? WEIGHT_COLUMN_WIDTHS[weightUnit] : VALUE_COLUMN_WIDTH) * scale,
+      getColumnWidth: (metricKey) => getUnscaledColumnWidth(metricKey, formatter) * scale,
     }),
-    [scale, weightUnit],
+    [scale, formatter],
   );
 }

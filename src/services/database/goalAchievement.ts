@@ -24,7 +24,7 @@ export async function findReachedAt(reader: SqlReader, goal: Goal): Promise<stri
     `SELECT taken_at AS takenAt FROM measurements
      WHERE profile_id = ? AND taken_at > ? AND weight_kg ${isLossGoal(goal) ? '<=' : '>='} ?
        AND source != 'import'
-       AND id NOT IN (SELECT row_id FROM outbox WHERE error_code IS NOT NULL)
+       AND NOT EXISTS (SELECT 1 FROM outbox WHERE row_id = id AND error_code IS NOT NULL)
      ORDER BY taken_at LIMIT 1`,
     [goal.profileId, goal.createdAt, goal.targetKg],
   );

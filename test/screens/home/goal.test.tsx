@@ -1,0 +1,133 @@
+import { screen } from '@testing-library/react-native';
+
+import { addWeeklyLoss, addWeight, app, daniel, setWeightUnit } from '../../support/historyFixture';
+import { enterText, pressButton } from '../../support/userActions';
+import { emitWeighIn, launchHome } from './homeActions';
+
+async function openGoal() {
+  await launchHome(app);
+  await pressButton(/^(Set a goal|Goal \d)/);
+}
+
+async function submitTarget(text: string) {
+  await enterText('Target weight (kg)', text);
+  await pressButton('Save goal');
+}
+
+async function syncGoals() {
+  await app.syncNow();
+  return app.serverAccount.listRows('goal');
+}
+
+it('shows 50% on Home after a reading halfway to the target', async () => {
+  addWeight('2026-05-01T07:00', 80);
+  await openGoal();
+  await submitTarget('70');
+  await screen.findByText('0%');
+  await pressButton('Back');
+
+  await emitWeighIn(app, 75);
+  await pressButton(/^80.0 kg/);
+
+  expect(await screen.findByText('50% · goal 70.0 kg')).toBeOnTheScreen();
+});
+
+it('asks for the start weight of a profile without a measurement', async () => {
+  await openGoal();
+
+  await enterText('Current weight (kg)', '58');
+  await submitTarget('64');
+  await screen.findByText('0%');
+
+  expect(await syncGoals()).toMatchObject([{ startKg: 58, targetKg: 64, reachedAt: null }]);
+});
+
+it('shows the trend weight on Home', async () => {
+  addWeeklyLoss();
+
+  await launchHome(app);
+
+  expect(await screen.findByText('Trend 72.7')).toBeOnTheScreen();
+});
+
+describe('with a goal from 80 to 70 kg', () => {
+  beforeEach(async () => {
+    addWeeklyLoss();
+    app.addGoal(daniel, { targetDate: '2026-09-01' });
+    await openGoal();
+  });
+
+  it('shows the forecast date beside the target date', async () => {
+    expect(await screen.findByLabelText('Forecast: 26 Jun 2026')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Target date: 1 Sep 2026')).toBeOnTheScreen();
+  });
+
+  it('follows the weight unit', async () => {
+    await setWeightUnit('lb');
+
+    expect(await screen.findByLabelText('Current 159.6 lb')).toBeOnTheScreen();
+  });
+
+  it('keeps the start when only the date changes', async () => {
+    await pressButton('Clear the target date');
+    await pressButton('Save goal');
+    await screen.findByText('Goal saved');
+
+    expect(await syncGoals()).toMatchObject([{ startKg: 80, targetDate: null }]);
+  });
+
+  it('refuses a target that equals the current weight', async () => {
+    await submitTarget('72.4');
+
+    expect(await screen.findByText(/^Choose a target above or below/)).toBeOnTheScreen();
+  });
+
+  it('saves an underweight target after a confirmation', async () => {
+    await submitTarget('52');
+    await screen.findByText(/BMI of 17.0/);
+
+    await pressButton('Save anyway');
+
+    expect(await screen.findByLabelText('Target 52.0 kg')).toBeOnTheScreen();
+  });
+
+  it('asks before it discards a typed target', async () => {
+    await enterText('Target weight (kg)', '68');
+
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('marks a goal that was saved offline', async () => {
+    await app.setOffline(true);
+
+    await submitTarget('68');
+
+    expect(await screen.findByText('not synced')).toBeOnTheScreen();
+  });
+
+  it('retries a goal that the server refused', async () => {
+    app.api.failNextRequest('PUT /goals', 400, 'invalid_request');
+    await submitTarget('68');
+
+    await pressButton('Retry');
+
+    expect(await syncGoals()).toMatchObject([{ targetKg: 68 }]);
+  });
+
+  it('removes the goal after a confirmation', async () => {
+    await pressButton('Remove goal');
+    await pressButton('Remove');
+    await screen.findByText('Where do you want to be?');
+
+    expect(await syncGoals()).toEqual([]);
+  });
+
+  it('announces and uploads a goal that a weigh-in reaches', async () => {
+    await emitWeighIn(app, 69.9);
+
+    expect(await screen.findByText('You did it, Daniel!')).toBeOnTheScreen();
+    expect(await syncGoals()).toMatchObject([{ reachedAt: expect.any(String) }]);
+  });
+});
