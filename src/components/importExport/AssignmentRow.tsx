@@ -56,10 +56,12 @@ export const AssignmentRow = ({
   const personLabel = getPersonLabel(person, formatter);
   const middleWeightKg = person.rows[Math.floor(person.rows.length / 2)]?.row.weightKg ?? null;
   const details = `${formatCount(person.rows.length, 'row')} · around ${formatter.formatMetric('weightKg', middleWeightKg)}`;
+  const targetText =
+    target?.kind === 'existing' ? `To ${target.profile.name}` : selectedOption?.title;
   const content =
     isOnlyPerson && personLabel === null && selectedOption
       ? { title: selectedOption.title, leading: selectedOption.leading }
-      : { title: personLabel ?? 'No name', subtitle: details, value: selectedOption?.title };
+      : { title: personLabel ?? 'No name', subtitle: details, value: targetText };
 
   function handleAddProfile(): void {
     setIsSheetVisible(false);

@@ -1,4 +1,4 @@
-import FileUp from 'lucide-react-native/icons/file-up';
+import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
@@ -26,7 +26,7 @@ interface ImportIntroProps {
 export const ImportIntro = ({ onChooseFile }: ImportIntroProps): ReactElement => (
   <ImportLayout>
     <StateCard
-      icon={FileUp}
+      icon={FileSpreadsheet}
       title="Start with a CSV file"
       message="You see a preview first, and nothing is added until you confirm."
     >

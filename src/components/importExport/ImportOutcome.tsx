@@ -75,7 +75,7 @@ export const ImportOutcome = ({
       </ListGroup>
       <OfflineBanner />
       {isSyncing ? (
-        <Notice icon={CloudUpload} message="Saving to your account. You can keep using the app." />
+        <Notice icon={CloudUpload} message="Saving to your account in the background." />
       ) : null}
       <ConfirmDialog
         title="Undo this import?"

@@ -64,13 +64,7 @@ export const ImportPreview = ({
       }
     >
       <ListGroup>
-        <ListRow
-          icon={FileSpreadsheet}
-          title="File"
-          subtitle={fileName}
-          value="Change"
-          onPress={onChooseFile}
-        />
+        <ListRow icon={FileSpreadsheet} title="File" subtitle={fileName} onPress={onChooseFile} />
       </ListGroup>
       <AssignmentList assignments={assignments} onChoose={chooseTarget} />
       {summaryQuery.isPending ? <Skeleton height={172} borderRadius={RADIUS.card} /> : null}

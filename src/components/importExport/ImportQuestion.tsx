@@ -14,7 +14,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { ImportLayout } from './ImportLayout';
 
 const QUESTION_HEADINGS = {
-  massUnit: { icon: Weight, title: 'Which unit are the weights in?' },
+  massUnit: { icon: Weight, title: 'What is the weight unit?' },
   dateOrder: { icon: CalendarDays, title: 'How are the dates written?' },
 };
 const MASS_UNITS = [

@@ -12,7 +12,7 @@ import { useUnitFormatter } from '@/hooks/useUnitFormatter';
 import { SPACING } from '@/theme';
 
 const CHART_HEIGHT = 128;
-const PLOT_MARGIN = { left: 26, top: 10, right: 50, stoneRight: 64, bottom: 26 };
+const PLOT_MARGIN = { left: 32, top: 10, right: 50, stoneRight: 64, bottom: 26 };
 
 export const PreviewChartCard = ({ profileName, weightSeries }: ProfilePreview): ReactElement => {
   const formatter = useUnitFormatter();

@@ -63,6 +63,17 @@ it('lists an unreadable row with its line and reason', async () => {
   expect(screen.getByText('“2025-02-30” isn’t a date that Kinscale can read.')).toBeOnTheScreen();
 });
 
+it('says that a file has nothing new after it was imported', async () => {
+  await chooseFile(WITHINGS_POUNDS_CSV);
+  await confirmImport();
+  await pressButton('Done');
+
+  await pressButton('Import history');
+  await pressButton('Choose a file');
+
+  expect(await screen.findByText('There is nothing new to import.')).toBeOnTheScreen();
+});
+
 it('disables the import until every person has a target', async () => {
   await chooseFile(FAMILY_CSV);
   await screen.findByText('Duplicates');
