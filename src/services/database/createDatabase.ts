@@ -22,6 +22,17 @@ export function createDatabase(connection: SqlConnection): Database {
     });
   }
 
+  /** A listener's error must not reject the committed write, which its caller would repeat. */
+  function notifyListeners(changedTableNames: ReadonlySet<string>): void {
+    for (const listener of listeners) {
+      try {
+        listener(changedTableNames);
+      } catch (error) {
+        console.error('A database listener failed', error);
+      }
+    }
+  }
+
   async function write<Result>(
     task: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
@@ -37,7 +48,7 @@ export function createDatabase(connection: SqlConnection): Database {
         result = await task(transaction);
       }),
     );
-    if (changedTableNames.size > 0) listeners.forEach((listener) => listener(changedTableNames));
+    if (changedTableNames.size > 0) notifyListeners(changedTableNames);
     return result;
   }
 

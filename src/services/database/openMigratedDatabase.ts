@@ -13,6 +13,11 @@ async function runMigrations(
     [],
   );
   const appliedCount = pragma?.user_version ?? 0;
+  if (appliedCount > migrations.length) {
+    throw new RangeError(
+      `user_version must be at most ${migrations.length}, received ${appliedCount} from a newer app version`,
+    );
+  }
   for (const [index, sql] of migrations.entries()) {
     if (index < appliedCount) continue;
     await connection.withTransactionAsync(async () => {

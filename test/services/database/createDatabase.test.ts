@@ -63,3 +63,27 @@ it('finishes queued tasks before it closes, and rejects later ones', async () =>
 
   expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled', 'rejected']);
 });
+
+describe('a subscriber that throws', () => {
+  beforeEach(() => {
+    jest.spyOn(console, 'error').mockImplementation(() => undefined);
+    listener.mockImplementation(() => {
+      throw new Error('Expected failure');
+    });
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  it('does not reject the committed write', async () => {
+    await expect(writeUnit('kg')).resolves.toBeUndefined();
+  });
+
+  it('does not skip later subscribers', async () => {
+    const laterListener = jest.fn();
+    database.subscribe(laterListener);
+
+    await writeUnit('kg');
+
+    expect(laterListener).toHaveBeenCalled();
+  });
+});

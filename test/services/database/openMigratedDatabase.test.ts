@@ -25,3 +25,12 @@ it('rolls back a failed migration, so that it can run again', async () => {
 
   expect(await migrateAndRead(provider, [FIRST, SECOND])).toEqual([1, 2]);
 });
+
+it('refuses a file that a newer app version has migrated', async () => {
+  const provider = new FakeDatabaseProvider();
+  await migrateAndRead(provider, [FIRST, SECOND]);
+
+  await expect(migrateAndRead(provider, [FIRST])).rejects.toThrow(
+    'user_version must be at most 1, received 2',
+  );
+});
