@@ -14,7 +14,7 @@ export class FakeAccount {
   readonly createdAt = new Date().toISOString();
   revision = 0;
   /** In order of revision. */
-  private readonly changesByKey = new Map<string, Change>();
+  private changesByKey = new Map<string, Change>();
 
   constructor(readonly email: string) {}
 
@@ -59,6 +59,15 @@ export class FakeAccount {
     for (const row of this.listRows(entity)) {
       if (row.profileId === profileId) this.deleteRow(entity, row.id);
     }
+  }
+
+  createBackup() {
+    return { revision: this.revision, changesByKey: new Map(this.changesByKey) };
+  }
+
+  restoreBackup(backup: ReturnType<FakeAccount['createBackup']>) {
+    this.revision = backup.revision;
+    this.changesByKey = new Map(backup.changesByKey);
   }
 
   toBody(): ApiSchemas['Account'] {

@@ -18,6 +18,12 @@ function createNetworkError(config: InternalAxiosRequestConfig) {
   return new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
 }
 
+function sendHtmlPage(config: InternalAxiosRequestConfig, status: number) {
+  const response = { status, statusText: '', headers: {}, config, data: '<html></html>' };
+  if (status < 300) return response;
+  throw new AxiosError(`Status ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
+}
+
 /**
  * An in-memory server. Connect a client with `httpClient.defaults.adapter = fakeApi.adapter`.
  * An endpoint is a method and a path; an `endpointPrefix` is its start, as in `PUT /measurements`.
@@ -29,9 +35,11 @@ export class FakeApi {
   private readonly routes = ROUTE_FACTORIES.flatMap((createRoutes) => createRoutes(this.state));
   private readonly faults: Fault[] = [];
   private isOffline = false;
+  private proxyStatus: number | null = null;
 
   readonly adapter: AxiosAdapter = async (config) => {
     if (this.isOffline) throw createNetworkError(config);
+    if (this.proxyStatus !== null) return sendHtmlPage(config, this.proxyStatus);
     const response = { statusText: '', headers: {}, config };
     try {
       const body = await this.receiveRequest(config);
@@ -84,6 +92,16 @@ export class FakeApi {
 
   setOffline(isOffline: boolean) {
     this.isOffline = isOffline;
+  }
+
+  /** Answers every request with an HTML page, as a proxy or captive portal does. Null ends that. */
+  setProxyStatus(status: number | null) {
+    this.proxyStatus = status;
+  }
+
+  /** Answers the next matching request with a proxy's HTML page. */
+  blockNextRequest(endpointPrefix: string, status: number) {
+    this.faults.push({ endpointPrefix, intercept: (_, config) => sendHtmlPage(config, status) });
   }
 
   expireTokens() {

@@ -25,6 +25,16 @@ export class NetworkedClient extends TestClient {
     this.network.isOnline = false;
   }
 
+  /** Goes online, signs in, and goes offline again before the first sync. */
+  async signInAndDisconnect(email: string) {
+    this.network.isOnline = true;
+    this.onSessionChange = ({ status }) => {
+      if (status === 'signedIn') this.network.isOnline = false;
+    };
+    await this.signIn(email);
+    this.onSessionChange = undefined;
+  }
+
   /** Returns a client with this session's token that bypasses `network`. */
   createDirectHttpClient() {
     const httpClient = createHttpClient(this.httpClient.defaults.baseURL);

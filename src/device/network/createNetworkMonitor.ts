@@ -6,7 +6,7 @@ import type { NetworkMonitor } from '@/services/device/NetworkMonitor';
 export function createNetworkMonitor(apiUrl: string): NetworkMonitor {
   // Without `reachabilityUrl`, NetInfo probes a Google server on iOS.
   NetInfo.configure({
-    reachabilityUrl: `${apiUrl}/health`,
+    reachabilityUrl: `${apiUrl.replace(/\/$/, '')}/health`,
     reachabilityTest: (response) => Promise.resolve(response.status === 200),
   });
   return {

@@ -4,7 +4,7 @@ export type ApiErrorCode =
   | ApiSchemas['ErrorCode']
   /** No response: offline, timed out or cancelled. */
   | 'network_error'
-  /** An error status without the API's error body, as a proxy sends. */
+  /** A response that is not the API's, as a proxy or a captive portal sends. */
   | 'unexpected_response'
   /** The response belongs to a session that has ended. */
   | 'session_ended';

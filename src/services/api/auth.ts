@@ -14,6 +14,8 @@ export async function verifySignIn(
   return (await client.post<ApiSchemas['Session']>('/auth/verify', { email, code })).data;
 }
 
-export async function revokeSession(client: HttpClient): Promise<void> {
-  await client.post('/auth/sign-out');
+/** Revokes the session of `token`, which defaults to the token that `client` sends. */
+export async function revokeSession(client: HttpClient, token?: string): Promise<void> {
+  const headers = token === undefined ? {} : { Authorization: `Bearer ${token}` };
+  await client.post('/auth/sign-out', undefined, { headers });
 }

@@ -2,6 +2,7 @@ import axios, {
   isAxiosError,
   type AxiosError,
   type AxiosInstance,
+  type AxiosResponse,
   type GenericAbortSignal,
   type InternalAxiosRequestConfig,
 } from 'axios';
@@ -47,12 +48,20 @@ function toApiError(error: AxiosError<ErrorBody>): ApiError {
   });
 }
 
+/** The API answers with JSON or status 204. A captive portal answers 200 with HTML. */
+function assertApiResponse({ status, data, config }: AxiosResponse<unknown>): void {
+  if (status === 204 || typeof data === 'object') return;
+  const message = `The response to ${config.url} has status ${status} but no JSON body`;
+  throw new ApiError({ status: null, code: 'unexpected_response', message });
+}
+
 export function createHttpClient(baseUrl: string): HttpClient {
   const client = axios.create({ baseURL: baseUrl, timeout: DEFAULT_TIMEOUT_MS });
   client.interceptors.request.use(startDeadline, null, { synchronous: true });
   client.interceptors.response.use(
     (response) => {
       clearDeadline(response.config);
+      assertApiResponse(response);
       return response;
     },
     (error: unknown) => {

@@ -51,14 +51,22 @@ export function selectRowsWithSyncState<Name extends SyncedTableName>(
   return selectRows(reader, tableName, getSyncStateSelectList(tableName), clauses, params);
 }
 
+/** Runs `SELECT <all fields and the revision> FROM <tableName> <clauses>`. */
+export function selectStoredRows<Name extends SyncedTableName>(
+  reader: SqlReader,
+  tableName: Name,
+  clauses: string,
+  params: SqlValue[],
+): Promise<StoredRow<Name>[]> {
+  return selectRows(reader, tableName, 'revision', clauses, params);
+}
+
 export async function getStoredRow<Name extends SyncedTableName>(
   reader: SqlReader,
   tableName: Name,
   id: string,
 ): Promise<StoredRow<Name> | null> {
-  const rows = await selectRows<StoredRow<Name>>(reader, tableName, 'revision', 'WHERE id = ?', [
-    id,
-  ]);
+  const rows = await selectStoredRows(reader, tableName, 'WHERE id = ?', [id]);
   return rows[0] ?? null;
 }
 

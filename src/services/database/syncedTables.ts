@@ -26,6 +26,16 @@ export interface SyncedRows {
 
 export type SyncedTableName = keyof SyncedRows;
 
+/** Profiles come first, because measurements and goals depend on them. */
+export const SYNCED_TABLE_NAMES: readonly SyncedTableName[] = [
+  PROFILES_TABLE,
+  MEASUREMENTS_TABLE,
+  GOALS_TABLE,
+  PAIRED_SCALE_TABLE,
+  NOTIFICATION_PREFS_TABLE,
+  HEALTH_LINK_TABLE,
+];
+
 /** `revision` is that of the last server row seen, or 0 if there was none. */
 export type StoredRow<Name extends SyncedTableName> = SyncedRows[Name] & { revision: number };
 

@@ -27,6 +27,12 @@ export function listUnassignedReadings(reader: SqlReader, now: Date): Promise<Un
   ]);
 }
 
+/** Includes expired readings that have not been deleted yet. */
+export async function hasUnassignedReadings(reader: SqlReader): Promise<boolean> {
+  const rows = await reader.getAllAsync('SELECT id FROM unassigned_readings LIMIT 1', []);
+  return rows.length > 0;
+}
+
 export async function getUnassignedReading(
   reader: SqlReader,
   readingId: string,

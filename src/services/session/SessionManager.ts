@@ -18,9 +18,9 @@ export type SessionState =
 export interface SessionManager {
   /** Opens the stored session, if any, without waiting for the network. */
   restoreSession(): Promise<void>;
-  /** Rejects with `ApiError` when the server refuses `code` or is unreachable. */
+  /** Ends the current session first. Rejects with `ApiError` for a wrong `code` or no connection. */
   signIn(email: string, code: string): Promise<void>;
-  /** Works offline. Keeps the account's database file while it holds unsynced data. */
+  /** Works offline. Keeps the account's file while it has outbox entries or unassigned readings. */
   signOut(): Promise<void>;
   /** Rejects with `ApiError`, and keeps all local data, unless the server confirms. */
   deleteAccount(): Promise<void>;

@@ -1,19 +1,19 @@
 import { Mutex } from 'async-mutex';
 
 import { deleteAccount } from '@/services/api/account';
-import { revokeSession, verifySignIn } from '@/services/api/auth';
+import { verifySignIn } from '@/services/api/auth';
 import type { HttpClient } from '@/services/api/createHttpClient';
-import type { Database } from '@/services/database/Database';
-import { getAccountFileName, openAccountDatabase } from '@/services/database/openAccountDatabase';
+import { openAccountDatabase } from '@/services/database/openAccountDatabase';
 import type { DatabaseProvider } from '@/services/device/DatabaseProvider';
 import { createSyncWorker } from '@/services/sync/createSyncWorker';
-import { readStoredSyncStatus } from '@/services/sync/readStoredSyncStatus';
 import type { SyncStatus } from '@/services/sync/SyncWorker';
 
+import { closeAccountDatabase } from './closeAccountDatabase';
+import { createTokenRevoker } from './createTokenRevoker';
 import { installAuthInterceptors } from './installAuthInterceptors';
 import type { Session, SessionEndReason, SessionManager, SessionState } from './SessionManager';
 import {
-  deleteCredentials,
+  clearCurrentAccount,
   loadCredentials,
   saveCredentials,
   type Credentials,
@@ -27,15 +27,10 @@ interface SessionManagerOptions extends CredentialStores {
   onSyncStatusChange(status: SyncStatus): void;
 }
 
-/** Queues the read and the close together, so that no write can come between them. */
-async function closeDatabase(database: Database): Promise<{ hasUnsyncedRows: boolean }> {
-  const [status] = await Promise.all([database.read(readStoredSyncStatus), database.close()]);
-  return { hasUnsyncedRows: status.pendingCount + status.failedCount > 0 };
-}
-
 export function createSessionManager(options: SessionManagerOptions): SessionManager {
-  const { httpClient, databaseProvider, onSessionChange, onSyncStatusChange } = options;
+  const { httpClient, tokenStore, deviceDatabase, databaseProvider, onSessionChange } = options;
   const mutex = new Mutex();
+  const tokenRevoker = createTokenRevoker(httpClient, tokenStore);
   let current: { session: Session; stopRequests(): void } | null = null;
 
   async function startSession(credentials: Credentials): Promise<void> {
@@ -43,7 +38,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     const syncWorker = await createSyncWorker({
       httpClient,
       database,
-      onStatusChange: onSyncStatusChange,
+      onStatusChange: options.onSyncStatusChange,
     });
     const session = { ...credentials, database, syncWorker };
     const removeInterceptors = installAuthInterceptors(httpClient, session.token, () => {
@@ -72,10 +67,12 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     const session = detachSession();
     if (session === null) return;
     onSessionChange({ status: 'signedOut', reason });
-    await deleteCredentials(options);
-    const { hasUnsyncedRows } = await closeDatabase(session.database);
-    if (reason === 'accountDeleted' || (reason === 'signedOut' && !hasUnsyncedRows)) {
-      await databaseProvider.deleteDatabase(getAccountFileName(session.accountId));
+    try {
+      await clearCurrentAccount(deviceDatabase);
+      if (reason === 'signedOut') tokenRevoker.scheduleRevocation(session.token);
+      else await tokenStore.deleteToken();
+    } finally {
+      await closeAccountDatabase(databaseProvider, session, reason);
     }
   }
 
@@ -89,27 +86,24 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     restoreSession: () =>
       mutex.runExclusive(async () => {
         if (current !== null) return;
-        const credentials = await loadCredentials(options);
-        if (credentials === null) onSessionChange({ status: 'signedOut', reason: null });
-        else await startSession(credentials);
+        const { account, token } = await loadCredentials(options);
+        if (account !== null && token !== null) return startSession({ ...account, token });
+        if (token !== null) tokenRevoker.scheduleRevocation(token);
+        onSessionChange({ status: 'signedOut', reason: null });
       }),
 
     signIn: (email, code) =>
       mutex.runExclusive(async () => {
-        const { token, account } = await verifySignIn(httpClient, email, code);
         await endSession('signedOut');
+        // The new token replaces the previous one in `tokenStore`.
+        await tokenRevoker.completeRevocation();
+        const { token, account } = await verifySignIn(httpClient, email, code);
         const credentials = { accountId: account.id, email: account.authSubject, token };
         await saveCredentials(options, credentials);
         await startSession(credentials);
       }),
 
-    signOut: () =>
-      mutex.runExclusive(async () => {
-        if (current === null) return;
-        // Not awaited: sign-out works offline, and a token that is not revoked expires unused.
-        revokeSession(httpClient).catch(() => undefined);
-        await endSession('signedOut');
-      }),
+    signOut: () => mutex.runExclusive(() => endSession('signedOut')),
 
     deleteAccount: () =>
       mutex.runExclusive(async () => {
@@ -119,6 +113,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
 
     dispose: () =>
       mutex.runExclusive(async () => {
+        tokenRevoker.stop();
         await detachSession()?.database.close();
       }),
   };

@@ -30,7 +30,10 @@ export function installAuthInterceptors(
       throw new ApiError({ status: null, code: 'session_ended', message });
     },
     (error: unknown) => {
-      if (isInstalled && error instanceof ApiError && error.status === 401) onUnauthorized();
+      // A proxy's 401 lacks this code, and says nothing about `token`.
+      if (isInstalled && error instanceof ApiError && error.code === 'unauthorized') {
+        onUnauthorized();
+      }
       throw error;
     },
   );

@@ -9,6 +9,8 @@ const CURRENT_ACCOUNT_KEY = 'currentAccount';
 
 export type Credentials = Pick<Session, 'accountId' | 'email' | 'token'>;
 
+type CurrentAccount = Omit<Credentials, 'token'>;
+
 export interface CredentialStores {
   tokenStore: TokenStore;
   deviceDatabase: Database;
@@ -17,18 +19,16 @@ export interface CredentialStores {
 export async function loadCredentials({
   tokenStore,
   deviceDatabase,
-}: CredentialStores): Promise<Credentials | null> {
+}: CredentialStores): Promise<{ account: CurrentAccount | null; token: string | null }> {
   const { hasMarker, account } = await deviceDatabase.read(async (reader) => ({
     hasMarker: await getJsonValue<boolean>(reader, INSTALLATION_MARKER_KEY),
-    account: await getJsonValue<Omit<Credentials, 'token'>>(reader, CURRENT_ACCOUNT_KEY),
+    account: await getJsonValue<CurrentAccount>(reader, CURRENT_ACCOUNT_KEY),
   }));
   if (!hasMarker) {
     // The iOS keychain keeps the token of an earlier installation, while SQLite starts empty.
     await tokenStore.deleteToken();
-    return null;
   }
-  const token = await tokenStore.getToken();
-  return account !== null && token !== null ? { ...account, token } : null;
+  return { account, token: await tokenStore.getToken() };
 }
 
 export async function saveCredentials(
@@ -44,10 +44,7 @@ export async function saveCredentials(
   await tokenStore.setToken(token);
 }
 
-export async function deleteCredentials({
-  tokenStore,
-  deviceDatabase,
-}: CredentialStores): Promise<void> {
-  await deviceDatabase.write((transaction) => deleteJsonValue(transaction, CURRENT_ACCOUNT_KEY));
-  await tokenStore.deleteToken();
+/** Ends the stored session. A token that stays in the token store is awaiting revocation. */
+export function clearCurrentAccount(deviceDatabase: Database): Promise<void> {
+  return deviceDatabase.write((transaction) => deleteJsonValue(transaction, CURRENT_ACCOUNT_KEY));
 }

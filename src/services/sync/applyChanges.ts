@@ -3,7 +3,11 @@ import type { Transaction } from '@/services/database/Database';
 import { selectEntries } from '@/services/database/outbox';
 import { IN_JSON_ARRAY } from '@/services/database/sql';
 import { findKnownIds } from '@/services/database/syncedRowQueries';
-import type { StoredRow, SyncedTableName } from '@/services/database/syncedTables';
+import {
+  SYNCED_TABLE_NAMES,
+  type StoredRow,
+  type SyncedTableName,
+} from '@/services/database/syncedTables';
 import {
   GOALS_TABLE,
   HEALTH_LINK_TABLE,
@@ -20,15 +24,14 @@ import { toScaleRow, toStoredRow } from './toStoredRow';
 
 type Change = ApiSchemas['Change'];
 
-/** Profiles come first, because rebasing a measurement reads its profile. */
-const ENTITY_TABLES: [Change['entity'], SyncedTableName][] = [
-  ['profile', PROFILES_TABLE],
-  ['measurement', MEASUREMENTS_TABLE],
-  ['goal', GOALS_TABLE],
-  ['scale', PAIRED_SCALE_TABLE],
-  ['notificationPrefs', NOTIFICATION_PREFS_TABLE],
-  ['healthLink', HEALTH_LINK_TABLE],
-];
+const ENTITY_NAMES: Record<SyncedTableName, Change['entity']> = {
+  [PROFILES_TABLE]: 'profile',
+  [MEASUREMENTS_TABLE]: 'measurement',
+  [GOALS_TABLE]: 'goal',
+  [PAIRED_SCALE_TABLE]: 'scale',
+  [NOTIFICATION_PREFS_TABLE]: 'notificationPrefs',
+  [HEALTH_LINK_TABLE]: 'healthLink',
+};
 
 async function applyTableChanges(
   transaction: Transaction,
@@ -43,13 +46,13 @@ async function applyTableChanges(
     else deletedIds.push(change.id);
   }
 
-  // A revision identifies one version of one row, so a stored revision needs no write.
-  const storedRows = await transaction.getAllAsync<{ revision: number }>(
-    `SELECT revision FROM ${tableName} WHERE id ${IN_JSON_ARRAY}`,
+  // A row that is stored with the same revision needs no write.
+  const storedRows = await transaction.getAllAsync<{ id: string; revision: number }>(
+    `SELECT id, revision FROM ${tableName} WHERE id ${IN_JSON_ARRAY}`,
     [JSON.stringify(rows.map(({ id }) => id))],
   );
-  const storedRevisions = new Set(storedRows.map(({ revision }) => revision));
-  const newRows = rows.filter(({ revision }) => !storedRevisions.has(revision));
+  const storedRevisions = new Map(storedRows.map(({ id, revision }) => [id, revision]));
+  const newRows = rows.filter(({ id, revision }) => storedRevisions.get(id) !== revision);
 
   await applyServerRows(transaction, tableName, newRows);
   await applyTombstones(transaction, tableName, deletedIds);
@@ -78,8 +81,8 @@ export async function applyChanges(transaction: Transaction, changes: Change[]):
   const knownProfileIds = await findKnownIds(transaction, PROFILES_TABLE, profileIds);
   const newProfileIds = profileIds.filter((id) => !knownProfileIds.has(id));
 
-  for (const [entity, tableName] of ENTITY_TABLES) {
-    const tableChanges = changes.filter((change) => change.entity === entity);
+  for (const tableName of SYNCED_TABLE_NAMES) {
+    const tableChanges = changes.filter(({ entity }) => entity === ENTITY_NAMES[tableName]);
     if (tableChanges.length > 0) await applyTableChanges(transaction, tableName, tableChanges);
   }
   if (newProfileIds.length > 0) await rebaseMeasurementsOfProfiles(transaction, newProfileIds);

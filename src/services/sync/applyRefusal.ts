@@ -1,20 +1,10 @@
-import type { SqlReader, Transaction } from '@/services/database/Database';
+import type { Transaction } from '@/services/database/Database';
 import { getStoredRow } from '@/services/database/syncedRowQueries';
 import { GOALS_TABLE, OUTBOX_TABLE, PROFILES_TABLE } from '@/services/database/tableNames';
 
 import { applyTombstones } from './applyTombstones';
 import { resolveOrphanedMeasurement } from './resolveOrphanedMeasurement';
 import type { Upload } from './Upload';
-
-async function isProfileDeleted(
-  reader: SqlReader,
-  profileId: string,
-  errorCode: string,
-): Promise<boolean> {
-  const profile = await getStoredRow(reader, PROFILES_TABLE, profileId);
-  // At revision 0, the server lacks the profile because it refused the profile's creation.
-  return profile === null || (errorCode === 'profile_not_found' && profile.revision > 0);
-}
 
 /** Marks the sent entries of `rowId` as failed, and resolves them if their profile is deleted. */
 export async function applyRefusal(
@@ -39,7 +29,9 @@ export async function applyRefusal(
 
   const row = await getStoredRow(transaction, tableName, rowId);
   if (row === null || !('profileId' in row)) return;
-  if (!(await isProfileDeleted(transaction, row.profileId, errorCode))) return;
+  // Only a tombstone proves a deletion: the server also lacks a profile that it refused or lost.
+  // The row is sent again when the profile's tombstone is pulled.
+  if ((await getStoredRow(transaction, PROFILES_TABLE, row.profileId)) !== null) return;
   if ('weightKg' in row) await resolveOrphanedMeasurement(transaction, row);
   else await applyTombstones(transaction, GOALS_TABLE, [rowId]);
 }

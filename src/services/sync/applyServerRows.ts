@@ -43,5 +43,13 @@ export async function applyServerRows<Name extends SyncedTableName>(
   await saveStoredRows(transaction, tableName, rows);
   await deleteEntriesOfRows(transaction, [...entriesByRowId.keys()]);
   await saveEntries(transaction, remainingEntries);
+
+  // The server has these rows although it confirmed their deletion: it was restored from a backup.
+  const restoredIds = [...deletedIds].filter((id) => !entriesByRowId.has(id));
+  await saveEntries(
+    transaction,
+    restoredIds.map((rowId) => ({ tableName, rowId, operation: 'delete' })),
+  );
+
   if (tableName === PROFILES_TABLE) await retryRowsOfProfiles(transaction, ids);
 }

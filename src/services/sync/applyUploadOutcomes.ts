@@ -1,11 +1,25 @@
-import type { Transaction } from '@/services/database/Database';
+import type { SqlReader, Transaction } from '@/services/database/Database';
 import { deleteEntriesOfRows } from '@/services/database/outbox';
+import { PAIRED_SCALE_TABLE } from '@/services/database/tableNames';
 
 import { applyRefusal } from './applyRefusal';
 import { applyServerRows } from './applyServerRows';
 import { applyTombstones } from './applyTombstones';
-import { skipOwnRevisions } from './pullState';
+import { getPullState, skipOwnRevisions } from './pullState';
+import { recoverFromServerRollback } from './serverRollback';
 import type { Upload, UploadOutcome } from './Upload';
+
+/** Returns true if the server has assigned a revision that this phone had already pulled. */
+async function hasReusedRevision(
+  reader: SqlReader,
+  { tableName }: Upload,
+  savedRevisions: number[],
+): Promise<boolean> {
+  // `DELETE /scale` returns no revision, so its outcome has the previous one.
+  if (tableName === PAIRED_SCALE_TABLE) return false;
+  const { cursor } = await getPullState(reader);
+  return savedRevisions.some((revision) => revision <= cursor);
+}
 
 /** Entries written while the request was in flight have a higher sequence, and stay pending. */
 export async function applyUploadOutcomes(
@@ -20,7 +34,10 @@ export async function applyUploadOutcomes(
 
   const savedIds = saved.map(({ rowId }) => rowId);
   await deleteEntriesOfRows(transaction, savedIds, upload.maxSequence);
-  await skipOwnRevisions(transaction, new Set(saved.map(({ serverRow }) => serverRow.revision)));
+
+  const savedRevisions = saved.map(({ serverRow }) => serverRow.revision);
+  const isServerRolledBack = await hasReusedRevision(transaction, upload, savedRevisions);
+  await skipOwnRevisions(transaction, new Set(savedRevisions));
 
   const serverRows = [...saved, ...conflicts].map(({ serverRow }) => serverRow);
   await applyServerRows(transaction, upload.tableName, serverRows);
@@ -31,4 +48,6 @@ export async function applyUploadOutcomes(
   for (const { rowId, errorCode } of refused) {
     await applyRefusal(transaction, upload, rowId, errorCode);
   }
+
+  if (isServerRolledBack) await recoverFromServerRollback(transaction);
 }

@@ -1,10 +1,11 @@
 import { ApiError } from '@/services/api/ApiError';
 import type { HttpClient } from '@/services/api/createHttpClient';
+import { MAX_BATCH_SIZE } from '@/services/api/measurements';
 import type { Database } from '@/services/database/Database';
 import { OUTBOX_TABLE } from '@/services/database/tableNames';
 
 import { getRetryDelayMs } from './getRetryDelayMs';
-import { readStoredSyncStatus } from './readStoredSyncStatus';
+import { readStoredSyncStatus, type StoredSyncStatus } from './readStoredSyncStatus';
 import { runSyncAttempt } from './runSyncAttempt';
 import type { SyncStatus, SyncWorker } from './SyncWorker';
 
@@ -38,12 +39,29 @@ export async function createSyncWorker({
   let lastAttempt = Promise.resolve();
   let hasQueuedAttempt = false;
 
-  async function refreshStatus(): Promise<void> {
-    const storedStatus = await database.read(readStoredSyncStatus);
+  function reportStatus(storedStatus: StoredSyncStatus): void {
     const newStatus = { ...storedStatus, isServerReachable: failureCount === 0 };
     if (isStopped || JSON.stringify(newStatus) === JSON.stringify(status)) return;
     status = newStatus;
     onStatusChange(status);
+  }
+
+  async function refreshStatus(): Promise<void> {
+    reportStatus(await database.read(readStoredSyncStatus));
+  }
+
+  /** `refreshStatus` scans the outbox, so calling it for each batch would take quadratic time. */
+  function isSendingBacklog(): boolean {
+    return isRunning && status.pendingCount > MAX_BATCH_SIZE;
+  }
+
+  async function handleResponseApplied(sentRowCount: number): Promise<void> {
+    failureCount = 0;
+    if (sentRowCount > 0 && isSendingBacklog()) {
+      reportStatus({ ...status, pendingCount: status.pendingCount - sentRowCount });
+    } else {
+      await refreshStatus();
+    }
   }
 
   function logUnexpectedError(error: unknown): void {
@@ -56,10 +74,7 @@ export async function createSyncWorker({
     clearTimeout(timer);
     isRunning = true;
     try {
-      await runSyncAttempt(httpClient, database, () => {
-        failureCount = 0;
-        return refreshStatus();
-      });
+      await runSyncAttempt(httpClient, database, handleResponseApplied);
     } catch (error) {
       failureCount += 1;
       logUnexpectedError(error);
@@ -86,6 +101,7 @@ export async function createSyncWorker({
   }
 
   async function handleOutboxChange(): Promise<void> {
+    if (isSendingBacklog()) return;
     await refreshStatus();
     if (!isRunning && status.pendingCount > 0) await requestSync();
   }

@@ -5,6 +5,7 @@ import type { Database } from '@/services/database/Database';
 import { applyChanges } from './applyChanges';
 import { setPullIncomplete } from './incompletePull';
 import { getPullState, recordPulledPage } from './pullState';
+import { recoverFromServerRollback } from './serverRollback';
 
 /** Commits a page together with its cursor, so that an interrupted pull resumes after it. */
 export async function pullNextPage(
@@ -13,6 +14,10 @@ export async function pullNextPage(
 ): Promise<{ hasMore: boolean }> {
   const { cursor } = await database.read(getPullState);
   const page = await listChanges(httpClient, String(cursor));
+  if (page.latestRevision < cursor) {
+    await database.write(recoverFromServerRollback);
+    return { hasMore: true };
+  }
   await database.write(async (transaction) => {
     await applyChanges(transaction, page.items);
     await recordPulledPage(transaction, page);

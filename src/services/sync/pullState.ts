@@ -30,6 +30,10 @@ export async function recordPulledPage(
   );
 }
 
+export async function setCursor(transaction: Transaction, cursor: number): Promise<void> {
+  await transaction.runAsync('UPDATE pull_state SET cursor = ?', [cursor]);
+}
+
 /**
  * Advances the cursor over those of `ownRevisions` that follow it without a gap, so that a pull
  * does not download what this phone has just uploaded. A gap may be another phone's change.
@@ -40,5 +44,5 @@ export async function skipOwnRevisions(
 ): Promise<void> {
   let { cursor } = await getPullState(transaction);
   while (ownRevisions.has(cursor + 1)) cursor += 1;
-  await transaction.runAsync('UPDATE pull_state SET cursor = ?', [cursor]);
+  await setCursor(transaction, cursor);
 }

@@ -3,9 +3,9 @@ import type { SqlReader } from '@/services/database/Database';
 import { getPullState } from './pullState';
 import type { SyncStatus } from './SyncWorker';
 
-export async function readStoredSyncStatus(
-  reader: SqlReader,
-): Promise<Omit<SyncStatus, 'isServerReachable'>> {
+export type StoredSyncStatus = Omit<SyncStatus, 'isServerReachable'>;
+
+export async function readStoredSyncStatus(reader: SqlReader): Promise<StoredSyncStatus> {
   // A row is failed if its newest entry is.
   const [counts] = await reader.getAllAsync<{ pendingCount: number; failedCount: number }>(
     `SELECT COUNT(*) AS failedCount,

@@ -17,19 +17,19 @@ async function hasUnknownProfile(reader: SqlReader, { items }: Upload): Promise<
 }
 
 /**
- * Pushes the outbox, then pulls all changes, one request at a time. Calls `onResponseApplied`
- * after each request, and rejects at the first one that has to be repeated.
+ * Pushes the outbox, then pulls all changes, one request at a time, until no entry is pending.
+ * Calls `onResponseApplied` after each request, and rejects at the first one that has to be repeated.
  */
 export async function runSyncAttempt(
   httpClient: HttpClient,
   database: Database,
-  onResponseApplied: () => Promise<void>,
+  onResponseApplied: (sentRowCount: number) => Promise<void>,
 ): Promise<void> {
   async function pullAllPages(): Promise<void> {
     let hasMore = true;
     while (hasMore) {
       ({ hasMore } = await pullNextPage(httpClient, database));
-      await onResponseApplied();
+      await onResponseApplied(0);
     }
   }
 
@@ -44,11 +44,17 @@ export async function runSyncAttempt(
   async function pushUpload(upload: Upload): Promise<void> {
     const outcomes = await sendUpload(httpClient, upload);
     await database.write((transaction) => applyUploadOutcomes(transaction, upload, outcomes));
-    await onResponseApplied();
+    await onResponseApplied(upload.items.length);
   }
 
-  for (let upload = await prepareUpload(); upload !== null; upload = await prepareUpload()) {
-    await pushUpload(upload);
+  async function pushOutbox(): Promise<void> {
+    for (let upload = await prepareUpload(); upload !== null; upload = await prepareUpload()) {
+      await pushUpload(upload);
+    }
   }
-  await pullAllPages();
+
+  do {
+    await pushOutbox();
+    await pullAllPages();
+  } while ((await database.read(readNextUpload)) !== null);
 }

@@ -1,5 +1,6 @@
 import { ApiError } from '@/services/api/ApiError';
 import type { HttpClient } from '@/services/api/createHttpClient';
+import { checkServerHealth } from '@/services/api/health';
 import { postMeasurementBatch } from '@/services/api/measurements';
 import type { SyncedTableName } from '@/services/database/syncedTables';
 import { MEASUREMENTS_TABLE } from '@/services/database/tableNames';
@@ -52,8 +53,14 @@ async function sendBatch(
       return toErrorOutcome(MEASUREMENTS_TABLE, rowId, error);
     }
     if (row === null) return { rowId, kind: 'deleted' };
-    return { rowId, kind: 'saved', serverRow: { ...row, revision: result.revision ?? 0 } };
+    const { revision } = result;
+    if (revision === undefined) throw new Error(`Batch result ${index} has no revision`);
+    return { rowId, kind: 'saved', serverRow: { ...row, revision } };
   });
+}
+
+function isProxyRefusal(error: unknown): boolean {
+  return error instanceof ApiError && error.code === 'unexpected_response' && !error.isTransient;
 }
 
 function isBatch(upload: Upload): upload is MeasurementUpload {
@@ -67,6 +74,8 @@ export async function sendUpload(httpClient: HttpClient, upload: Upload): Promis
     if (isBatch(upload)) return await sendBatch(httpClient, upload);
     return await Promise.all(items.map((item) => sendItem(httpClient, tableName, item)));
   } catch (error) {
+    // A proxy that refuses every request says nothing about these rows, which then stay pending.
+    if (isProxyRefusal(error)) await checkServerHealth(httpClient);
     return items.map(({ rowId }) => toErrorOutcome(tableName, rowId, error));
   }
 }

@@ -9,8 +9,8 @@ jest.mock('@react-native-community/netinfo', () => ({
 
 const API_URL = 'https://api.kinscale.test';
 
-it("probes the app's own server", () => {
-  createNetworkMonitor(API_URL);
+it.each([API_URL, `${API_URL}/`])("probes the app's own server at %s", (apiUrl) => {
+  createNetworkMonitor(apiUrl);
 
   expect(NetInfo.configure).toHaveBeenLastCalledWith(
     expect.objectContaining({ reachabilityUrl: `${API_URL}/health` }),

@@ -1,8 +1,12 @@
 import { insertMeasurement } from '@/services/database/measurements';
 import { getAccountFileName } from '@/services/database/openAccountDatabase';
 import { listProfiles } from '@/services/database/profiles';
+import {
+  insertUnassignedReading,
+  listUnassignedReadings,
+} from '@/services/database/unassignedReadings';
 
-import { buildMeasurement } from '../../support/builders';
+import { buildMeasurement, buildReading } from '../../support/builders';
 import { alex, createSeededApi, EMAIL, startClient, startSyncedClient } from '../sync/syncFixture';
 
 const measurement = buildMeasurement(alex);
@@ -99,6 +103,17 @@ describe('signOut', () => {
     expect(client.databaseProvider.listFileNames()).toContain(getAccountFileName(account.id));
   });
 
+  it('keeps an unassigned reading for the next sign-in', async () => {
+    const { client } = await startSyncedClient();
+    const reading = buildReading();
+    await client.write(insertUnassignedReading, reading, new Date());
+
+    await client.sessionManager.signOut();
+    await client.signIn(EMAIL);
+
+    expect(await client.read(listUnassignedReadings, new Date())).toMatchObject([reading]);
+  });
+
   it('reports signedOut while the database is still open', async () => {
     const { client } = await startSyncedClient();
     const { database } = client.session;
@@ -124,7 +139,17 @@ describe('a 401 response', () => {
     expect(client.databaseProvider.listFileNames()).toContain(getAccountFileName(account.id));
   });
 
-  it('leaves the current session alone when it belongs to an earlier one', async () => {
+  it('keeps the session when it comes from a proxy', async () => {
+    const { api, client } = await startSyncedClient();
+    api.setProxyStatus(401);
+
+    await client.sync();
+    await flushPromises();
+
+    expect(client.sessionState.status).toBe('signedIn');
+  });
+
+  it('keeps the current session when it belongs to an earlier one', async () => {
     const { api, client } = await startSyncedClient();
     const arrival = api.pauseNextRequest('GET /changes');
     void client.sync();
@@ -161,6 +186,24 @@ describe('deleteAccount', () => {
 
     expect(client.sessionState).toEqual({ status: 'signedOut', reason: 'accountDeleted' });
     expect(client.databaseProvider.listFileNames()).toEqual(['device.db']);
+  });
+
+  it('deletes the database even if the keychain fails', async () => {
+    const { client } = await startSyncedClient();
+    jest.spyOn(client.tokenStore, 'deleteToken').mockRejectedValue(new Error('Keychain error'));
+
+    await expect(client.sessionManager.deleteAccount()).rejects.toThrow('Keychain error');
+
+    expect(client.databaseProvider.listFileNames()).toEqual(['device.db']);
+  });
+
+  it("does not accept a captive portal's page as confirmation", async () => {
+    const { api, client } = await startSyncedClient();
+    api.setProxyStatus(200);
+
+    const deletion = client.sessionManager.deleteAccount();
+
+    await expect(deletion).rejects.toMatchObject({ code: 'unexpected_response' });
   });
 
   it('keeps the session and its data when the server does not confirm', async () => {

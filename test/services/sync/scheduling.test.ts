@@ -71,6 +71,18 @@ it('sends a write made during a pull without waiting for a timer', async () => {
   expect(account.listRows('measurement')).toHaveLength(1);
 });
 
+it('reports the server as unreachable when an upload has no response for 10 seconds', async () => {
+  const { api, client } = await startSyncedClient();
+  void api.pauseNextRequest('PUT /measurements');
+  await client.write(insertMeasurement, measurement);
+
+  await jest.advanceTimersByTimeAsync(9_999);
+  expect(client.syncStatus).toMatchObject({ isServerReachable: true, pendingCount: 1 });
+
+  await jest.advanceTimersByTimeAsync(1);
+  expect(client.syncStatus).toMatchObject({ isServerReachable: false, pendingCount: 1 });
+});
+
 it('pulls every 30 seconds', async () => {
   const { api } = await startSyncedClient();
 
