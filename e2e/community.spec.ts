@@ -6,6 +6,7 @@ import {
   findPostCard,
   generatePostText,
   publishPost,
+  renderPhoto,
 } from './support/community';
 import { expect, test } from './support/fixtures';
 
@@ -110,4 +111,22 @@ test('a comment appears under the post and in the feed’s count', async ({ app,
   await expect(app.getText('<b>Well done</b> 🎉')).toBeVisible();
   await app.getButton('Back').click();
   await expect((await findPostCard(page, post.text)).getByLabel('1 comment')).toBeVisible();
+});
+
+test('a scrolled feed returns to its top after publishing', async ({ app, page }) => {
+  const member = await createMember('Daniel');
+  const oldestPost = await publishPost(member);
+  for (let index = 0; index < 4; index++) await publishPost(member);
+  await app.launchSignedIn(member);
+  await app.openTab('Community');
+  await findPostCard(page, oldestPost.text);
+  await app.getButton('New post').click();
+  await chooseGalleryPhotos(page, [await renderPhoto('lake').toBuffer()]);
+  await expect(app.getText('1 of 4 photos')).toBeVisible();
+  await page.getByLabel('Your story').fill(generatePostText());
+
+  await app.getButton('Publish').click();
+
+  await expect(app.getButton('New post')).toBeVisible();
+  await expect.poll(() => page.getByTestId('feed').evaluate((feed) => feed.scrollTop)).toBe(0);
 });

@@ -33,7 +33,7 @@ test.describe.configure({ mode: 'default' });
 test.beforeEach(async ({ app, account }) => {
   await seedDemoCommunity(process.env.E2E_GATEWAY_URL);
   await backdateDemoPosts();
-  await account.addProfile();
+  await account.addProfile({ name: 'Daniel' });
   await app.launchSignedIn(account);
 });
 
@@ -58,6 +58,7 @@ test('community feed', async ({ app, page }) => {
   await findPostCard(page, LONG_POST.text);
   await app.setOffline(true);
   await expect(app.getText('Offline')).toBeVisible();
+  await page.getByTestId('feed').evaluate((feed) => (feed.scrollTop = feed.scrollHeight));
   await captureScreen(page, 'community-offline');
 });
 

@@ -28,13 +28,9 @@ export async function publishPost(author: TestAccount, text = generatePostText()
   return { id, text };
 }
 
-export function getPostCard(page: Page, text: string) {
-  return page.getByRole('article').filter({ hasText: text });
-}
-
 /** Scrolls down the virtualized feed until the post is rendered. */
 export async function findPostCard(page: Page, text: string) {
-  const card = getPostCard(page, text);
+  const card = page.getByRole('article').filter({ hasText: text });
   await expect(page.getByRole('article').first()).toBeVisible();
   await expect(async () => {
     if ((await card.count()) === 0) {

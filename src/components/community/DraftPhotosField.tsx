@@ -24,7 +24,7 @@ interface DraftPhotosFieldProps {
 function getHint({ photos, isPicking }: DraftForm): string {
   if (isPicking) return 'Preparing your photos…';
   if (photos.length === 0)
-    return `Add 1 to ${MAX_POST_PHOTO_COUNT} photos. Their location data is removed.`;
+    return `Add 1 to ${MAX_POST_PHOTO_COUNT} photos. Location data is removed.`;
   return `${photos.length} of ${MAX_POST_PHOTO_COUNT} photos`;
 }
 

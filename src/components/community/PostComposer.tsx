@@ -1,5 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -22,19 +22,21 @@ interface PostComposerProps {
 }
 
 export const PostComposer = ({ initialDraft }: PostComposerProps): ReactElement => {
-  const { isPublishing, error, publishPost } = usePublishPost();
-  const form = useDraftForm(initialDraft, publishPost);
-  const isDraftInFeed = useIsDraftInFeed();
   const scrollViewRef = useRef<ScrollView>(null);
+  const scrollToTextField = useCallback(() => scrollViewRef.current?.scrollToEnd(), []);
+  const { isPublishing, error, publishPost, clearError } = usePublishPost();
+  const form = useDraftForm(initialDraft, publishPost, scrollToTextField);
+  const isDraftInFeed = useIsDraftInFeed();
   const hasDraft = form.text !== '' || form.photos.length > 0 || isDraftInFeed;
 
-  // The text field is last, so this keeps it above the keyboard.
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () =>
-      scrollViewRef.current?.scrollToEnd(),
-    );
+    const subscription = Keyboard.addListener('keyboardDidShow', () => {
+      // On a small screen, the error would cover the text field.
+      clearError();
+      scrollToTextField();
+    });
     return () => subscription.remove();
-  }, []);
+  }, [clearError, scrollToTextField]);
 
   return (
     <Screen
@@ -74,7 +76,7 @@ export const PostComposer = ({ initialDraft }: PostComposerProps): ReactElement 
         onChangeText={form.changeText}
       />
       <AppText variant="caption" color="textMuted">
-        Your draft stays on this phone until you publish.
+        Drafts are saved on this phone.
       </AppText>
     </Screen>
   );

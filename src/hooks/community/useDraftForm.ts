@@ -23,6 +23,7 @@ export interface DraftForm extends PostDraft {
 export function useDraftForm(
   initialDraft: PostDraft,
   onSubmit: (draft: PostDraft) => void,
+  onInvalid: () => void,
 ): DraftForm {
   const { control, handleSubmit } = useForm({
     defaultValues: initialDraft,
@@ -65,6 +66,6 @@ export function useDraftForm(
     addPhotos,
     removePhoto: (removedIndex) =>
       changePhotos(photos.filter((_, index) => index !== removedIndex)),
-    submitDraft: () => void handleSubmit((draft) => onSubmit(draft))(),
+    submitDraft: () => void handleSubmit((draft) => onSubmit(draft), onInvalid)(),
   };
 }

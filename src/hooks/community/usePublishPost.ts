@@ -17,6 +17,7 @@ interface PublishControl {
   isPublishing: boolean;
   error: Error | null;
   publishPost: (draft: PostDraft) => void;
+  clearError: () => void;
 }
 
 function setUploadProgress(uploadProgress: number): void {
@@ -28,7 +29,7 @@ export function usePublishPost(): PublishControl {
   const queryClient = useQueryClient();
   const services = useCommunityServices();
   const isPublishing = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
-  const { mutate, error } = useCommunityMutation({
+  const { mutate, error, reset } = useCommunityMutation({
     mutationKey: MUTATION_KEY,
     sendRequest: (_, draft: PostDraft) => publishDraft(services, draft, setUploadProgress),
     updateCache: (cache, post) => cache.addPost(post),
@@ -38,8 +39,7 @@ export function usePublishPost(): PublishControl {
       usePublishStore.setState({ lastPublishedPostId: post.id });
     },
     onError: () => {
-      if (!navigation.isFocused())
-        showErrorToast('Your post wasn’t published. The draft is saved.');
+      if (!navigation.isFocused()) showErrorToast('Publishing didn’t finish. Your draft is saved.');
     },
   });
 
@@ -50,5 +50,5 @@ export function usePublishPost(): PublishControl {
     mutate(draft);
   }
 
-  return { isPublishing, error, publishPost };
+  return { isPublishing, error, publishPost, clearError: reset };
 }

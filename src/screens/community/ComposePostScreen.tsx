@@ -1,5 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
 import { ErrorCard } from '@/components/common/ErrorCard';
 import { ContentSkeleton } from '@/components/community/ContentSkeleton';
@@ -14,14 +13,7 @@ export const ComposePostScreen = ({
   navigation,
 }: StackScreenProps<'ComposePost'>): ReactElement => {
   const { data: draft, isError, refetch } = useDraftQuery();
-  const isFocused = useIsFocused();
-  const [isPublished, setIsPublished] = useState(false);
-
-  usePublishListener(() => setIsPublished(true));
-  // The upload can end while another screen covers this one.
-  useEffect(() => {
-    if (isPublished && isFocused) navigation.goBack();
-  }, [isPublished, isFocused, navigation]);
+  usePublishListener(() => navigation.goBack());
 
   if (draft) return <PostComposer initialDraft={draft} />;
 

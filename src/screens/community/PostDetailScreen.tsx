@@ -56,7 +56,13 @@ export const PostDetailScreen = ({
       ) : (
         <Screen header={<ScreenHeader title="Post" />}>{renderPlaceholder()}</Screen>
       )}
-      {menuProps ? <PostMenu {...menuProps} onPostRemoved={() => navigation.goBack()} /> : null}
+      {menuProps ? (
+        <PostMenu
+          key={menuProps.item.id}
+          {...menuProps}
+          onPostRemoved={() => navigation.goBack()}
+        />
+      ) : null}
     </>
   );
 };

@@ -67,6 +67,12 @@ it('explains what the community sees only before the first post', async () => {
   expect(screen.queryByText('What the community sees')).toBeNull();
 });
 
+it('opens the community rules', async () => {
+  await pressButton('Community rules');
+
+  expect(await screen.findByRole('heading', { name: /community rules/i })).toBeOnTheScreen();
+});
+
 it('requires a photo and text', async () => {
   await pressButton('Publish');
 

@@ -100,6 +100,23 @@ describe('with a post by another member', () => {
     await screen.findByText('Sunrise hike');
   });
 
+  function getRefreshControl() {
+    return screen.getByTestId('feed').findByType(RefreshControl);
+  }
+
+  /** The server answers at once; the app receives the response when the result is called. */
+  async function refreshWithHeldResponse() {
+    const interceptors = app.services.httpClient.interceptors.response;
+    const heldResponse = new Promise<() => void>((onArrival) => {
+      const interceptorId = interceptors.use((response) => {
+        interceptors.eject(interceptorId);
+        return new Promise((resolve) => onArrival(() => resolve(response)));
+      });
+    });
+    await fireEventAsync(getRefreshControl(), 'refresh');
+    return heldResponse;
+  }
+
   function listLikeMethods() {
     return app.api.requests
       .filter(({ endpoint }) => endpoint.endsWith('/like'))
@@ -117,7 +134,7 @@ describe('with a post by another member', () => {
   it('puts a new post first after a pull to refresh', async () => {
     await addPost(maya, 'Evening hike');
 
-    await fireEventAsync(screen.getByTestId('feed').findByType(RefreshControl), 'refresh');
+    await fireEventAsync(getRefreshControl(), 'refresh');
 
     await waitFor(() => expect(listTexts(/hike$/)).toEqual(['Evening hike', 'Sunrise hike']));
   });
@@ -159,6 +176,24 @@ describe('with a post by another member', () => {
     await waitFor(() => expect(listLikeMethods()).toEqual(['POST', 'DELETE']));
     expect(await getPost(daniel, post.id)).toMatchObject({ isLiked: false, likeCount: 0 });
     expect(await screen.findByLabelText('Like, 0 likes')).toBeOnTheScreen();
+  });
+
+  it('keeps a like when an older feed response arrives after it', async () => {
+    const releaseResponse = await refreshWithHeldResponse();
+    await pressButton('Like, 0 likes');
+    await screen.findByLabelText('Unlike, 1 like');
+
+    await act(async () => releaseResponse());
+
+    await waitFor(() => expect(getRefreshControl().props.refreshing).toBe(false));
+    expect(screen.getByLabelText('Unlike, 1 like')).toBeOnTheScreen();
+  });
+
+  it('opens a photo in the full-screen viewer', async () => {
+    await pressButton('View photo 1 of 2');
+
+    expect(await screen.findByLabelText('Next photo')).toBeEnabled();
+    expect(screen.getByLabelText('Previous photo')).toBeDisabled();
   });
 
   it('removes a deleted post when it is liked', async () => {
