@@ -59,7 +59,7 @@ it('restores 4 profiles, 2 goals and 1,800 measurements on a clean installation'
   expect(restoredData.profiles.filter(({ isOwner }) => isOwner)).toMatchObject([{ id: owner.id }]);
 });
 
-describe('a weigh-in that two phones hear', () => {
+describe('a weigh-in that two phones receive', () => {
   let secondClient;
 
   beforeEach(async () => {

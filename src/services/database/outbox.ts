@@ -37,6 +37,10 @@ const SERIALIZED_FIELD_NAMES = [
   'previousRowJson',
 ] as const;
 
+/** Selects the newest entry of each row, if that entry has failed. */
+export const FAILED_ENTRIES = `FROM outbox AS entry WHERE error_code IS NOT NULL
+  AND sequence = (SELECT MAX(sequence) FROM outbox WHERE row_id = entry.row_id)`;
+
 /** Appends each entry that has no `sequence`, and overwrites each entry that has one. */
 export function saveEntries<Name extends SyncedTableName>(
   transaction: Transaction,
@@ -96,17 +100,27 @@ export async function deleteEntriesOfRows(
   if (changes > 0) transaction.markChanged(OUTBOX_TABLE);
 }
 
-/** Makes a `failed` row `pending` again, which starts a sync. */
-export async function retryFailedRow(
+/** Makes `failed` rows `pending` again, which starts a sync. */
+export async function retryFailedRows(
+  transaction: Transaction,
+  tableName: SyncedTableName,
+  rowIds: readonly string[],
+): Promise<void> {
+  if (rowIds.length === 0) return;
+  await transaction.runAsync(
+    `UPDATE outbox SET error_code = NULL WHERE sequence IN (
+       SELECT MAX(sequence) FROM outbox WHERE row_id ${IN_JSON_ARRAY} GROUP BY row_id
+     )`,
+    [JSON.stringify(rowIds)],
+  );
+  transaction.markChanged(OUTBOX_TABLE);
+  transaction.markChanged(tableName);
+}
+
+export function retryFailedRow(
   transaction: Transaction,
   tableName: SyncedTableName,
   rowId: string,
 ): Promise<void> {
-  await transaction.runAsync(
-    `UPDATE outbox SET error_code = NULL
-     WHERE sequence = (SELECT MAX(sequence) FROM outbox WHERE row_id = ?)`,
-    [rowId],
-  );
-  transaction.markChanged(OUTBOX_TABLE);
-  transaction.markChanged(tableName);
+  return retryFailedRows(transaction, tableName, [rowId]);
 }

@@ -8,13 +8,6 @@ import { PROFILES_TABLE } from './tableNames';
 
 export const MAX_PROFILE_COUNT = 16;
 
-export class ProfileLimitError extends Error {
-  constructor() {
-    super(`An account can have at most ${MAX_PROFILE_COUNT} profiles`);
-    this.name = 'ProfileLimitError';
-  }
-}
-
 export type ProfileSummary = WithSyncState<Profile> & {
   lastWeightKg: number | null;
   /** ISO 8601 timestamp in UTC. */
@@ -60,13 +53,15 @@ export async function listProfileSummaries(reader: SqlReader): Promise<ProfileSu
   });
 }
 
-/** The account's first profile becomes its owner. Throws `ProfileLimitError` at the limit. */
+/** The account's first profile becomes its owner. Throws at `MAX_PROFILE_COUNT` profiles. */
 export async function createProfile(
   transaction: Transaction,
   newProfile: Omit<Profile, 'isOwner'>,
 ): Promise<Profile> {
   const profileIds = await transaction.getAllAsync('SELECT id FROM profiles', []);
-  if (profileIds.length >= MAX_PROFILE_COUNT) throw new ProfileLimitError();
+  if (profileIds.length >= MAX_PROFILE_COUNT) {
+    throw new RangeError(`An account can have at most ${MAX_PROFILE_COUNT} profiles`);
+  }
   const profile = { ...newProfile, isOwner: profileIds.length === 0 };
   await createSyncedRows(transaction, PROFILES_TABLE, [profile]);
   return profile;

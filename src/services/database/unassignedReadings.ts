@@ -33,7 +33,7 @@ export async function hasUnassignedReadings(reader: SqlReader): Promise<boolean>
   return rows.length > 0;
 }
 
-export async function getUnassignedReading(
+async function getUnassignedReading(
   reader: SqlReader,
   readingId: string,
 ): Promise<UnassignedReading | null> {

@@ -31,7 +31,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
   const { httpClient, tokenStore, deviceDatabase, databaseProvider, onSessionChange } = options;
   const mutex = new Mutex();
   const tokenRevoker = createTokenRevoker(httpClient, tokenStore);
-  let current: { session: Session; stopRequests(): void } | null = null;
+  let activeSession: { session: Session; stopRequests(): void } | null = null;
 
   async function startSession(credentials: Credentials): Promise<void> {
     const database = await openAccountDatabase(databaseProvider, credentials.accountId);
@@ -44,7 +44,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     const removeInterceptors = installAuthInterceptors(httpClient, session.token, () => {
       expireSession(session).catch((error) => console.error('Ending the session failed', error));
     });
-    current = {
+    activeSession = {
       session,
       stopRequests() {
         syncWorker.stop();
@@ -55,12 +55,12 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
     void syncWorker.requestSync();
   }
 
-  /** Returns the session that was current, with its database still open. */
+  /** Returns the session that was active, with its database still open. */
   function detachSession(): Session | null {
-    const previous = current;
-    current = null;
-    previous?.stopRequests();
-    return previous?.session ?? null;
+    const previousSession = activeSession;
+    activeSession = null;
+    previousSession?.stopRequests();
+    return previousSession?.session ?? null;
   }
 
   async function endSession(reason: SessionEndReason): Promise<void> {
@@ -78,14 +78,14 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
 
   function expireSession(session: Session): Promise<void> {
     return mutex.runExclusive(async () => {
-      if (current?.session === session) await endSession('expired');
+      if (activeSession?.session === session) await endSession('expired');
     });
   }
 
   return {
     restoreSession: () =>
       mutex.runExclusive(async () => {
-        if (current !== null) return;
+        if (activeSession !== null) return;
         const { account, token } = await loadCredentials(options);
         if (account !== null && token !== null) return startSession({ ...account, token });
         if (token !== null) tokenRevoker.scheduleRevocation(token);

@@ -2,7 +2,7 @@ import type { SqlReader, Transaction } from '@/services/database/Database';
 import { deleteEntriesOfRows } from '@/services/database/outbox';
 import { PAIRED_SCALE_TABLE } from '@/services/database/tableNames';
 
-import { applyRefusal } from './applyRefusal';
+import { applyRefusals } from './applyRefusals';
 import { applyServerRows } from './applyServerRows';
 import { applyTombstones } from './applyTombstones';
 import { getPullState, skipOwnRevisions } from './pullState';
@@ -45,9 +45,7 @@ export async function applyUploadOutcomes(
   const deletedIds = deleted.map(({ rowId }) => rowId);
   await applyTombstones(transaction, upload.tableName, deletedIds);
 
-  for (const { rowId, errorCode } of refused) {
-    await applyRefusal(transaction, upload, rowId, errorCode);
-  }
+  await applyRefusals(transaction, upload, refused);
 
   if (isServerRolledBack) await recoverFromServerRollback(transaction);
 }

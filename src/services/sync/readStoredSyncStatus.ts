@@ -1,4 +1,5 @@
 import type { SqlReader } from '@/services/database/Database';
+import { FAILED_ENTRIES } from '@/services/database/outbox';
 
 import { getPullState } from './pullState';
 import type { SyncStatus } from './SyncWorker';
@@ -6,13 +7,10 @@ import type { SyncStatus } from './SyncWorker';
 export type StoredSyncStatus = Omit<SyncStatus, 'isServerReachable'>;
 
 export async function readStoredSyncStatus(reader: SqlReader): Promise<StoredSyncStatus> {
-  // A row is failed if its newest entry is.
   const [counts] = await reader.getAllAsync<{ pendingCount: number; failedCount: number }>(
     `SELECT COUNT(*) AS failedCount,
             (SELECT COUNT(DISTINCT row_id) FROM outbox) - COUNT(*) AS pendingCount
-     FROM outbox AS entry
-     WHERE error_code IS NOT NULL
-       AND sequence = (SELECT MAX(sequence) FROM outbox WHERE row_id = entry.row_id)`,
+     ${FAILED_ENTRIES}`,
     [],
   );
   const { restoreProgress } = await getPullState(reader);

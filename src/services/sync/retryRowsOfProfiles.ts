@@ -1,5 +1,5 @@
 import type { Transaction } from '@/services/database/Database';
-import { retryFailedRow } from '@/services/database/outbox';
+import { retryFailedRows } from '@/services/database/outbox';
 import { IN_JSON_ARRAY } from '@/services/database/sql';
 import { GOALS_TABLE, MEASUREMENTS_TABLE } from '@/services/database/tableNames';
 
@@ -17,6 +17,7 @@ export async function retryRowsOfProfiles(
        WHERE error_code IS NOT NULL AND profile_id ${IN_JSON_ARRAY}`,
       [JSON.stringify(profileIds)],
     );
-    for (const { id } of failedRows) await retryFailedRow(transaction, tableName, id);
+    const failedIds = failedRows.map(({ id }) => id);
+    await retryFailedRows(transaction, tableName, failedIds);
   }
 }

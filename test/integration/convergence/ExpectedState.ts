@@ -3,7 +3,7 @@ type LastValues = Map<number, unknown>;
 
 interface ExpectedRow {
   isDeleted: boolean;
-  /** The values at creation; two clients that hear one weigh-in may assign it differently. */
+  /** The values at creation; two clients that receive one weigh-in may assign it differently. */
   initialValues: Record<string, unknown>[];
   lastValuesByField: Map<string, LastValues>;
 }

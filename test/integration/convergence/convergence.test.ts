@@ -21,10 +21,10 @@ type Step = StepInputs & { actionName: ActionName };
 /** Every other action has weight 1. */
 const ACTION_WEIGHTS = {
   sync: 10,
-  hearWeighIn: 5,
+  receiveWeighIn: 5,
   moveMeasurement: 4,
   setNote: 2,
-  hearLateImpedance: 2,
+  receiveLateImpedance: 2,
 };
 
 const stepArbitrary = fc.record<Step>({

@@ -10,7 +10,7 @@ import { pickItem, type Action, type StepContext } from './StepContext';
 
 const IMPEDANCE_OHM = 512;
 
-/** Few enough that both clients often hear the same weigh-in. */
+/** Few enough that both clients often receive the same weigh-in. */
 const WEIGH_IN_IDS = Array.from({ length: 4 }, () => randomUUID());
 
 async function pickProfile({ client, profileIndex }: StepContext) {
@@ -46,7 +46,7 @@ async function saveReading(context: StepContext, reading: Partial<Reading>) {
 }
 
 export const measurementActions = {
-  hearWeighIn(context) {
+  receiveWeighIn(context) {
     const weighInIndex = context.rowIndex % WEIGH_IN_IDS.length;
     return saveReading(context, {
       id: WEIGH_IN_IDS[weighInIndex],
@@ -55,7 +55,7 @@ export const measurementActions = {
     });
   },
 
-  async hearLateImpedance(context) {
+  async receiveLateImpedance(context) {
     const measurement = await pickMeasurement(context, 'scale');
     if (!measurement) return;
     await context.client.write(storage.addMeasurementImpedance, measurement.id, IMPEDANCE_OHM);

@@ -45,10 +45,15 @@ it('returns null for a deleted value', async () => {
   expect(await readUnit()).toBeNull();
 });
 
-it('rolls back and reports nothing when the task throws', async () => {
+it('rolls back when the task throws', async () => {
   await expect(writeAndThrow()).rejects.toThrow('Expected failure');
 
   expect(await readUnit()).toBeNull();
+});
+
+it('reports nothing after a rollback', async () => {
+  await expect(writeAndThrow()).rejects.toThrow('Expected failure');
+
   expect(listener).not.toHaveBeenCalled();
 });
 
@@ -58,10 +63,16 @@ it('isolates concurrent tasks from a transaction that rolls back', async () => {
   expect(results[2]).toEqual({ status: 'fulfilled', value: 'kg' });
 });
 
-it('finishes queued tasks before it closes, and rejects later ones', async () => {
-  const results = await Promise.allSettled([writeUnit('kg'), database.close(), readUnit()]);
+it('finishes queued tasks before it closes', async () => {
+  const [writeResult] = await Promise.allSettled([writeUnit('kg'), database.close()]);
 
-  expect(results.map(({ status }) => status)).toEqual(['fulfilled', 'fulfilled', 'rejected']);
+  expect(writeResult.status).toBe('fulfilled');
+});
+
+it('rejects a task that is queued after close', async () => {
+  void database.close();
+
+  await expect(readUnit()).rejects.toThrow('The database is closed');
 });
 
 describe('a subscriber that throws', () => {

@@ -6,7 +6,6 @@ import {
   deleteProfile,
   listProfiles,
   listProfileSummaries,
-  ProfileLimitError,
   updateProfile,
 } from '@/services/database/profiles';
 
@@ -32,7 +31,7 @@ it('refuses a 17th profile', async () => {
 
   const creation = database.write((transaction) => createProfile(transaction, buildProfile()));
 
-  await expect(creation).rejects.toBeInstanceOf(ProfileLimitError);
+  await expect(creation).rejects.toThrow('at most 16 profiles');
 });
 
 it('summarizes each profile with its latest weight', async () => {

@@ -3,7 +3,6 @@ import {
   addUnassignedReadingImpedance,
   assignReading,
   deleteExpiredReadings,
-  getUnassignedReading,
   insertUnassignedReading,
   listUnassignedReadings,
 } from '@/services/database/unassignedReadings';
@@ -17,8 +16,8 @@ const expiresAt = '2026-05-05T07:10:00.000Z';
 
 let database;
 
-const listAt = (now) => database.read((reader) => listUnassignedReadings(reader, new Date(now)));
-const readReading = () => database.read((reader) => getUnassignedReading(reader, reading.id));
+const listReadingsAt = (now) =>
+  database.read((reader) => listUnassignedReadings(reader, new Date(now)));
 
 beforeEach(async () => {
   database = await openTestDatabase([alex]);
@@ -28,14 +27,14 @@ beforeEach(async () => {
 });
 
 it('lists a reading for 24 hours', async () => {
-  expect(await listAt('2026-05-05T07:09:59.999Z')).toEqual([{ ...reading, expiresAt }]);
-  expect(await listAt(expiresAt)).toEqual([]);
+  expect(await listReadingsAt('2026-05-05T07:09:59.999Z')).toEqual([{ ...reading, expiresAt }]);
+  expect(await listReadingsAt(expiresAt)).toEqual([]);
 });
 
 it('deletes an expired reading', async () => {
   await database.write((transaction) => deleteExpiredReadings(transaction, new Date(expiresAt)));
 
-  expect(await readReading()).toBeNull();
+  expect(await listReadingsAt(reading.takenAt)).toEqual([]);
 });
 
 it('adds impedance that arrives late', async () => {
@@ -43,7 +42,7 @@ it('adds impedance that arrives late', async () => {
     addUnassignedReadingImpedance(transaction, reading.id, 512),
   );
 
-  expect(await readReading()).toMatchObject({ impedanceOhm: 512 });
+  expect(await listReadingsAt(reading.takenAt)).toMatchObject([{ impedanceOhm: 512 }]);
 });
 
 it('replaces an assigned reading with a measurement of the same id', async () => {
@@ -51,5 +50,5 @@ it('replaces an assigned reading with a measurement of the same id', async () =>
 
   const measurement = await database.read((reader) => getMeasurement(reader, reading.id));
   expect(measurement).toMatchObject(buildMeasurement(alex, reading));
-  expect(await readReading()).toBeNull();
+  expect(await listReadingsAt(reading.takenAt)).toEqual([]);
 });

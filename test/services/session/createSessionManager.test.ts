@@ -127,15 +127,24 @@ describe('signOut', () => {
 });
 
 describe('a 401 response', () => {
-  it('ends the session as expired and keeps the database', async () => {
+  async function syncWithExpiredToken() {
     const { api, account, client } = await startSyncedClient();
     api.expireTokens();
-
     await client.sync();
     await flushPromises();
+    return { account, client };
+  }
+
+  it('ends the session as expired', async () => {
+    const { client } = await syncWithExpiredToken();
 
     expect(client.sessionState).toEqual({ status: 'signedOut', reason: 'expired' });
     expect(await client.tokenStore.getToken()).toBeNull();
+  });
+
+  it('keeps the database', async () => {
+    const { account, client } = await syncWithExpiredToken();
+
     expect(client.databaseProvider.listFileNames()).toContain(getAccountFileName(account.id));
   });
 

@@ -14,7 +14,11 @@ import { buildMeasurement, buildProfile } from '../../support/builders';
 import { alex, listWriteEndpoints, runOffline, startSyncedClient } from './syncFixture';
 
 const measurement = buildMeasurement(alex);
-const invalid = buildMeasurement(alex, { source: 'manual', weightKg: 999, note: 'Typo' });
+const invalidMeasurement = buildMeasurement(alex, {
+  source: 'manual',
+  weightKg: 999,
+  note: 'Typo',
+});
 
 it.each([500, 503, 408, 429])('keeps a row pending after status %i', async (status) => {
   const { api, client } = await startSyncedClient();
@@ -42,10 +46,10 @@ it('writes a row once when its response was lost', async () => {
 it('marks a refused row failed with the error code', async () => {
   const { client } = await startSyncedClient();
 
-  await client.write(insertMeasurement, invalid);
+  await client.write(insertMeasurement, invalidMeasurement);
   await client.sync();
 
-  expect(await client.read(getMeasurement, invalid.id)).toMatchObject({
+  expect(await client.read(getMeasurement, invalidMeasurement.id)).toMatchObject({
     syncState: 'failed',
     syncError: 'invalid_request',
   });
@@ -55,7 +59,7 @@ it('marks a refused row failed with the error code', async () => {
 it('saves the other rows of a batch that has a refused row', async () => {
   const { account, client } = await startSyncedClient();
 
-  await client.write(insertMeasurements, [invalid, measurement]);
+  await client.write(insertMeasurements, [invalidMeasurement, measurement]);
   await client.sync();
 
   expect(account.listRows('measurement')).toMatchObject([{ id: measurement.id }]);
@@ -63,15 +67,15 @@ it('saves the other rows of a batch that has a refused row', async () => {
 
 it('sends a failed edit with a later one that another phone has also made', async () => {
   const { api, account, client } = await startSyncedClient();
-  const typed = buildMeasurement(alex, { source: 'manual' });
-  await client.write(insertMeasurement, typed);
+  const manualMeasurement = buildMeasurement(alex, { source: 'manual' });
+  await client.write(insertMeasurement, manualMeasurement);
   await client.sync();
   api.failNextRequest('PUT /measurements', 400, 'invalid_request');
-  await client.write(editManualMeasurement, typed.id, { weightKg: 80 });
+  await client.write(editManualMeasurement, manualMeasurement.id, { weightKg: 80 });
   await client.sync();
-  account.saveRow('measurement', typed.id, { ...typed, note: 'Same note' });
+  account.saveRow('measurement', manualMeasurement.id, { ...manualMeasurement, note: 'Same note' });
 
-  await client.write(setMeasurementNote, typed.id, 'Same note');
+  await client.write(setMeasurementNote, manualMeasurement.id, 'Same note');
   await client.sync();
 
   expect(await client.listMeasurements()).toMatchObject([{ weightKg: 80, syncState: 'synced' }]);
@@ -80,7 +84,7 @@ it('sends a failed edit with a later one that another phone has also made', asyn
 describe('a failed row', () => {
   async function startWithFailedRow() {
     const fixture = await startSyncedClient();
-    await fixture.client.write(insertMeasurement, invalid);
+    await fixture.client.write(insertMeasurement, invalidMeasurement);
     await fixture.client.sync();
     fixture.api.requests.length = 0;
     return fixture;
@@ -98,16 +102,16 @@ describe('a failed row', () => {
   it('is sent again after retryFailedRow', async () => {
     const { api, client } = await startWithFailedRow();
 
-    await client.write(retryFailedRow, MEASUREMENTS_TABLE, invalid.id);
+    await client.write(retryFailedRow, MEASUREMENTS_TABLE, invalidMeasurement.id);
     await client.sync();
 
-    expect(listWriteEndpoints(api)).toEqual([`PUT /measurements/${invalid.id}`]);
+    expect(listWriteEndpoints(api)).toEqual([`PUT /measurements/${invalidMeasurement.id}`]);
   });
 
   it('is sent with a later edit, whose success clears the failure', async () => {
     const { account, client } = await startWithFailedRow();
 
-    await client.write(editManualMeasurement, invalid.id, { weightKg: 99 });
+    await client.write(editManualMeasurement, invalidMeasurement.id, { weightKg: 99 });
     await client.sync();
 
     expect(account.listRows('measurement')).toMatchObject([{ weightKg: 99, note: 'Typo' }]);
@@ -117,7 +121,7 @@ describe('a failed row', () => {
   it('leaves the outbox when it is deleted', async () => {
     const { client } = await startWithFailedRow();
 
-    await client.write(deleteMeasurement, invalid.id);
+    await client.write(deleteMeasurement, invalidMeasurement.id);
     await client.sync();
 
     expect(client.syncStatus).toMatchObject({ pendingCount: 0, failedCount: 0 });

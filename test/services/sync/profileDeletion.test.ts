@@ -11,13 +11,13 @@ import { buildGoal, buildMeasurement, buildReading } from '../../support/builder
 import { alex, listWriteEndpoints, priya, runOffline, startSyncedClient } from './syncFixture';
 
 const reading = buildReading();
-const ofAlex = buildMeasurement(alex, reading);
-const ofPriya = buildMeasurement(priya, reading);
+const alexMeasurement = buildMeasurement(alex, reading);
+const priyaMeasurement = buildMeasurement(priya, reading);
 
 describe('a profile deleted on this phone', () => {
   it('leaves the deletion of its measurements to the server', async () => {
     const { api, account, client } = await startSyncedClient();
-    account.saveRow('measurement', reading.id, ofPriya);
+    account.saveRow('measurement', reading.id, priyaMeasurement);
     await client.sync();
 
     await client.write(deleteProfile, priya.id);
@@ -27,16 +27,16 @@ describe('a profile deleted on this phone', () => {
     expect(account.listRows('measurement')).toEqual([]);
   });
 
-  it('spares a measurement that another phone has moved out of it', async () => {
+  it('keeps a measurement that another phone has moved out of it', async () => {
     const { account, client } = await startSyncedClient();
-    account.saveRow('measurement', reading.id, ofPriya);
+    account.saveRow('measurement', reading.id, priyaMeasurement);
     await client.sync();
-    account.saveRow('measurement', reading.id, ofAlex);
+    account.saveRow('measurement', reading.id, alexMeasurement);
 
     await client.write(deleteProfile, priya.id);
     await client.sync();
 
-    expect(await client.listMeasurements()).toMatchObject([ofAlex]);
+    expect(await client.listMeasurements()).toMatchObject([alexMeasurement]);
   });
 
   it('reaches the server after an earlier edit of it has conflicted', async () => {
@@ -56,7 +56,7 @@ describe('a profile deleted on this phone', () => {
     const { api, account, client } = await startSyncedClient();
     account.deleteRow('profile', priya.id);
     await runOffline(api, client, async () => {
-      await client.write(insertMeasurement, ofPriya);
+      await client.write(insertMeasurement, priyaMeasurement);
       await client.write(deleteProfile, priya.id);
     });
 
@@ -76,7 +76,7 @@ describe('a profile deleted on another phone', () => {
   it('turns its unsent measurement into an unassigned reading', async () => {
     const { client } = await startAfterDeletion();
 
-    await client.write(insertMeasurement, ofPriya);
+    await client.write(insertMeasurement, priyaMeasurement);
     await client.sync();
 
     expect(await client.read(listUnassignedReadings, new Date())).toMatchObject([reading]);
@@ -85,18 +85,18 @@ describe('a profile deleted on another phone', () => {
 
   it('lets that reading be assigned to another profile', async () => {
     const { account, client } = await startAfterDeletion();
-    await client.write(insertMeasurement, ofPriya);
+    await client.write(insertMeasurement, priyaMeasurement);
     await client.sync();
 
     await client.write(assignReading, reading.id, alex);
     await client.sync();
 
-    expect(account.listRows('measurement')).toMatchObject([ofAlex]);
+    expect(account.listRows('measurement')).toMatchObject([alexMeasurement]);
   });
 
   it('returns a measurement moved into it, keeping the other edits', async () => {
     const { api, account, client } = await startSyncedClient();
-    account.saveRow('measurement', reading.id, ofAlex);
+    account.saveRow('measurement', reading.id, alexMeasurement);
     await client.sync();
     account.deleteRow('profile', priya.id);
     await runOffline(api, client, async () => {
@@ -107,7 +107,7 @@ describe('a profile deleted on another phone', () => {
     await client.sync();
 
     expect(await client.listMeasurements()).toMatchObject([
-      { ...ofAlex, note: 'Kept', syncState: 'synced' },
+      { ...alexMeasurement, note: 'Kept', syncState: 'synced' },
     ]);
   });
 

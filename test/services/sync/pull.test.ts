@@ -61,7 +61,7 @@ it('notifies subscribers of the tables that a pull changed', async () => {
   expect(listener.mock.calls).toEqual([[new Set([MEASUREMENTS_TABLE])]]);
 });
 
-it('notifies nobody of a pull that changes nothing', async () => {
+it('notifies no subscriber of a pull that changes nothing', async () => {
   const { account, client } = await startSyncedClient();
   const listener = jest.fn();
   client.session.database.subscribe(listener);
