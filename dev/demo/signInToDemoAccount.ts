@@ -3,6 +3,7 @@ import { revokeSession, startSignIn, verifySignIn } from '@/services/api/auth';
 import { createHttpClient } from '@/services/api/createHttpClient';
 
 import { fetchLatestCode } from '../fetchLatestCode';
+import { seedDemoCommunity } from './community/seedDemoCommunity';
 import { seedDemoFamily } from './seedDemoFamily';
 
 /**
@@ -25,7 +26,7 @@ export async function signInToDemoAccount(
 
   const { token } = await verifySignIn(seedingClient, email, await requestCode());
   seedingClient.defaults.headers.common.Authorization = `Bearer ${token}`;
-  await seedDemoFamily(seedingClient, createUuid);
+  await Promise.all([seedDemoFamily(seedingClient, createUuid), seedDemoCommunity(gatewayUrl)]);
   await revokeSession(seedingClient);
 
   await sessionManager.signIn(email, await requestCode());

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import type { ScrollView } from 'react-native';
 
@@ -38,13 +39,15 @@ export const ProfileFormLayout = ({
   children,
 }: ProfileFormLayoutProps): ReactElement => {
   const navigation = useAppNavigation();
+  const isFocused = useIsFocused();
   const { control, formState, handleSubmit } = useProfileForm(initialProfile);
   const scrollViewRef = useRef<ScrollView>(null);
   const isBusy = isSaving || isComplete;
 
   useEffect(() => {
-    if (isComplete) navigation.goBack();
-  }, [isComplete, navigation]);
+    // `goBack` closes the top screen, whichever screen calls it.
+    if (isComplete && isFocused) navigation.goBack();
+  }, [isComplete, isFocused, navigation]);
 
   function handleSave(): void {
     void handleSubmit(onSubmit, () => scrollViewRef.current?.scrollTo({ y: 0 }))();

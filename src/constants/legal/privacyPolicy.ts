@@ -18,7 +18,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       paragraphs: [
         'A copy of your family’s data, so that Kinscale works offline. Your phone’s own protection covers it; Kinscale adds no encryption. On iPhone, the copy can be part of your iCloud or computer backup. On Android, it is left out of backups.',
         'Signing out removes the copy, unless it has changes that haven’t synced. Those stay on the phone, hidden from other accounts, until you sign in again. The copy also stays if your sign-in ends in another way, such as by expiring.',
-        'A reading that you haven’t given to anyone is never uploaded, and expires after 24 hours.',
+        'A reading that you haven’t given to anyone stays on the phone, and expires after 24 hours. Recent community posts and pictures are cached there too.',
       ],
     },
     {
