@@ -6,12 +6,18 @@ const environmentSchema = z.object({
   MAIL_FROM: z.string().includes('@'),
   AUTH_CODE_SECRET: z.string().min(32),
   EXPO_ACCESS_TOKEN: z.string().min(1).optional(),
+  NODE_ENV: z.string().optional(),
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   HOST: z.string().min(1).default('127.0.0.1'),
   TRUST_PROXY: z.coerce.number('Must be the number of reverse proxies').int().min(0).default(0),
   AUTH_IP_RATE_LIMIT: z.coerce.number().int().min(1).default(100),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),
 });
+
+const serverEnvironmentSchema = environmentSchema.refine(
+  ({ NODE_ENV, EXPO_ACCESS_TOKEN }) => NODE_ENV !== 'production' || EXPO_ACCESS_TOKEN,
+  { path: ['EXPO_ACCESS_TOKEN'], error: 'Is required for push notifications in production' },
+);
 
 export type Config = z.infer<typeof environmentSchema>;
 
@@ -27,7 +33,7 @@ function parseEnvironment<Output>(
 }
 
 export function loadConfig(environment: NodeJS.ProcessEnv): Config {
-  return parseEnvironment(environmentSchema, environment);
+  return parseEnvironment(serverEnvironmentSchema, environment);
 }
 
 export function loadDatabaseUrl(environment: NodeJS.ProcessEnv): string {

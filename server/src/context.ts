@@ -26,7 +26,7 @@ export function createContext(config: Config, logger: Logger): AppContext {
     config,
     logger,
     database,
-    mailer: createMailer(config),
+    mailer: createMailer(config, logger),
     rateLimiters: createRateLimiters(database, config),
   };
 }

@@ -14,8 +14,8 @@ export const CONNECTION_OPTIONS = {
   idle_in_transaction_session_timeout: QUERY_TIMEOUT_MS,
 };
 
-/** Socket errors, and the SQLSTATE classes of connection failure, overload and shutdown. */
-const UNAVAILABLE_CODE_PATTERN = /^(ECONNRESET|EPIPE|ETIMEDOUT|08...|53...|57P..)$/;
+/** Socket errors, and the SQLSTATEs of connection failure, overload, lock timeout and shutdown. */
+const UNAVAILABLE_CODE_PATTERN = /^(ECONNRESET|EPIPE|ETIMEDOUT|08...|53...|55P03|57P..)$/;
 /** The pg driver gives these errors no code. */
 const UNAVAILABLE_MESSAGE_PATTERN = /^(Connection terminated|Query read timeout)|not queryable$/;
 

@@ -20,10 +20,8 @@ const shutdownSignal = new Promise<NodeJS.Signals>((resolve) => {
 const context = createContext(config, logger);
 const server = await startServer(context);
 const pushWorker = config.EXPO_ACCESS_TOKEN ? startPushWorker(context) : null;
-logger.info(
-  { host: config.HOST, port: server.port, isPushEnabled: pushWorker !== null },
-  'Listening',
-);
+logger.info({ host: config.HOST, port: server.port }, 'Listening');
+if (!pushWorker) logger.warn('Push notifications are off, because EXPO_ACCESS_TOKEN is not set');
 
 const signal = await shutdownSignal;
 logger.info({ signal }, 'Shutting down');

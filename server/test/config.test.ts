@@ -8,8 +8,16 @@ const ENVIRONMENT = {
   AUTH_CODE_SECRET: 'x'.repeat(32),
 };
 
-it('listens on loopback and trusts no proxy by default', () => {
-  expect(loadConfig(ENVIRONMENT)).toMatchObject({ HOST: '127.0.0.1', TRUST_PROXY: 0 });
+it('listens on loopback by default', () => {
+  expect(loadConfig(ENVIRONMENT).HOST).toBe('127.0.0.1');
+});
+
+it('trusts no proxy by default', () => {
+  expect(loadConfig(ENVIRONMENT).TRUST_PROXY).toBe(0);
+});
+
+it('requires EXPO_ACCESS_TOKEN in production', () => {
+  expect(() => loadConfig({ ...ENVIRONMENT, NODE_ENV: 'production' })).toThrow('EXPO_ACCESS_TOKEN');
 });
 
 it.each(Object.keys(ENVIRONMENT))('names %s if it is missing', (name) => {

@@ -42,7 +42,7 @@ it('logs the SQLSTATE of a failed query without its parameters', async () => {
 
 it('logs an SMTP rejection without the recipient', async () => {
   const email = generateEmail();
-  inbox.rejectedRecipients.add(email);
+  inbox.rejectionsByRecipient.set(email, { responseCode: 550, message: `Rejected ${email}` });
 
   await anonymous.post('/auth/start').send({ email });
 

@@ -1,6 +1,7 @@
 import { defineRoute } from '../http/route.js';
 import { accountSchema } from '../schemas/account.js';
-import { deleteAccount, getAccount } from '../services/accounts.js';
+import { deleteAccount } from '../services/accountDeletion.js';
+import { getAccount } from '../services/accounts.js';
 
 export const accountRoutes = [
   defineRoute({

@@ -1,12 +1,7 @@
-import type { Transaction } from 'sequelize';
-import type { AccountContext } from '../context.js';
+import { Transaction } from 'sequelize';
 import { AccountModel } from '../models/account.js';
 import { ScaleModel } from '../models/scale.js';
-import { SignInCodeModel } from '../models/signInCode.js';
 import type { Account } from '../schemas/account.js';
-import { lockCommunity } from './community/communityWrite.js';
-import { hashEmail } from './hashing.js';
-import { deleteRateLimits } from './rateLimits.js';
 import { createUnauthorizedError } from './sessions.js';
 
 async function serializeAccount(
@@ -41,20 +36,10 @@ export async function findOrCreateAccount(
   email: string,
   transaction: Transaction,
 ): Promise<Account> {
+  // Keeps a concurrent account deletion from removing the row before the session refers to it.
+  const lock = Transaction.LOCK.KEY_SHARE;
   const account =
-    (await AccountModel.findOne({ where: { authSubject: email }, transaction })) ??
+    (await AccountModel.findOne({ where: { authSubject: email }, lock, transaction })) ??
     (await AccountModel.create({ authSubject: email }, { transaction }));
   return serializeAccount(account, transaction);
-}
-
-/** Foreign keys cascade to all other tables; codes and rate limits are keyed by a hash instead. */
-export async function deleteAccount(context: AccountContext): Promise<void> {
-  await context.database.transaction(async (transaction) => {
-    const account = await loadAccount(context.accountId, transaction);
-    const emailHash = hashEmail(context.config, account.authSubject);
-    await SignInCodeModel.destroy({ where: { emailHash }, transaction });
-    await deleteRateLimits(context, [emailHash, account.id], transaction);
-    await lockCommunity(context.database, transaction);
-    await account.destroy({ transaction });
-  });
 }

@@ -10,11 +10,11 @@ const PAGE_SIZE = 1000;
 /** Returns up to `PAGE_SIZE + 1` changes from each table, sorted by revision. */
 async function findChanges(
   accountId: string,
-  cursor: number,
+  afterRevision: number,
   transaction: Transaction,
 ): Promise<Change[]> {
   const options = {
-    where: { accountId, revision: { [Op.gt]: cursor } },
+    where: { accountId, revision: { [Op.gt]: afterRevision } },
     order: ['revision'],
     limit: PAGE_SIZE + 1,
     transaction,
@@ -44,8 +44,12 @@ export function listChanges(
   const isolationLevel = Transaction.ISOLATION_LEVELS.REPEATABLE_READ;
   return database.transaction({ isolationLevel }, async (transaction) => {
     const latestRevision = Number((await loadAccount(accountId, transaction)).revision);
+    // A cursor ahead of the counter predates a database restore, so it identifies no position.
+    const afterRevision = cursor > latestRevision ? 0 : cursor;
     const changes =
-      cursor < latestRevision ? await findChanges(accountId, cursor, transaction) : [];
+      afterRevision < latestRevision
+        ? await findChanges(accountId, afterRevision, transaction)
+        : [];
 
     const items = changes.slice(0, PAGE_SIZE);
     const hasMore = changes.length > PAGE_SIZE;

@@ -42,6 +42,40 @@ describe('POST /auth/start', () => {
     expect(counts).toEqual({ 204: 5, 429: 3 });
   });
 
+  it.each([
+    [550, '5.1.1 User unknown'],
+    [553, 'Mailbox name not allowed'],
+  ])('returns 400 naming email if SMTP replies %i %s', async (responseCode, message) => {
+    const email = generateEmail();
+    inbox.rejectionsByRecipient.set(email, { responseCode, message });
+
+    await anonymous
+      .post('/auth/start')
+      .send({ email })
+      .expect(400, /"email: /);
+  });
+
+  it('returns 400 naming email for an address that SMTP cannot express', async () => {
+    await anonymous
+      .post('/auth/start')
+      .send({ email: '.@example.com' })
+      .expect(400, /"email: /);
+  });
+
+  it.each([
+    [450, '4.2.0 Try again later'],
+    [530, 'Authentication required'],
+    [550, '5.7.1 Relaying denied'],
+  ])('returns mail_unavailable if SMTP replies %i %s', async (responseCode, message) => {
+    const email = generateEmail();
+    inbox.rejectionsByRecipient.set(email, { responseCode, message });
+
+    await anonymous
+      .post('/auth/start')
+      .send({ email })
+      .expect(503, /mail_unavailable/);
+  });
+
   it('stores neither the code nor the address', async () => {
     const email = generateEmail();
     const code = await requestCode(email);

@@ -21,6 +21,16 @@ it('returns no items if the cursor is current', async () => {
   });
 });
 
+it('returns every row if the cursor is ahead of the revision counter', async () => {
+  const { client } = await signIn();
+  const profile = await createProfile(client);
+
+  expect(await getChanges(client, 50)).toMatchObject({
+    items: [{ row: profile }],
+    nextCursor: '1',
+  });
+});
+
 it('paginates across tables in revision order, 1,000 items per page', async () => {
   const { client } = await signIn();
   const owner = await createProfile(client);

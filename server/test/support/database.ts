@@ -40,11 +40,11 @@ export async function dumpRows(database: Sequelize) {
   return rows.map((row) => row.line).sort();
 }
 
-/** Blocks every write transaction until `release` is called. */
-export async function lockAccounts(databaseUrl: string) {
+/** Holds the locks that `sql` acquires until `release` is called. */
+export async function holdLocks(databaseUrl: string, sql: string) {
   const database = new Sequelize(databaseUrl, { logging: false });
   const transaction = await database.transaction();
-  await database.query('SELECT FROM accounts FOR UPDATE', { transaction });
+  await database.query(sql, { transaction });
   const findBlockedQuery = () =>
     database.query(
       "SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'",
@@ -54,4 +54,9 @@ export async function lockAccounts(databaseUrl: string) {
     waitUntilContended: () => vi.waitUntil(findBlockedQuery, { timeout: 10_000 }),
     release: () => transaction.rollback().finally(() => database.close()),
   };
+}
+
+/** Blocks every write transaction until `release` is called. */
+export function lockAccounts(databaseUrl: string) {
+  return holdLocks(databaseUrl, 'SELECT FROM accounts FOR UPDATE');
 }

@@ -10,6 +10,7 @@ import {
   type ReportedPost,
 } from '../../services/community/moderation.js';
 import { replaceProducts } from '../../services/products.js';
+import { finishRestore } from '../../services/sync/restore.js';
 import { readCatalogueFile } from './catalogueFile.js';
 import { CommandError } from './commandError.js';
 import { escapeForTerminal } from './terminalText.js';
@@ -104,6 +105,13 @@ export const COMMANDS: Command[] = [
       const products = await readCatalogueFile(path.resolve(workingDirectory, filePath));
       await replaceProducts(database, products);
       return `Products in the catalogue: ${products.length}.`;
+    },
+  },
+  {
+    name: 'finish-restore',
+    async run({ database }) {
+      await finishRestore(database);
+      return 'Advanced the revision counters and revoked all sessions.';
     },
   },
 ];

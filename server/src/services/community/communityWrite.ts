@@ -2,6 +2,7 @@ import type { Sequelize, Transaction } from 'sequelize';
 import { acquireLock, acquireSharedLock } from '../advisoryLocks.js';
 
 const COMMUNITY_LOCK_NAME = 'community';
+const COMMUNITY_LOCK_TIMEOUT_MS = 3_000;
 
 /**
  * Runs `callback` in a transaction that excludes account deletions and other writes with the same
@@ -22,7 +23,9 @@ export function runCommunityWrite<Result>(
 /**
  * Delays all community writes until `transaction` ends. An account deletion cascades to rows that
  * it shares with other accounts, in no defined order, so without this lock it could deadlock.
+ * Writes also queue behind a request for this lock, so the wait for it has a timeout.
  */
-export function lockCommunity(database: Sequelize, transaction: Transaction): Promise<void> {
-  return acquireLock(database, COMMUNITY_LOCK_NAME, transaction);
+export async function lockCommunity(database: Sequelize, transaction: Transaction): Promise<void> {
+  await database.query(`SET LOCAL lock_timeout = ${COMMUNITY_LOCK_TIMEOUT_MS}`, { transaction });
+  await acquireLock(database, COMMUNITY_LOCK_NAME, transaction);
 }

@@ -1,4 +1,4 @@
-import { expect, it } from 'vitest';
+import { expect, it, onTestFinished } from 'vitest';
 import {
   buildCommentInput,
   createComment,
@@ -6,10 +6,12 @@ import {
   getPost,
   likePost,
 } from '../../support/community.js';
+import { holdLocks } from '../../support/database.js';
+import { createMeasurement, getStoredRows } from '../../support/fixtures.js';
 import { registerPushToken } from '../../support/push.js';
 import { startTestServer, type Client } from '../../support/testServer.js';
 
-const { createMember, createMembers } = await startTestServer();
+const { createMember, createMembers, environment } = await startTestServer();
 
 async function likeAndComment(client: Client, postId: string) {
   await likePost(client, postId);
@@ -63,4 +65,32 @@ it('returns no 5xx to writes that are concurrent with deletions', async () => {
   );
 
   expect(responses.map(({ status }) => status).filter((status) => status >= 500)).toEqual([]);
+});
+
+it("does not delay another account's like while it deletes measurements", async () => {
+  const author = await createMember();
+  const post = await createPost(author.client);
+  const { client, profile } = await createMember();
+  await createMeasurement(client, profile.id);
+  const lock = await holdLocks(environment.DATABASE_URL, 'SELECT FROM measurements FOR UPDATE');
+  const pendingDeletion = Promise.resolve(client.delete('/account'));
+  await lock.waitUntilContended();
+
+  const likeResponse = await author.client.post(`/posts/${post.id}/like`);
+  await lock.release();
+
+  expect([likeResponse.status, (await pendingDeletion).status]).toEqual([200, 204]);
+});
+
+it('rolls back with 503 instead of waiting for a stalled community write', async () => {
+  const { client, profile } = await createMember();
+  const lock = await holdLocks(
+    environment.DATABASE_URL,
+    "SELECT pg_advisory_xact_lock_shared(hashtextextended('community', 0))",
+  );
+  onTestFinished(lock.release);
+
+  await client.delete('/account').expect(503, /database_unavailable/);
+
+  expect(await getStoredRows(client)).toEqual([profile]);
 });

@@ -7,10 +7,16 @@ const { createMember, createMembers } = await startTestServer();
 const author = await createMember();
 const { client } = await createMember();
 
-it('raises the count with a like and lowers it with an unlike', async () => {
+it('raises the count with a like', async () => {
   const { id } = await createPost(author.client);
 
   await client.post(`/posts/${id}/like`).expect(200, { likeCount: 1, isLiked: true });
+});
+
+it('lowers the count with an unlike', async () => {
+  const { id } = await createPost(author.client);
+  await likePost(client, id);
+
   await client.delete(`/posts/${id}/like`).expect(200, { likeCount: 0, isLiked: false });
 });
 

@@ -1,0 +1,18 @@
+import type { Sequelize } from 'sequelize';
+import { SessionModel } from '../../models/session.js';
+
+/**
+ * Prepares a database that was restored from a backup. Phones hold cursors from after the backup,
+ * so each revision counter moves past them, to the Unix time in milliseconds. Unlike a fixed
+ * increment, that also holds if one backup is restored twice. Sessions are revoked, because the
+ * backup has some that were signed out since.
+ */
+export function finishRestore(database: Sequelize): Promise<void> {
+  return database.transaction(async (transaction) => {
+    await database.query('UPDATE accounts SET revision = greatest(revision, $nowMs)', {
+      bind: { nowMs: Date.now() },
+      transaction,
+    });
+    await SessionModel.destroy({ where: {}, transaction });
+  });
+}
