@@ -117,11 +117,14 @@ export function getSampleRequest(route: Route, ids: Awaited<ReturnType<typeof po
   return sample ?? {};
 }
 
-export function sendRequest(client: Client, route: Route, { params, query, body }: SampleRequest) {
-  const path = route.path.replaceAll(/\{(\w+)\}/g, (_match, name: string) =>
+export function buildPath(route: Route, params: SampleRequest['params']) {
+  return route.path.replaceAll(/\{(\w+)\}/g, (_match, name: string) =>
     encodeURIComponent(String(params?.[name])),
   );
-  return client[route.method](path)
+}
+
+export function sendRequest(client: Client, route: Route, { params, query, body }: SampleRequest) {
+  return client[route.method](buildPath(route, params))
     .query(query ?? {})
     .send(body);
 }

@@ -87,6 +87,7 @@ export async function startTestServer(
     environment,
     inbox,
     logLines,
+    url,
     anonymous,
     requestCode,
     verifyCode,
