@@ -33,6 +33,9 @@ test.describe('with two years of history', () => {
     await captureScreen(page, 'stats-week-body-fat');
 
     await page.getByRole('radio', { name: 'Weight', exact: true }).click();
+    await page.getByRole('radio', { name: 'Year' }).click();
+    await captureScreen(page, 'stats-year');
+
     await page.getByRole('radio', { name: 'All' }).click();
     await captureScreen(page, 'stats-all');
   });
@@ -75,7 +78,6 @@ test.describe('with two years of history', () => {
 
     await app.openTab('Home');
     await app.getButton(/^Goal 11 st/).click();
-    await page.getByLabel('Target weight (st)').scrollIntoViewIfNeeded();
     await captureScreen(page, 'goal-stone');
   });
 });
@@ -119,4 +121,43 @@ test('first goal', async ({ app, account, page }) => {
   await app.stepOn({ weightKg: 69.9 });
   await expect(app.getText('You did it, Daniel!')).toBeVisible();
   await captureScreen(page, 'goal-reached');
+});
+
+test('goal without a measurement', async ({ app, account, page }) => {
+  await account.addProfile({ name: 'Daniel' });
+  await page.route('**/api/goals/*', (route) =>
+    route.fulfill({
+      status: 400,
+      json: { error: { code: 'invalid_request', message: 'targetDate is invalid' } },
+    }),
+  );
+  await app.launchSignedIn(account);
+  await app.getButton('Set a goal').click();
+  await page.getByLabel('Current weight (kg)').fill('58');
+  await page.getByLabel('Target weight (kg)').fill('64');
+  await captureScreen(page, 'goal-no-measurement');
+
+  await app.getButton('Save goal').click();
+  await expect(app.getButton('Retry')).toBeVisible();
+  await captureScreen(page, 'goal-sync-failed');
+});
+
+test('failed queries', async ({ app, account, page }) => {
+  await account.addProfile({ name: 'Daniel' });
+  await app.launchSignedIn(account);
+  // In the browser, SQLite runs in a worker.
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message) {
+      if (JSON.stringify(message).includes('AVG(')) throw new Error('I/O error');
+      postMessage.call(this, message);
+    };
+  });
+
+  await app.openTab('Stats');
+  await expect(app.getButton('Try again')).toBeVisible();
+  await captureScreen(page, 'stats-error');
+
+  await app.openTab('Report');
+  await captureScreen(page, 'report-error');
 });

@@ -10,6 +10,9 @@ export const TableLegend = (): ReactElement => (
   <View aria-hidden style={styles.legend}>
     <AppText variant="caption" color="high">{`${LEVEL_PREFIXES.high}Above normal`}</AppText>
     <AppText variant="caption" color="low">{`${LEVEL_PREFIXES.low}Below normal`}</AppText>
+    <AppText variant="caption" color="textMuted">
+      Swipe sideways for all 15 indices.
+    </AppText>
   </View>
 );
 

@@ -21,7 +21,7 @@ interface GoalLineProps {
   goalKg: number;
 }
 
-/** The dashed SVG line. Its label moves to the right if the points are in the way on the left. */
+/** The dashed SVG line. Its label is at the end that is further from the points. */
 export const GoalLine = ({
   geometry: { plot, points, goalLine },
   goalKg,
@@ -31,7 +31,9 @@ export const GoalLine = ({
   if (goalLine === null) return null;
 
   const getClearance = (index: number): number => Math.abs((points.at(index)?.y ?? 0) - goalLine.y);
-  const isLabelLeft = getClearance(0) >= Math.min(MIN_LABEL_CLEARANCE, getClearance(-1));
+  const isRightHalfEmpty = points.every(({ x }) => x < (plot.left + plot.right) / 2);
+  const isLeftClear = getClearance(0) >= Math.min(MIN_LABEL_CLEARANCE, getClearance(-1));
+  const isLabelLeft = isLeftClear && !isRightHalfEmpty;
 
   return (
     <>

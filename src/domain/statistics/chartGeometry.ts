@@ -21,7 +21,7 @@ export interface ChartSeries {
 }
 
 /** The edges of the plot area. Labels lie outside it. */
-export interface PlotBounds {
+interface PlotBounds {
   left: number;
   top: number;
   right: number;

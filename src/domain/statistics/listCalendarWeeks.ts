@@ -1,6 +1,4 @@
-import type { Day } from 'date-fns';
-
-import { getPeriodRange, type DateRange } from './periods';
+import { getPeriodRange, type DateRange, type WeekStart } from './periods';
 import { addCalendarDays } from './series';
 import { DAYS_PER_WEEK } from './weightTrend';
 
@@ -8,7 +6,7 @@ import { DAYS_PER_WEEK } from './weightTrend';
 const WEEK_COUNT = 6;
 
 /** Returns the `yyyy-MM-dd` dates of the weeks that cover `month`, adjacent months included. */
-export function listCalendarWeeks(month: DateRange, weekStartsOn: Day): string[][] {
+export function listCalendarWeeks(month: DateRange, weekStartsOn: WeekStart): string[][] {
   const { firstDate } = getPeriodRange('week', month.firstDate, weekStartsOn);
   return Array.from({ length: WEEK_COUNT }, (_week, weekIndex) =>
     Array.from({ length: DAYS_PER_WEEK }, (_day, dayIndex) =>

@@ -1,16 +1,17 @@
-import type { Day } from 'date-fns';
 import { add } from 'date-fns/add';
 import { endOfMonth } from 'date-fns/endOfMonth';
 import { endOfWeek } from 'date-fns/endOfWeek';
 import { endOfYear } from 'date-fns/endOfYear';
 import { parseISO } from 'date-fns/parseISO';
 import { startOfMonth } from 'date-fns/startOfMonth';
-import { startOfWeek } from 'date-fns/startOfWeek';
+import { startOfWeek, type StartOfWeekOptions } from 'date-fns/startOfWeek';
 import { startOfYear } from 'date-fns/startOfYear';
 
 import { toCalendarDate } from '@/domain/time/localTime';
 
 export type PeriodUnit = 'day' | 'week' | 'month' | 'year';
+
+export type WeekStart = StartOfWeekOptions['weekStartsOn'];
 
 /** Inclusive calendar dates, `yyyy-MM-dd`. */
 export interface DateRange {
@@ -30,7 +31,11 @@ export function extendToWholeMonths({ firstDate, lastDate }: DateRange): DateRan
 }
 
 /** Returns the day, week, month or year that contains `anchorDate`. */
-export function getPeriodRange(unit: PeriodUnit, anchorDate: string, weekStartsOn: Day): DateRange {
+export function getPeriodRange(
+  unit: PeriodUnit,
+  anchorDate: string,
+  weekStartsOn: WeekStart,
+): DateRange {
   const date = parseISO(anchorDate);
   switch (unit) {
     case 'day':

@@ -29,7 +29,7 @@ export function calculateMean(values: readonly number[]): number {
   return values.reduce((sum, value) => sum + value, 0) / values.length;
 }
 
-export interface SeriesSummary {
+interface SeriesSummary {
   minimum: number;
   maximum: number;
   firstValue: number;

@@ -6,8 +6,8 @@ import { roundHalfUp } from '@/domain/units/rounding';
 import type { MetricKey } from '@/types/measurement';
 
 const DECIMAL_STEPS = [0.1, 0.2, 0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500, 1000, 2000];
-/** In pounds; each divides a stone or is a multiple of one. */
-const STONE_STEPS = [1, 2, 7, 14, 28, 70, 140, 280];
+/** In pounds. */
+const STONE_STEPS = [1, 2, 4, 7, 14, 28, 70, 140, 280];
 const MAX_INTERVAL_COUNT = 5;
 const PADDING_RATIO = 0.12;
 /** The axis spans at least this share of the values, so that noise does not fill the chart. */

@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import {
+  clampDate,
   containsDate,
   extendToWholeMonths,
   getPeriodRange,
@@ -60,7 +61,7 @@ export function usePeriod(): Period {
     today,
     historyRange,
     selectableRange,
-    selectUnit: (nextUnit) => showPeriod(nextUnit, anchorDate),
+    selectUnit: (nextUnit) => showPeriod(nextUnit, clampDate(anchorDate, selectableRange)),
     selectDate: (date, nextUnit = unit) => showPeriod(nextUnit, date),
     shiftBy(periodCount) {
       if (unit !== 'all') showPeriod(unit, shiftPeriod(unit, anchorDate, periodCount));

@@ -33,7 +33,7 @@ export function listAverages(
   );
 }
 
-export interface DailyAverages extends MetricValues {
+interface DailyAverages extends MetricValues {
   /** Local calendar date, `yyyy-MM-dd`. */
   date: string;
   measurementCount: number;

@@ -3,7 +3,7 @@ import { calculateTrendLine, getTrendInputRange } from '@/domain/statistics/tren
 import type { SqlReader } from '@/services/database/Database';
 import { listAverages } from '@/services/database/measurementAverages';
 
-export type ChartSelection = Pick<ChartSeries, 'metricKey' | 'range' | 'bucketSize'>;
+type ChartSelection = Pick<ChartSeries, 'metricKey' | 'range' | 'bucketSize'>;
 
 /** Reads the points of one chart. Only weight has a trend line. */
 export async function readChartSeries(
