@@ -1,6 +1,7 @@
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 import { generateEmail } from './support/TestAccount';
+import { wakeScale } from './support/wakeScale';
 
 async function completeProfileSetup(app: AppDriver) {
   await app.submitSignIn(generateEmail());
@@ -39,7 +40,7 @@ test.describe('with a paired scale', () => {
     await account.addProfile({ heightCm: 175 });
     await account.pairScale();
     await app.launchSignedIn(account);
-    await expect(app.getText('Ready when you are')).toBeVisible();
+    await wakeScale(app);
   });
 
   test('a weigh-in shows ten tiles and is stored once', async ({ app, account, page }) => {
@@ -94,11 +95,14 @@ test.describe('with a paired scale', () => {
       expect(app.getText('Measuring body composition…')).toBeVisible(),
     ]);
     await waitForSyncedResult(app);
-    const repeatedFrame = (await frames.jsonValue()).at(-1);
+    const impedanceFrame = (await frames.jsonValue()).findLast((frame) => !frame.isLoadRemoved);
 
     await page.reload();
-    await waitForSyncedResult(app);
-    await app.emitFrame({ ...repeatedFrame, isLoadRemoved: false });
+    await expect(app.getButton('Scale: Searching')).toBeVisible();
+    await page.evaluate(
+      (frame) => void setInterval(() => devControls.scaleLink.emitFrame(frame), 200),
+      impedanceFrame,
+    );
     await expect(app.getButton('Scale: Connected')).toBeVisible();
     await waitForSyncedResult(app);
 

@@ -31,23 +31,25 @@ export const NoteSheet = ({ measurement, onClose }: NoteSheetProps): ReactElemen
   const submitForm = form.handleSubmit(({ note }) => mutation.mutate(note, { onSuccess: onClose }));
 
   return (
-    <Sheet
-      title={measurement.note ? 'Edit note' : 'Add a note'}
-      isVisible
-      onClose={fieldState.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
-      footer={
-        <Button label="Save" isLoading={mutation.isPending} onPress={() => void submitForm()} />
-      }
-    >
-      <TextField
-        label="Note"
-        placeholder={NOTE_PLACEHOLDER}
-        autoFocus
-        multiline
-        value={field.value}
-        onChangeText={field.onChange}
-        error={mutation.isError ? SAVE_FAILED_MESSAGE : fieldState.error?.message}
-      />
+    <>
+      <Sheet
+        title={measurement.note ? 'Edit note' : 'Add a note'}
+        isVisible={!isConfirmingDiscard}
+        onClose={fieldState.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+        footer={
+          <Button label="Save" isLoading={mutation.isPending} onPress={() => void submitForm()} />
+        }
+      >
+        <TextField
+          label="Note"
+          placeholder={NOTE_PLACEHOLDER}
+          autoFocus
+          multiline
+          value={field.value}
+          onChangeText={field.onChange}
+          error={mutation.isError ? SAVE_FAILED_MESSAGE : fieldState.error?.message}
+        />
+      </Sheet>
       <ConfirmDialog
         title="Discard this note?"
         message="What you wrote hasn’t been saved."
@@ -58,6 +60,6 @@ export const NoteSheet = ({ measurement, onClose }: NoteSheetProps): ReactElemen
         onConfirm={onClose}
         onCancel={() => setIsConfirmingDiscard(false)}
       />
-    </Sheet>
+    </>
   );
 };

@@ -55,33 +55,35 @@ export const ProfileChooser = ({ reading, rankedProfiles }: PendingAssignment): 
   }
 
   return (
-    <Sheet
-      title={`Whose ${weightText} is this?`}
-      subtitle={getSubtitle(candidates.length)}
-      isVisible
-      onClose={handleClose}
-      footer={
-        <View style={styles.actions}>
-          <Button
-            label="Discard"
-            variant="secondary"
-            onPress={() => setIsConfirmingDiscard(true)}
-            style={styles.action}
-          />
-          <Button
-            label="Decide later"
-            variant="secondary"
-            onPress={handleClose}
-            style={styles.action}
-          />
-        </View>
-      }
-    >
-      {hasCandidates ? <ListGroup>{candidates.map(renderProfile)}</ListGroup> : null}
-      <ListGroup title={hasCandidates ? 'Someone else' : undefined}>
-        {otherProfiles.map(renderProfile)}
-        <AddProfileRow unassignedReadingId={reading.id} onNavigate={handleClose} />
-      </ListGroup>
+    <>
+      <Sheet
+        title={`Whose ${weightText} is this?`}
+        subtitle={getSubtitle(candidates.length)}
+        isVisible={!isConfirmingDiscard}
+        onClose={handleClose}
+        footer={
+          <View style={styles.actions}>
+            <Button
+              label="Discard"
+              variant="secondary"
+              onPress={() => setIsConfirmingDiscard(true)}
+              style={styles.action}
+            />
+            <Button
+              label="Decide later"
+              variant="secondary"
+              onPress={handleClose}
+              style={styles.action}
+            />
+          </View>
+        }
+      >
+        {hasCandidates ? <ListGroup>{candidates.map(renderProfile)}</ListGroup> : null}
+        <ListGroup title={hasCandidates ? 'Someone else' : undefined}>
+          {otherProfiles.map(renderProfile)}
+          <AddProfileRow unassignedReadingId={reading.id} onNavigate={handleClose} />
+        </ListGroup>
+      </Sheet>
       <ConfirmDialog
         title="Discard this reading?"
         message={`${weightText} won’t be saved to anyone.`}
@@ -91,7 +93,7 @@ export const ProfileChooser = ({ reading, rankedProfiles }: PendingAssignment): 
         onConfirm={() => discardReading(reading.id)}
         onCancel={() => setIsConfirmingDiscard(false)}
       />
-    </Sheet>
+    </>
   );
 };
 

@@ -1,4 +1,4 @@
-import { useEffectEvent, useLayoutEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 
 import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
 import { useServices } from '@/hooks/useServices';
@@ -22,8 +22,7 @@ export function useWeighInController(
   const getSelectedProfileId = useEffectEvent(() => selectedProfile.id);
   const handleMeasurementSaved = useEffectEvent(onMeasurementSaved);
 
-  // A layout effect, so that listening starts before the screens' queries occupy the database.
-  useLayoutEffect(() => {
+  useEffect(() => {
     const controller = new WeighInController({
       database,
       scaleLink,

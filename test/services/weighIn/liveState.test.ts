@@ -114,7 +114,6 @@ describe('composition measurement', () => {
 });
 
 it('shows no live weight for an awake scale without a load', async () => {
-  const fixture = await createFixture();
   await fixture.emitFrame({ weightKg: 0, stable: false, impedanceOhm: null });
 
   expect(fixture.getState().liveWeightKg).toBeNull();
