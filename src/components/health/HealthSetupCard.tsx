@@ -52,7 +52,7 @@ export const HealthSetupCard = ({
         <StateCard
           illustration={<HealthLinkIllustration statusIcon={Lock} tone="high" />}
           title="Permission needed"
-          message={`${PERMISSION_STEPS[storeName]}, and allow weight and body fat.`}
+          message={`${PERMISSION_STEPS[storeName]}, and allow it to save your weight and body fat.`}
         >
           <HealthSettingsButton label={`Open ${storeName}`} />
         </StateCard>

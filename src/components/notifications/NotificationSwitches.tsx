@@ -31,10 +31,7 @@ export const NotificationSwitches = ({ prefs }: NotificationSwitchesProps): Reac
 
   return (
     <>
-      <ListGroup
-        title="Reminder"
-        footnote="Weighing in at the same time each day gives the clearest trend."
-      >
+      <ListGroup title="Reminder" footnote="The same time each day gives the clearest trend.">
         <SwitchRow
           icon={AlarmClock}
           title="Daily weigh-in reminder"

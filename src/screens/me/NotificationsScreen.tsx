@@ -36,5 +36,5 @@ export const NotificationsScreen = (): ReactElement => {
 };
 
 const styles = StyleSheet.create({
-  content: { gap: SPACING.xl },
+  content: { gap: SPACING.lg },
 });
