@@ -8,7 +8,7 @@ test('dev panel beside the app', async ({ app, page }) => {
 
   await app.getButton('Sign in as demo family').click();
 
-  await expect(phone.getByText('Body composition', { exact: true })).toBeVisible({
+  await expect(phone.getByText('2.7 kg to go')).toBeVisible({
     timeout: 90_000,
   });
   await page.screenshot({ path: 'screenshots/dev-panel/side.png' });

@@ -17,6 +17,7 @@ test.beforeEach(async ({ account, app }) => {
 });
 
 test('Me and settings', async ({ app, page }) => {
+  await expect(app.getText('Paired')).toBeVisible();
   await captureScreen(page, 'me');
 
   await app.getButton(/^Units/).click();

@@ -1,4 +1,4 @@
-import Replace from 'lucide-react-native/icons/replace';
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import { useState, type ReactElement } from 'react';
 
 import { ScaleIllustration } from '@/components/brand/ScaleIllustration';
@@ -38,7 +38,7 @@ export const MyScaleScreen = ({ navigation }: StackScreenProps<'MyScale'>): Reac
           <Button
             label="Replace scale"
             variant="secondary"
-            icon={Replace}
+            icon={ArrowLeftRight}
             onPress={() => setIsConfirming(true)}
           />
         ) : null
