@@ -183,7 +183,8 @@ test('stones and a long name', async ({ app, account, page }) => {
   await app.openTab('Home');
   await captureScreen(page, 'home-stones');
 
-  await app.getButton(/^Metabolic age/).scrollIntoViewIfNeeded();
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.getButton(/^Metabolic age/).evaluate((tile) => tile.scrollIntoView());
   await captureScreen(page, 'home-tiles');
 
   await app.getButton(/lb Change/).click();

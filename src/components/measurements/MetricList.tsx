@@ -37,7 +37,11 @@ export const MetricList = ({
     const value = measurement[key];
     const previousValue = previousMeasurement?.[key] ?? null;
     if (value === null || previousValue === null) return null;
-    return formatter.formatChange(key, previousValue, value);
+    // With neither a sign nor a unit, a zero would read as the metric's value.
+    const isBareZero =
+      formatter.calculateChange(key, previousValue, value) === 0 &&
+      formatter.getDisplayUnit(key) === '';
+    return isBareZero ? 'No change' : formatter.formatChange(key, previousValue, value);
   }
 
   return (
