@@ -5,15 +5,17 @@ import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { RowContent } from '@/components/common/RowContent';
 import { ProfileAvatar } from '@/components/profiles/ProfileAvatar';
-import { useIsFirstPost } from '@/hooks/community/useDraftQuery';
 import { useOwnerProfile } from '@/hooks/profiles/useProfiles';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 
+interface AudienceNoticeProps {
+  isFirstPost: boolean;
+}
+
 /** Says who sees a post: in full before the first post, and in one row afterwards. */
-export const AudienceNotice = (): ReactElement => {
+export const AudienceNotice = ({ isFirstPost }: AudienceNoticeProps): ReactElement => {
   const navigation = useAppNavigation();
   const owner = useOwnerProfile();
-  const isFirstPost = useIsFirstPost();
   const openRules = (): void =>
     navigation.navigate('LegalDocument', { documentId: 'communityRules' });
 

@@ -5,11 +5,11 @@ import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
 
 import { ActionSheet, type SheetAction } from '@/components/overlay/ActionSheet';
-import type { ContentMenuProps } from '@/hooks/community/useContentMenu';
+import type { MenuState } from '@/hooks/community/useContentMenu';
 import { useSession } from '@/hooks/useSession';
 import type { Content } from '@/services/community/types';
 
-interface ContentOptionsSheetProps extends ContentMenuProps<Content> {
+interface ContentOptionsSheetProps extends MenuState<Content> {
   noun: 'post' | 'comment';
 }
 

@@ -19,9 +19,10 @@ import { PublishFooter } from './PublishFooter';
 
 interface PostComposerProps {
   initialDraft: PostDraft;
+  isFirstPost: boolean;
 }
 
-export const PostComposer = ({ initialDraft }: PostComposerProps): ReactElement => {
+export const PostComposer = ({ initialDraft, isFirstPost }: PostComposerProps): ReactElement => {
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollToTextField = useCallback(() => scrollViewRef.current?.scrollToEnd(), []);
   const { isPublishing, error, publishPost, clearError } = usePublishPost();
@@ -63,7 +64,7 @@ export const PostComposer = ({ initialDraft }: PostComposerProps): ReactElement 
           message="This post is already in the feed. Publishing again replaces it. To keep it as it is, discard this draft."
         />
       ) : (
-        <AudienceNotice />
+        <AudienceNotice isFirstPost={isFirstPost} />
       )}
       <DraftPhotosField form={form} isDisabled={isPublishing} />
       <CountedTextField

@@ -1,63 +1,41 @@
 import type { ReactElement } from 'react';
 
-import { MAX_POST_LENGTH } from '@/domain/community/contentRules';
-import type { ContentMenuProps } from '@/hooks/community/useContentMenu';
+import type { MenuState } from '@/hooks/community/useContentMenu';
 import { useDeletePost, useEditPost } from '@/hooks/community/usePostMutations';
 import type { Post } from '@/services/community/types';
 
-import { BlockAuthorDialog } from './BlockAuthorDialog';
-import { ContentOptionsSheet } from './ContentOptionsSheet';
-import { EditTextSheet } from './EditTextSheet';
-import { MutationDialog } from './MutationDialog';
+import { ContentMenu } from './ContentMenu';
 import { ReportSheet } from './ReportSheet';
 
-interface PostMenuProps extends ContentMenuProps<Post> {
+interface PostMenuProps extends MenuState<Post> {
   /** Called after the post was deleted or reported, or its author was blocked. */
   onPostRemoved?: () => void;
 }
 
-export const PostMenu = ({ onPostRemoved, ...menuProps }: PostMenuProps): ReactElement => {
-  const { item: post, step, onStepChange } = menuProps;
+export const PostMenu = ({ onPostRemoved, ...menuState }: PostMenuProps): ReactElement => {
+  const { item: post, step, onStepChange } = menuState;
   const editMutation = useEditPost(post.id);
   const deleteMutation = useDeletePost(post.id);
-  const closeMenu = (): void => onStepChange('closed');
 
   function handleRemoval(): void {
-    closeMenu();
+    onStepChange('closed');
     onPostRemoved?.();
   }
 
   return (
     <>
-      <ContentOptionsSheet noun="post" {...menuProps} />
-      <EditTextSheet
+      <ContentMenu
         noun="post"
-        savedText={post.text}
-        maxLength={MAX_POST_LENGTH}
-        mutation={editMutation}
-        isVisible={step === 'edit'}
-        onClose={closeMenu}
-      />
-      <MutationDialog
-        title="Delete this post?"
-        message="Its photos, likes and comments are deleted too. This can’t be undone."
-        confirmLabel="Delete"
-        mutation={deleteMutation}
-        isVisible={step === 'delete'}
-        onSuccess={handleRemoval}
-        onCancel={closeMenu}
+        editMutation={editMutation}
+        deleteMutation={deleteMutation}
+        onRemoved={handleRemoval}
+        {...menuState}
       />
       <ReportSheet
         postId={post.id}
         isVisible={step === 'report'}
         onReported={handleRemoval}
-        onCancel={closeMenu}
-      />
-      <BlockAuthorDialog
-        content={post}
-        isVisible={step === 'block'}
-        onSuccess={handleRemoval}
-        onCancel={closeMenu}
+        onCancel={() => onStepChange('closed')}
       />
     </>
   );

@@ -36,7 +36,7 @@ export const PostThread = ({
   onOpenPostMenu,
 }: PostThreadProps): ReactElement => {
   const comments = useComments(post.id);
-  const { menuProps, openMenu } = useContentMenu<PostComment>();
+  const { menuState, openMenu } = useContentMenu<PostComment>();
   const listRef = useRef<FlatList<PostComment>>(null);
   const inputRef = useRef<TextInput>(null);
   const { requestScroll, handleContentSizeChange } = useScrollToEnd(listRef);
@@ -106,7 +106,7 @@ export const PostThread = ({
           </AppText>
         }
       />
-      {menuProps ? <CommentMenu key={menuProps.item.id} {...menuProps} /> : null}
+      {menuState ? <CommentMenu key={menuState.item.id} {...menuState} /> : null}
     </Screen>
   );
 };

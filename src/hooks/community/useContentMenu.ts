@@ -2,7 +2,7 @@ import { useCallback, useState } from 'react';
 
 export type MenuStep = 'options' | 'edit' | 'delete' | 'report' | 'block' | 'closed';
 
-export interface ContentMenuProps<Item> {
+export interface MenuState<Item> {
   item: Item;
   step: MenuStep;
   onStepChange: (step: MenuStep) => void;
@@ -10,7 +10,7 @@ export interface ContentMenuProps<Item> {
 
 interface ContentMenu<Item> {
   /** Null until the menu is first opened. A closed menu keeps its item while it fades out. */
-  menuProps: ContentMenuProps<Item> | null;
+  menuState: MenuState<Item> | null;
   openMenu: (item: Item) => void;
 }
 
@@ -20,7 +20,7 @@ export function useContentMenu<Item>(): ContentMenu<Item> {
   const openMenu = useCallback((item: Item) => setState({ item, step: 'options' }), []);
 
   return {
-    menuProps: state && { ...state, onStepChange: (step) => setState({ item: state.item, step }) },
+    menuState: state && { ...state, onStepChange: (step) => setState({ item: state.item, step }) },
     openMenu,
   };
 }

@@ -1,25 +1,26 @@
 import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import type { PostDraft } from '@/domain/community/contentRules';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
 import { getPost } from '@/services/api/posts';
 import { catchNotFound } from '@/services/community/communityErrors';
 import { loadDraft } from '@/services/community/loadDraft';
 import { getPublishAttempt, hasPublishedPost } from '@/services/community/storedDraft';
-import { KEY_VALUES_TABLE } from '@/services/database/tableNames';
 
 import { COMMUNITY_KEY } from './queryKeys';
 import { useCommunityServices } from './useCommunityServices';
 
 /** Loads the stored draft once per visit to Compose Post. */
-export function useDraftQuery(): UseQueryResult<PostDraft> {
+export function useDraftQuery(): UseQueryResult<{ draft: PostDraft; isFirstPost: boolean }> {
   const { photoPicker } = useServices();
   const { database } = useSession();
   return useQuery({
     queryKey: ['postDraft'],
-    queryFn: () => loadDraft(database, photoPicker),
+    queryFn: async () => ({
+      draft: await loadDraft(database, photoPicker),
+      isFirstPost: !(await database.read(hasPublishedPost)),
+    }),
     gcTime: 0,
   });
 }
@@ -36,13 +37,4 @@ export function useIsDraftInFeed(): boolean {
     gcTime: 0,
   });
   return Boolean(post);
-}
-
-export function useIsFirstPost(): boolean {
-  const { data: hasPublished } = useDatabaseQuery({
-    queryKey: ['hasPublishedPost'],
-    tableNames: [KEY_VALUES_TABLE],
-    read: hasPublishedPost,
-  });
-  return hasPublished === false;
 }

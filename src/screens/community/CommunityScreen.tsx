@@ -15,7 +15,7 @@ import type { Post } from '@/services/community/types';
 export const CommunityScreen = (): ReactElement => {
   const navigation = useAppNavigation();
   const feed = useFeed();
-  const { menuProps, openMenu } = useContentMenu<Post>();
+  const { menuState, openMenu } = useContentMenu<Post>();
   const openComposer = (): void => navigation.navigate('ComposePost');
 
   return (
@@ -44,7 +44,7 @@ export const CommunityScreen = (): ReactElement => {
       }
     >
       <FeedList feed={feed} onOpenMenu={openMenu} onCompose={openComposer} />
-      {menuProps ? <PostMenu key={menuProps.item.id} {...menuProps} /> : null}
+      {menuState ? <PostMenu key={menuState.item.id} {...menuState} /> : null}
     </Screen>
   );
 };

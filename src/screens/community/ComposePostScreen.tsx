@@ -12,10 +12,10 @@ import type { StackScreenProps } from '@/types/navigation';
 export const ComposePostScreen = ({
   navigation,
 }: StackScreenProps<'ComposePost'>): ReactElement => {
-  const { data: draft, isError, refetch } = useDraftQuery();
+  const { data, isError, refetch } = useDraftQuery();
   usePublishListener(() => navigation.goBack());
 
-  if (draft) return <PostComposer initialDraft={draft} />;
+  if (data) return <PostComposer initialDraft={data.draft} isFirstPost={data.isFirstPost} />;
 
   return (
     <Screen header={<ScreenHeader title="New post" />}>

@@ -1,5 +1,5 @@
 import EyeOff from 'lucide-react-native/icons/eye-off';
-import type { ReactElement } from 'react';
+import { Fragment, type ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
 import { StateCard } from '@/components/common/StateCard';
@@ -19,7 +19,7 @@ export const PostDetailScreen = ({
   route,
 }: StackScreenProps<'PostDetail'>): ReactElement => {
   const { post, isOffline, isFetching, refresh } = usePost(route.params.postId);
-  const { menuProps, openMenu } = useContentMenu<Post>();
+  const { menuState, openMenu } = useContentMenu<Post>();
 
   function renderPlaceholder(): ReactElement {
     if (post === null) {
@@ -44,10 +44,9 @@ export const PostDetailScreen = ({
   }
 
   return (
-    <>
+    <Fragment key={route.params.postId}>
       {post ? (
         <PostThread
-          key={post.id}
           post={post}
           isOffline={isOffline}
           onRefreshPost={refresh}
@@ -56,13 +55,13 @@ export const PostDetailScreen = ({
       ) : (
         <Screen header={<ScreenHeader title="Post" />}>{renderPlaceholder()}</Screen>
       )}
-      {menuProps ? (
+      {menuState ? (
         <PostMenu
-          key={menuProps.item.id}
-          {...menuProps}
+          key={menuState.item.id}
+          {...menuState}
           onPostRemoved={() => navigation.goBack()}
         />
       ) : null}
-    </>
+    </Fragment>
   );
 };
