@@ -44,6 +44,13 @@ test('linked apps setup', async ({ app, page }) => {
 
   await setHealthState(page, { status: 'unavailable' });
   await captureScreen(page, 'linked-apps-unavailable');
+
+  await page.evaluate(() => {
+    devControls.healthSink.getAccess = () => Promise.reject(new Error('Service is updating'));
+  });
+  await setHealthState(page, { status: 'granted' });
+  await app.setOffline(true);
+  await captureScreen(page, 'linked-apps-error-offline');
 });
 
 test('linked apps connected', async ({ app, page }) => {
@@ -57,6 +64,9 @@ test('linked apps connected', async ({ app, page }) => {
   await setHealthState(page, { isFailing: false, isBodyFatDenied: false });
   await expect(app.getText(/^Last saved/)).toBeVisible();
   await captureScreen(page, 'linked-apps');
+
+  await setHealthState(page, { status: 'permissionRequired' });
+  await captureScreen(page, 'linked-apps-new-phone');
 
   await app.getButton('Disconnect').click();
   await captureScreen(page, 'linked-apps-disconnect');
