@@ -53,5 +53,9 @@ export function invalidateDatabaseQueries(
 ): Promise<void> {
   const readsChangedTable = (query: Query): boolean =>
     query.meta?.tableNames.some((tableName) => changedTableNames.has(tableName)) ?? false;
+  // A screen that mounts later must not start from stale data.
+  queryClient.removeQueries({
+    predicate: (query) => readsChangedTable(query) && query.getObserversCount() === 0,
+  });
   return queryClient.invalidateQueries({ predicate: readsChangedTable });
 }
