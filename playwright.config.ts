@@ -19,6 +19,10 @@ export default defineConfig({
   },
   projects: [
     { name: 'acceptance', testMatch: '*.spec.ts' },
-    { name: 'screenshots', testMatch: '*.screenshots.ts', use: { deviceScaleFactor: 2 } },
+    {
+      name: 'screenshots',
+      testMatch: '*.screenshots.ts',
+      use: { deviceScaleFactor: 2, contextOptions: { reducedMotion: 'reduce' } },
+    },
   ],
 });

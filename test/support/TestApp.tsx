@@ -22,7 +22,11 @@ import { FakeDatabaseProvider } from './FakeDatabaseProvider';
 import { FakeFileService } from './FakeFileService';
 import { FakePhotoPicker } from './FakePhotoPicker';
 import { FakeTokenStore } from './FakeTokenStore';
+import { openTestDatabase } from './openTestDatabase';
 import { enterText, pressButton } from './userActions';
+
+// Loading SQLite's WebAssembly takes real time, during which fake timers would expire a timeout.
+beforeAll(() => openTestDatabase());
 
 /** The whole app on one phone, with fake devices and a fake API. The `add…` methods seed the API. */
 export class TestApp {

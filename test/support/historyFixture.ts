@@ -5,16 +5,12 @@ import type { Measurement } from '@/types/measurement';
 import type { WeightUnit } from '@/types/preferences';
 import type { Profile } from '@/types/profile';
 
-import { openTestDatabase } from './openTestDatabase';
 import { TestApp } from './TestApp';
 
 // Each test that imports this module gets an app with one profile, on Wednesday 20 May 2026.
 
 export let app: TestApp;
 export let daniel: Profile;
-
-// Loading SQLite's WebAssembly takes real time, during which fake timers would expire a timeout.
-beforeAll(() => openTestDatabase());
 
 beforeEach(() => {
   jest.useFakeTimers({ now: new Date(2026, 4, 20, 12) });
