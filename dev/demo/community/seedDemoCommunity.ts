@@ -4,8 +4,8 @@ import { v5 as createNameBasedUuid } from 'uuid';
 import { deleteAccount } from '@/services/api/account';
 import { createComment } from '@/services/api/comments';
 import type { HttpClient } from '@/services/api/createHttpClient';
+import { hasErrorCode } from '@/services/api/hasErrorCode';
 import { createPost, likePost } from '@/services/api/posts';
-import { hasErrorCode } from '@/services/community/communityErrors';
 
 import { createDemoMember } from './createDemoMember';
 import { DEMO_POSTS, type DemoPost, type MemberName } from './demoPosts';

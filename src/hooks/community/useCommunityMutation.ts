@@ -7,7 +7,7 @@ import {
 } from '@tanstack/react-query';
 
 import type { HttpClient } from '@/services/api/createHttpClient';
-import { hasErrorCode } from '@/services/community/communityErrors';
+import { hasErrorCode } from '@/services/api/hasErrorCode';
 import { showToast } from '@/store/toastStore';
 
 import type { CommunityCache } from './CommunityCache';

@@ -1,4 +1,5 @@
 import { ApiError, type ApiErrorCode } from '@/services/api/ApiError';
+import { hasErrorCode } from '@/services/api/hasErrorCode';
 
 const FAILURE_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   network_error: 'Can’t reach Kinscale. Check your connection and try again.',
@@ -9,10 +10,6 @@ const FAILURE_MESSAGES: Partial<Record<ApiErrorCode, string>> = {
   invalid_image: 'One of the photos couldn’t be used. Remove it and try again.',
   not_found: 'This is no longer available.',
 };
-
-export function hasErrorCode(error: unknown, code: ApiErrorCode): boolean {
-  return error instanceof ApiError && error.code === code;
-}
 
 /** Resolves with null if `request` rejects with `not_found`. */
 export async function catchNotFound<Result>(request: Promise<Result>): Promise<Result | null> {

@@ -1,6 +1,6 @@
 import { createComment, editComment } from '@/services/api/comments';
+import { hasErrorCode } from '@/services/api/hasErrorCode';
 
-import { hasErrorCode } from './communityErrors';
 import type { CommunityServices, PostComment } from './types';
 
 interface CommentSender {

@@ -1,7 +1,8 @@
 import type { PostDraft } from '@/domain/community/contentRules';
+import { hasErrorCode } from '@/services/api/hasErrorCode';
 import { createPost, deletePost, editPost } from '@/services/api/posts';
 
-import { catchNotFound, hasErrorCode } from './communityErrors';
+import { catchNotFound } from './communityErrors';
 import { getPublishAttempt, markDraftPublished, setPublishAttempt } from './storedDraft';
 import type { CommunityServices, Post } from './types';
 
