@@ -36,7 +36,7 @@ export const MetricTile = ({ metricKey, value, band, onPress }: MetricTileProps)
       onPress={onPress}
       style={styles.button}
     >
-      <Card style={styles.card}>
+      <Card hasPadding={false} style={styles.card}>
         <View style={styles.heading}>
           <Icon size={15} color={colors.textMuted} />
           <AppText variant="caption" color="textMuted" style={styles.label}>
@@ -62,7 +62,13 @@ export const MetricTile = ({ metricKey, value, band, onPress }: MetricTileProps)
 
 const styles = StyleSheet.create({
   button: { flexGrow: 1 },
-  card: { flexGrow: 1, justifyContent: 'space-between', gap: 2, padding: SPACING.md },
+  card: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: 2,
+    paddingVertical: SPACING.md,
+    paddingHorizontal: 10,
+  },
   heading: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   label: { flex: 1 },
   result: {
