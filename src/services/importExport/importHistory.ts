@@ -2,7 +2,7 @@ import type { Assignment } from '@/domain/importExport/assignPeople';
 import { createImportedMeasurement } from '@/domain/importExport/createImportedMeasurement';
 import type { StoredWeight } from '@/domain/importExport/DuplicateIndex';
 import { planImport, type ProfileRows } from '@/domain/importExport/planImport';
-import { ROWS_PER_STEP } from '@/domain/importExport/steps';
+import { ROWS_PER_STEP, type Steps } from '@/domain/importExport/steps';
 import { summarizePlan, type PlanSummary } from '@/domain/importExport/summarizePlan';
 import type { Database, SqlReader, Transaction } from '@/services/database/Database';
 import { listStoredWeights } from '@/services/database/historyQueries';
@@ -57,6 +57,19 @@ async function resolveProfile(
 }
 
 /**
+ * The ids are random, because a deletion is final and derived ids could not be imported again after
+ * an undo. They are sorted, so that each insert touches few pages of SQLite's id indexes.
+ */
+function* createSortedIds(idCount: number, createUuid: () => string): Steps<string[]> {
+  const ids: string[] = [];
+  while (ids.length < idCount) {
+    ids.push(createUuid());
+    if (ids.length % ROWS_PER_STEP === 0) yield ids.length / idCount;
+  }
+  return ids.sort();
+}
+
+/**
  * Adds all new rows in one transaction; a weigh-in meanwhile is written after it. Checks for
  * duplicates again, because a sync may have added measurements since the preview.
  */
@@ -69,6 +82,7 @@ export function importHistory(
   return database.write(async (transaction) => {
     const storedWeights = await readStoredWeights(transaction, assignments);
     const plan = await runStepsAsync(planImport(assignments, storedWeights));
+    const unusedIds = await runStepsAsync(createSortedIds(plan.newCount, createUuid));
     const result: ImportResult = {
       measurementIds: [],
       createdProfileIds: [],
@@ -82,10 +96,11 @@ export function importHistory(
       result.countsByProfile.push({ profile, measurementCount: rows.length });
 
       for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_STEP) {
-        // Ids are random: a deletion is final, so derived ids could not be imported after an undo.
-        const measurements = rows
-          .slice(startIndex, startIndex + ROWS_PER_STEP)
-          .map((row) => createImportedMeasurement(row, profile, createUuid()));
+        const chunk = rows.slice(startIndex, startIndex + ROWS_PER_STEP);
+        const ids = unusedIds.splice(0, chunk.length);
+        const measurements = chunk.map((row, index) =>
+          createImportedMeasurement(row, profile, ids[index] as string),
+        );
         result.measurementIds.push(...(await insertMeasurements(transaction, measurements)));
         onProgress?.(result.measurementIds.length / plan.newCount);
       }
