@@ -1,7 +1,8 @@
-import { QueryTypes, type AbstractDataType } from 'sequelize';
+import { QueryTypes } from 'sequelize';
+import type { AccountContext } from '../context.js';
 import type { ApiError } from '../http/apiError.js';
-import { MeasurementModel } from '../models/measurement.js';
-import type { Measurement } from '../schemas/measurement.js';
+import type { Measurement, MeasurementInput } from '../schemas/measurement.js';
+import { getUpsertStatements } from './measurementUpsertSql.js';
 import type { AccountWrite } from './sync/accountWrite.js';
 import {
   createProfileNotFoundError,
@@ -12,36 +13,20 @@ import {
 export type MeasurementUpsert = Measurement & { baseRevision?: number };
 
 /**
- * Builds a statement that writes those of `$rows` whose profile exists, that have no tombstone and
- * whose `baseRevision` is not stale. The conditions are scalar subqueries, which are always index
- * lookups; with EXISTS the planner can choose a join that reads all of the account's rows.
+ * Writes one measurement in one round trip, without a transaction, and returns its revision.
+ * Changes nothing and returns null if the row is rejected or another write is concurrent.
  */
-function buildUpsertSql(): string {
-  const columns = Object.entries(MeasurementModel.getAttributes())
-    .filter(([name]) => name !== 'accountId')
-    .map(([name, { field = name, type }]) => ({
-      name,
-      field,
-      sqlType: (type as AbstractDataType).toSql(),
-    }));
-  return `
-    INSERT INTO measurements (account_id, ${columns.map(({ field }) => field).join()})
-    SELECT $accountId, ${columns.map(({ name }) => `"${name}"`).join()}
-    FROM json_to_recordset($rows) AS input(
-      "baseRevision" bigint, ${columns.map(({ name, sqlType }) => `"${name}" ${sqlType}`).join()}
-    )
-    WHERE (SELECT true FROM profiles WHERE account_id = $accountId AND id = input."profileId")
-      AND (
-        SELECT true FROM tombstones
-        WHERE account_id = $accountId AND id = input.id AND entity = 'measurement'
-      ) IS NULL
-      AND (
-        SELECT revision = input."baseRevision" FROM measurements
-        WHERE account_id = $accountId AND id = input.id
-      ) IS NOT FALSE
-    ON CONFLICT (account_id, id) DO UPDATE
-    SET ${columns.map(({ field }) => `${field} = excluded.${field}`).join()}
-    RETURNING id`;
+export async function tryUpsertMeasurement(
+  { database, accountId }: AccountContext,
+  id: string,
+  input: MeasurementInput,
+): Promise<number | null> {
+  const { optimisticUpsertSql } = getUpsertStatements();
+  const [writtenRow] = await database.query<{ revision: string }>(optimisticUpsertSql, {
+    bind: { accountId, row: JSON.stringify({ id, ...input }) },
+    type: QueryTypes.SELECT,
+  });
+  return writtenRow ? Number(writtenRow.revision) : null;
 }
 
 /**
@@ -53,7 +38,8 @@ export async function upsertMeasurements(
   upserts: MeasurementUpsert[],
 ): Promise<Map<string, ApiError<Measurement>>> {
   if (upserts.length === 0) return new Map();
-  const writtenRows = await write.database.query<{ id: string }>(buildUpsertSql(), {
+  const { lockedUpsertSql } = getUpsertStatements();
+  const writtenRows = await write.database.query<{ id: string }>(lockedUpsertSql, {
     bind: { accountId: write.accountId, rows: JSON.stringify(upserts) },
     type: QueryTypes.SELECT,
     transaction: write.transaction,

@@ -6,7 +6,7 @@ import type {
   MeasurementPage,
   MeasurementQuery,
 } from '../schemas/measurement.js';
-import { upsertMeasurements } from './measurementUpsert.js';
+import { tryUpsertMeasurement, upsertMeasurements } from './measurementUpsert.js';
 import { buildPage } from './pagination.js';
 import { runAccountWrite } from './sync/accountWrite.js';
 import { deleteRows } from './sync/deletion.js';
@@ -15,11 +15,16 @@ import { findRows } from './sync/tables.js';
 
 const PAGE_SIZE = 1000;
 
-export function putMeasurement(
+export async function putMeasurement(
   context: AccountContext,
   id: string,
-  { baseRevision, ...fields }: MeasurementInput,
+  input: MeasurementInput,
 ): Promise<Measurement> {
+  const { baseRevision, ...fields } = input;
+  const writtenRevision = await tryUpsertMeasurement(context, id, input);
+  if (writtenRevision !== null) return { id, ...fields, revision: writtenRevision };
+
+  // Under the account lock, the write either succeeds or has a definite error.
   return runAccountWrite(context, async (write, revision) => {
     const measurement = { id, ...fields, revision };
     const errorsById = await upsertMeasurements(write, [{ ...measurement, baseRevision }]);

@@ -52,6 +52,7 @@ export async function holdLocks(databaseUrl: string, sql: string) {
     );
   return {
     waitUntilContended: () => vi.waitUntil(findBlockedQuery, { timeout: 10_000 }),
+    commit: () => transaction.commit().finally(() => database.close()),
     release: () => transaction.rollback().finally(() => database.close()),
   };
 }
