@@ -7,6 +7,7 @@ import { useSessionStore } from '@/store/sessionStore';
 const MESSAGES = {
   expired: 'You were signed out. Sign in again to carry on; your weigh-ins are safe on this phone.',
   accountDeleted: 'Your account and its data have been deleted.',
+  accountPresumedDeleted: 'Your account has been deleted.',
 };
 
 export const SessionEndNotice = (): ReactElement | null => {

@@ -9,7 +9,12 @@ export interface Session {
   syncWorker: SyncWorker;
 }
 
-export type SessionEndReason = 'signedOut' | 'expired' | 'accountDeleted';
+export type SessionEndReason =
+  | 'signedOut'
+  | 'expired'
+  | 'accountDeleted'
+  /** A 401 followed a deletion request that the server never confirmed. */
+  | 'accountPresumedDeleted';
 
 export type SessionState =
   | { status: 'signedIn'; session: Session }

@@ -1,6 +1,5 @@
 import { Mutex } from 'async-mutex';
 
-import { deleteAccount } from '@/services/api/account';
 import { verifySignIn } from '@/services/api/auth';
 import type { HttpClient } from '@/services/api/createHttpClient';
 import { openAccountDatabase } from '@/services/database/openAccountDatabase';
@@ -10,6 +9,7 @@ import type { SyncStatus } from '@/services/sync/SyncWorker';
 
 import { closeAccountDatabase } from './closeAccountDatabase';
 import { createTokenRevoker } from './createTokenRevoker';
+import { hasDeletionRequest, resolveDeletionRequest, sendDeletionRequest } from './deletionRequest';
 import { installAuthInterceptors } from './installAuthInterceptors';
 import type { Session, SessionEndReason, SessionManager, SessionState } from './SessionManager';
 import {
@@ -72,13 +72,15 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
       if (reason === 'signedOut') tokenRevoker.scheduleRevocation(session.token);
       else await tokenStore.deleteToken();
     } finally {
-      await closeAccountDatabase(databaseProvider, session, reason);
+      await closeAccountDatabase(databaseProvider, deviceDatabase, session, reason);
     }
   }
 
   function expireSession(session: Session): Promise<void> {
     return mutex.runExclusive(async () => {
-      if (activeSession?.session === session) await endSession('expired');
+      if (activeSession?.session !== session) return;
+      const isPresumedDeleted = await hasDeletionRequest(deviceDatabase, session.email);
+      await endSession(isPresumedDeleted ? 'accountPresumedDeleted' : 'expired');
     });
   }
 
@@ -99,6 +101,7 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
         await tokenRevoker.completeRevocation();
         const { token, account } = await verifySignIn(httpClient, email, code);
         const credentials = { accountId: account.id, email: account.authSubject, token };
+        await resolveDeletionRequest(databaseProvider, deviceDatabase, credentials);
         await saveCredentials(options, credentials);
         await startSession(credentials);
       }),
@@ -107,7 +110,8 @@ export function createSessionManager(options: SessionManagerOptions): SessionMan
 
     deleteAccount: () =>
       mutex.runExclusive(async () => {
-        await deleteAccount(httpClient);
+        if (activeSession === null) throw new Error('deleteAccount requires an active session');
+        await sendDeletionRequest(httpClient, deviceDatabase, activeSession.session);
         await endSession('accountDeleted');
       }),
 

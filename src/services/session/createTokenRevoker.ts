@@ -1,8 +1,8 @@
 import { Mutex } from 'async-mutex';
 
-import { ApiError } from '@/services/api/ApiError';
 import { revokeSession } from '@/services/api/auth';
 import type { HttpClient } from '@/services/api/createHttpClient';
+import { hasErrorCode } from '@/services/api/hasErrorCode';
 import type { TokenStore } from '@/services/device/TokenStore';
 import { getRetryDelayMs } from '@/services/sync/getRetryDelayMs';
 
@@ -16,7 +16,7 @@ interface TokenRevoker {
 }
 
 function ignoreUnauthorized(error: unknown): void {
-  if (!(error instanceof ApiError) || error.code !== 'unauthorized') throw error;
+  if (!hasErrorCode(error, 'unauthorized')) throw error;
 }
 
 /**

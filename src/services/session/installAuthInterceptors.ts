@@ -1,5 +1,6 @@
 import { ApiError } from '@/services/api/ApiError';
 import type { HttpClient } from '@/services/api/createHttpClient';
+import { hasErrorCode } from '@/services/api/hasErrorCode';
 import type { Unsubscribe } from '@/types/subscription';
 
 /**
@@ -31,9 +32,7 @@ export function installAuthInterceptors(
     },
     (error: unknown) => {
       // A proxy's 401 lacks this code, and says nothing about `token`.
-      if (isInstalled && error instanceof ApiError && error.code === 'unauthorized') {
-        onUnauthorized();
-      }
+      if (isInstalled && hasErrorCode(error, 'unauthorized')) onUnauthorized();
       throw error;
     },
   );
