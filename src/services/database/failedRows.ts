@@ -2,12 +2,8 @@ import type { Measurement } from '@/types/measurement';
 
 import type { SqlReader, Transaction } from './Database';
 import { selectMeasurements } from './measurementQueries';
-import { retryFailedRow } from './outbox';
+import { FAILED_ENTRIES, retryFailedRows } from './outbox';
 import type { SyncedTableName } from './syncedTables';
-
-/** Selects the newest outbox entry of each row, if that entry has failed. */
-const FAILED_ENTRIES = `FROM outbox AS entry WHERE error_code IS NOT NULL
-  AND sequence = (SELECT MAX(sequence) FROM outbox WHERE row_id = entry.row_id)`;
 
 interface FailedRow {
   tableName: SyncedTableName;
@@ -34,7 +30,9 @@ export function listFailedMeasurements(
 }
 
 export async function retryAllFailedRows(transaction: Transaction): Promise<void> {
-  for (const { tableName, rowId } of await listFailedRows(transaction)) {
-    await retryFailedRow(transaction, tableName, rowId);
+  const rows = await listFailedRows(transaction);
+  for (const tableName of new Set(rows.map((row) => row.tableName))) {
+    const rowIds = rows.filter((row) => row.tableName === tableName).map((row) => row.rowId);
+    await retryFailedRows(transaction, tableName, rowIds);
   }
 }
