@@ -5,7 +5,7 @@ import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
 import { formatCount } from '@/domain/units/numberFormatting';
 import { useProfiles } from '@/hooks/profiles/useProfiles';
 import { useServices } from '@/hooks/useServices';
-import { ApiError } from '@/services/api/ApiError';
+import { hasErrorCode } from '@/services/api/hasErrorCode';
 
 interface DeleteAccountDialogProps {
   isVisible: boolean;
@@ -13,7 +13,7 @@ interface DeleteAccountDialogProps {
 }
 
 function describeFailure(error: Error): string {
-  return error instanceof ApiError && error.code === 'network_error'
+  return hasErrorCode(error, 'network_error')
     ? 'We couldn’t reach Kinscale to delete your account. Check your connection and try again.'
     : 'Your account couldn’t be deleted. Please try again in a moment.';
 }

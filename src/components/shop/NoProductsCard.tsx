@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { ErrorCard } from '@/components/common/ErrorCard';
 import { StateCard } from '@/components/common/StateCard';
-import { ApiError } from '@/services/api/ApiError';
+import { hasErrorCode } from '@/services/api/hasErrorCode';
 
 interface NoProductsCardProps {
   /** Null if the catalogue is empty. */
@@ -24,7 +24,7 @@ export const NoProductsCard = ({ error, onRetry }: NoProductsCardProps): ReactEl
       />
     );
   }
-  if (error instanceof ApiError && error.code === 'network_error') {
+  if (hasErrorCode(error, 'network_error')) {
     return (
       <StateCard
         icon={CloudOff}
