@@ -1,4 +1,5 @@
-import { escapeHtml } from '../src/domain/importExport/pdf/escapeHtml';
+import escapeHtml from 'escape-html';
+
 import type { LegalDocument } from '../src/types/legalDocument';
 
 export const ACTIVITY_CLASS_NAME = 'PrivacyPolicyActivity';
