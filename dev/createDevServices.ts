@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { createFileService } from '@/device/files/createFileService';
 import { createLinkOpener } from '@/device/links/createLinkOpener';
 import { createPhotoPicker } from '@/device/photos/createPhotoPicker';
+import { clearCaches } from '@/device/storage/clearCaches';
 import { createSecureTokenStore } from '@/device/storage/createSecureTokenStore';
 import { createSqliteDatabaseProvider } from '@/device/storage/createSqliteDatabaseProvider';
 import { createHttpClient } from '@/services/api/createHttpClient';
@@ -45,6 +46,7 @@ export function createDevServices(): { services: DeviceServices; controls: DevCo
     healthSink: controls.healthSink,
     notificationService: controls.notificationService,
     fileService: isBrowser ? createBrowserFileService() : createFileService(),
+    clearCaches: isBrowser ? async () => {} : clearCaches,
     createUuid: randomUUID,
   };
   return { services, controls };

@@ -10,6 +10,7 @@ import { createLinkOpener } from './links/createLinkOpener';
 import { createNetworkMonitor } from './network/createNetworkMonitor';
 import { createNotificationService } from './notifications/createNotificationService';
 import { createPhotoPicker } from './photos/createPhotoPicker';
+import { clearCaches } from './storage/clearCaches';
 import { createSecureTokenStore } from './storage/createSecureTokenStore';
 import { createSqliteDatabaseProvider } from './storage/createSqliteDatabaseProvider';
 
@@ -25,6 +26,7 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
     healthSink: createHealthSink(),
     notificationService: createNotificationService(),
     fileService: createFileService(),
+    clearCaches,
     createUuid: randomUUID,
   };
 }

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { SessionProvider } from '@/components/layout/SessionProvider';
-import { useReminderCancellation } from '@/hooks/notifications/useReminderCancellation';
+import { useSignOutCleanup } from '@/hooks/account/useSignOutCleanup';
 import { RestoreScreen } from '@/screens/onboarding/RestoreScreen';
 import { useSessionStore } from '@/store/sessionStore';
 import { useSyncStore } from '@/store/syncStore';
@@ -12,7 +12,7 @@ import { SignInNavigator } from './SignInNavigator';
 export const RootNavigator = (): ReactElement => {
   const sessionState = useSessionStore();
   const isRestoreComplete = useSyncStore((state) => state.isRestoreComplete);
-  useReminderCancellation();
+  useSignOutCleanup();
   if (sessionState.status === 'signedOut') return <SignInNavigator />;
 
   // Until the restore is complete, an empty database does not mean that the account is new.

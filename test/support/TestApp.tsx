@@ -52,6 +52,7 @@ export class TestApp {
       healthSink: new FakeHealthSink(),
       notificationService: new FakeNotificationService(),
       fileService: new FakeFileService(),
+      clearCaches: jest.fn(async () => {}),
       createUuid: randomUUID,
     };
   }

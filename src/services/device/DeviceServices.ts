@@ -22,5 +22,7 @@ export interface DeviceServices {
   healthSink: HealthSink;
   notificationService: NotificationService;
   fileService: FileService;
+  /** Deletes cached images, exported files and the copies of picked files. */
+  clearCaches: () => Promise<void>;
   createUuid: () => string;
 }

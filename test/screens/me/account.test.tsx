@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 
 import { TestApp } from '../../support/TestApp';
 import { enterText, openTab, pressButton } from '../../support/userActions';
@@ -110,6 +110,24 @@ describe('deleting the account', () => {
       await screen.findByText('Your account and its data have been deleted.'),
     ).toBeOnTheScreen();
     expect(app.serverAccount.listChanges()).toEqual([]);
+  });
+
+  it('clears the caches', async () => {
+    app.services.clearCaches.mockClear();
+
+    await confirmDeletion();
+
+    await waitFor(() => expect(app.services.clearCaches).toHaveBeenCalledTimes(1));
+  });
+
+  it('reports the deletion when a second attempt follows a lost response', async () => {
+    app.api.dropNextResponse('DELETE /account');
+    await confirmDeletion();
+    await screen.findByText(/couldn’t reach Kinscale to delete/);
+
+    await pressButton('Delete everything');
+
+    expect(await screen.findByText('Your account has been deleted.')).toBeOnTheScreen();
   });
 
   it('is disabled while offline', async () => {
