@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { createFileService } from '@/device/files/createFileService';
 import { createLinkOpener } from '@/device/links/createLinkOpener';
 import { createPhotoPicker } from '@/device/photos/createPhotoPicker';
+import { setNativeAppearance } from '@/device/setNativeAppearance';
 import { clearCaches } from '@/device/storage/clearCaches';
 import { createSecureTokenStore } from '@/device/storage/createSecureTokenStore';
 import { createSqliteDatabaseProvider } from '@/device/storage/createSqliteDatabaseProvider';
@@ -47,6 +48,7 @@ export function createDevServices(): { services: DeviceServices; controls: DevCo
     notificationService: controls.notificationService,
     fileService: isBrowser ? createBrowserFileService() : createFileService(),
     clearCaches: isBrowser ? async () => {} : clearCaches,
+    setNativeAppearance: isBrowser ? () => {} : setNativeAppearance,
     createUuid: randomUUID,
   };
   return { services, controls };

@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import { NavigationBar } from 'expo-navigation-bar';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
@@ -25,7 +26,7 @@ interface AppProps {
 export const App = ({ services, children }: AppProps): ReactElement | null => {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const startup = useAppStartup(services);
-  const theme = useSelectedTheme();
+  const theme = useSelectedTheme(services);
   const isLoading = startup.status === 'loading' || (!areFontsLoaded && fontError === null);
 
   useEffect(() => {
@@ -38,6 +39,7 @@ export const App = ({ services, children }: AppProps): ReactElement | null => {
     <ThemeContext value={theme}>
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style={theme.isDark ? 'light' : 'dark'} />
+        <NavigationBar style={theme.isDark ? 'light' : 'dark'} />
         {startup.status === 'failed' ? (
           <ErrorScreen onRetry={startup.retry} />
         ) : (

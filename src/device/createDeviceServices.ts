@@ -10,6 +10,7 @@ import { createLinkOpener } from './links/createLinkOpener';
 import { createNetworkMonitor } from './network/createNetworkMonitor';
 import { createNotificationService } from './notifications/createNotificationService';
 import { createPhotoPicker } from './photos/createPhotoPicker';
+import { setNativeAppearance } from './setNativeAppearance';
 import { clearCaches } from './storage/clearCaches';
 import { createSecureTokenStore } from './storage/createSecureTokenStore';
 import { createSqliteDatabaseProvider } from './storage/createSqliteDatabaseProvider';
@@ -27,6 +28,7 @@ export function createDeviceServices(apiUrl: string): DeviceServices {
     notificationService: createNotificationService(),
     fileService: createFileService(),
     clearCaches,
+    setNativeAppearance,
     createUuid: randomUUID,
   };
 }

@@ -53,6 +53,7 @@ export class TestApp {
       notificationService: new FakeNotificationService(),
       fileService: new FakeFileService(),
       clearCaches: jest.fn(async () => {}),
+      setNativeAppearance: jest.fn(),
       createUuid: randomUUID,
     };
   }

@@ -1,5 +1,7 @@
 import type { AxiosInstance } from 'axios';
 
+import type { Appearance } from '@/types/preferences';
+
 import type { DatabaseProvider } from './DatabaseProvider';
 import type { FileService } from './FileService';
 import type { HealthSink } from './HealthSink';
@@ -24,5 +26,7 @@ export interface DeviceServices {
   fileService: FileService;
   /** Deletes cached images, exported files and the copies of picked files. */
   clearCaches: () => Promise<void>;
+  /** Applies `appearance` to native controls, such as pickers, menus and scroll indicators. */
+  setNativeAppearance: (appearance: Appearance) => void;
   createUuid: () => string;
 }

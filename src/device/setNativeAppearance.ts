@@ -1,0 +1,7 @@
+import { Appearance as NativeAppearance } from 'react-native';
+
+import type { Appearance } from '@/types/preferences';
+
+export function setNativeAppearance(appearance: Appearance): void {
+  NativeAppearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance);
+}
