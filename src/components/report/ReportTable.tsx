@@ -1,15 +1,17 @@
 import type { ReactElement, Ref } from 'react';
 import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
-import Animated, { useAnimatedScrollHandler, useSharedValue } from 'react-native-reanimated';
+import Animated from 'react-native-reanimated';
 
 import { Button } from '@/components/common/Button';
 import { Touchable } from '@/components/common/Touchable';
 import type { ReportEntry, ReportRow } from '@/domain/statistics/reportRows';
+import { useColumnScroll } from '@/hooks/report/useColumnScroll';
 import { useTableLayout } from '@/hooks/report/useTableLayout';
 import { useVisibleRows } from '@/hooks/report/useVisibleRows';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { RADIUS, SPACING, createStylesHook } from '@/theme';
 
+import { OverflowShadow } from './OverflowShadow';
 import { RowLabel } from './RowLabel';
 import { RowValues } from './RowValues';
 import { TableHeader } from './TableHeader';
@@ -35,8 +37,7 @@ export const ReportTable = ({
   const layout = useTableLayout();
   const paddingBottom = useBottomInset();
   const { visibleRows, hasMoreRows, showMoreRows } = useVisibleRows(rows);
-  const scrollX = useSharedValue(0);
-  const handleScroll = useAnimatedScrollHandler((event) => scrollX.set(event.contentOffset.x));
+  const { scrollX, remainingScrollX, handleScroll } = useColumnScroll();
   const listsMeasurements = rows[0]?.entry.kind === 'measurement';
 
   function getRowStyle(rowIndex: number): StyleProp<ViewStyle> {
@@ -49,6 +50,7 @@ export const ReportTable = ({
         labelColumnTitle={listsMeasurements ? 'Time' : 'Day'}
         layout={layout}
         scrollX={scrollX}
+        remainingScrollX={remainingScrollX}
       />
       <ScrollView ref={scrollViewRef} bounces={false} contentContainerStyle={{ paddingBottom }}>
         <View style={styles.body}>
@@ -85,6 +87,7 @@ export const ReportTable = ({
                 ))}
               </View>
             </Animated.ScrollView>
+            <OverflowShadow remainingScrollX={remainingScrollX} />
           </View>
         </View>
         {hasMoreRows ? <Button label="Show more" variant="text" onPress={showMoreRows} /> : null}

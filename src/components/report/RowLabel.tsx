@@ -51,5 +51,5 @@ export const RowLabel = memo(function RowLabel({ row }: RowLabelProps): ReactEle
 
 const styles = StyleSheet.create({
   label: { fontSize: 14 },
-  badge: { marginLeft: -2, paddingHorizontal: 6, paddingVertical: 1, borderRadius: RADIUS.full },
+  badge: { marginLeft: -7, paddingHorizontal: 5, paddingVertical: 1, borderRadius: RADIUS.full },
 });

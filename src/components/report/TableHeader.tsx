@@ -8,11 +8,14 @@ import { MAX_TABLE_FONT_SCALE, type TableLayout } from '@/hooks/report/useTableL
 import { useUnitFormatter } from '@/hooks/useUnitFormatter';
 import { RADIUS, SPACING, createStylesHook } from '@/theme';
 
+import { OverflowShadow } from './OverflowShadow';
+
 interface TableHeaderProps {
   labelColumnTitle: string;
   layout: TableLayout;
   /** The horizontal offset of the value columns, which the titles follow on the UI thread. */
   scrollX: SharedValue<number>;
+  remainingScrollX: SharedValue<number>;
 }
 
 /** Hidden from screen readers, because each row speaks its column names. */
@@ -20,6 +23,7 @@ export const TableHeader = ({
   labelColumnTitle,
   layout,
   scrollX,
+  remainingScrollX,
 }: TableHeaderProps): ReactElement => {
   const styles = useStyles();
   const formatter = useUnitFormatter();
@@ -50,6 +54,7 @@ export const TableHeader = ({
             </AppText>
           ))}
         </Animated.View>
+        <OverflowShadow remainingScrollX={remainingScrollX} />
       </View>
     </View>
   );
@@ -63,6 +68,7 @@ const useStyles = createStylesHook(({ colors }) => ({
     borderTopLeftRadius: RADIUS.card,
     borderTopRightRadius: RADIUS.card,
     backgroundColor: colors.inset,
+    overflow: 'hidden',
   },
   labelColumn: {
     justifyContent: 'center',

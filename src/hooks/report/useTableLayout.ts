@@ -9,11 +9,11 @@ import type { MetricKey } from '@/types/measurement';
 export const MAX_TABLE_FONT_SCALE = 1.4;
 
 const ROW_HEIGHT = 44;
-const LABEL_COLUMN_WIDTH = 88;
+const LABEL_COLUMN_WIDTH = 80;
 const THREE_DIGIT_COLUMN_WIDTH = 58;
 const FOUR_DIGIT_COLUMN_WIDTH = 68;
 const FOUR_DIGIT_UNITS = ['lb', 'kcal'];
-const WEIGHT_COLUMN_WIDTHS = { kg: 66, lb: 70, st: 122 };
+const WEIGHT_COLUMN_WIDTHS = { kg: 62, lb: 64, st: 110 };
 
 export interface TableLayout {
   rowHeight: number;
