@@ -37,13 +37,12 @@ function readLeadingRecord(text: string, delimiter: string): LeadingRecord {
   return { cells: data[0] ?? [], endOffset: meta.cursor };
 }
 
-/** Merges a second row that holds nothing but units into the headers. */
+/** Merges a second row that holds units and no numbers into the headers. */
 function readHeaders(text: string, delimiter: string): LeadingRecord {
   const first = readLeadingRecord(text, delimiter);
   const second = readLeadingRecord(text.slice(first.endOffset), delimiter);
-  const parts = second.cells.map(parseHeader);
-  const isUnitRow = parts.every(({ name }) => name === '') && parts.some(({ unit }) => unit);
-  if (!isUnitRow) return first;
+  const hasUnitCell = second.cells.map(parseHeader).some(({ name, unit }) => name === '' && unit);
+  if (!hasUnitCell || second.cells.some((cell) => /\d/.test(cell))) return first;
   return {
     cells: first.cells.map((cell, index) => `${cell} ${second.cells[index] ?? ''}`),
     endOffset: first.endOffset + second.endOffset,
