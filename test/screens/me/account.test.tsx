@@ -69,7 +69,16 @@ describe('signing out', () => {
 
     await pressButton('Sign out');
 
-    expect(await screen.findByText(/has 1 change .* Unsynced changes stay here/)).toBeOnTheScreen();
+    expect(await screen.findByText(/has 1 change .* Your data stays here/)).toBeOnTheScreen();
+  });
+
+  it('says that an unassigned reading stays on the phone', async () => {
+    await app.emitFrame({ weightKg: 50, stable: true, impedanceOhm: 500 });
+    await pressButton('Decide later');
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText(/has 1 reading .* Your data stays here/)).toBeOnTheScreen();
   });
 
   it('uploads pending changes after the next sign-in', async () => {
