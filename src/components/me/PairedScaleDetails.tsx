@@ -40,7 +40,10 @@ export const PairedScaleDetails = ({ scale }: PairedScaleDetailsProps): ReactEle
           message={STATUS_HINTS[connectionStatus]}
         />
       )}
-      <ListGroup footnote="Every phone on your account listens to this scale while Kinscale is open.">
+      <ListGroup
+        title={isBlockedAvailability(availability) ? scale.model : undefined}
+        footnote="Every phone on your account listens to this scale while Kinscale is open."
+      >
         <ListRow title="Status">
           <ConnectionBadge />
         </ListRow>

@@ -57,6 +57,15 @@ describe('Units', () => {
 });
 
 describe('Appearance', () => {
+  it('applies the selected theme to native controls', async () => {
+    await openMe();
+    await pressButton('Appearance');
+
+    await selectOption('Dark');
+
+    expect(app.services.setNativeAppearance).toHaveBeenLastCalledWith('dark');
+  });
+
   it('keeps the selected theme after a restart', async () => {
     await openMe();
     await pressButton('Appearance');
@@ -98,6 +107,16 @@ describe('My Scale', () => {
     await openMyScale();
 
     expect(await screen.findByText('Bluetooth is off')).toBeOnTheScreen();
+  });
+
+  it('names the paired scale while Bluetooth is off', async () => {
+    const { model } = app.addScale();
+    app.services.scaleLink.setBluetoothOn(false);
+
+    await openMyScale();
+    await screen.findByText('Bluetooth is off');
+
+    expect(screen.getByText(model)).toBeOnTheScreen();
   });
 
   it('unpairs the scale and keeps the history', async () => {
