@@ -9,7 +9,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       heading: 'What your account holds',
       paragraphs: [
         'Your email address, so that you can sign in. Each profile’s name, sex, birth date, height, activity level and photo, so that Kinscale can tell people apart and work out their body composition.',
-        'Each measurement’s weight, impedance, indices, note, time and time zone offset. Your goals, your scale’s name and Bluetooth address, and your notification and Linked Apps settings.',
+        'Each measurement’s weight, impedance, indices, note, time and time zone offset. Your goals, your scale’s name, model and Bluetooth address, and your notification and Linked Apps settings.',
         'All of this travels over an encrypted connection and is stored on Kinscale’s server, so that it reaches your other phones. It isn’t end-to-end encrypted: the people who run the server can access its database.',
       ],
     },
@@ -17,8 +17,9 @@ export const PRIVACY_POLICY: LegalDocument = {
       heading: 'What is on your phone',
       paragraphs: [
         'A copy of your family’s data, so that Kinscale works offline. Your phone’s own protection covers it; Kinscale adds no encryption. On iPhone, the copy can be part of your iCloud or computer backup. On Android, it is left out of backups.',
-        'Signing out removes the copy, unless it has changes that haven’t synced. Those stay on the phone, hidden from other accounts, until you sign in again. The copy also stays if your sign-in ends in another way, such as by expiring.',
-        'A reading that you haven’t given to anyone stays on the phone, and expires after 24 hours. Recent community posts and pictures are cached there too.',
+        'Signing out removes the copy, unless it has changes that haven’t synced or a reading that you haven’t given to anyone. Then the whole copy stays on the phone, hidden from other accounts, until you sign in again. The copy also stays if your sign-in ends in another way, such as by expiring.',
+        'A reading that you haven’t given to anyone isn’t uploaded, and expires after 24 hours. The copy also holds your draft post and recent community posts.',
+        'Pictures that you view or choose, and your last export, are kept in a cache that is cleared when you are signed out.',
       ],
     },
     {
@@ -56,7 +57,7 @@ export const PRIVACY_POLICY: LegalDocument = {
       paragraphs: [
         'You can correct or delete profiles and measurements at any time, and take a copy under Me, Import and export. Of a deleted record, only its identifier is kept, so that your other phones delete it too.',
         'Your data is kept until you delete it. Deleting your account, under Me, Account, erases all of it from the server’s database and from the phone in your hand. A server backup can hold a copy until it is replaced.',
-        'Your other phones are then signed out; uninstall Kinscale to remove their copies. Exported files, and entries in Apple Health or Health Connect, stay until you delete them there.',
+        'Your other phones are then signed out; uninstall Kinscale to remove their copies. Do the same on this phone if its connection failed during the deletion while it had unsynced data. Exports that you saved or shared, and entries in Apple Health or Health Connect, stay until you delete them there.',
       ],
     },
   ],
