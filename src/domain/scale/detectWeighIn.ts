@@ -5,6 +5,7 @@ import {
   hasLoad,
   isContinuation,
   isDuplicate,
+  isFreshResult,
   isLoadDetected,
   isSpuriousResult,
   isWeightInRange,
@@ -27,13 +28,14 @@ function includesFrameKey(frameKeys: string[], { frameKey }: ReceivedFrame): boo
   return frameKey !== undefined && frameKeys.includes(frameKey);
 }
 
-function createWeighIn(id: string, frame: ReceivedFrame): TrackedWeighIn {
+function createWeighIn(id: string, frame: ReceivedFrame, state: DetectionState): TrackedWeighIn {
   const { weightKg, impedanceOhm, frameKey, receivedAtMs } = frame;
   return {
     id,
     weightKg: roundHalfUp(weightKg, 2),
     impedanceOhm,
     takenAtMs: receivedAtMs,
+    isFreshResult: isFreshResult(frame, state),
     frameKeys: frameKey === undefined ? [] : [frameKey],
     latestFrame: { weightKg, receivedAtMs },
   };
@@ -71,6 +73,18 @@ function applyUnstableFrame(state: DetectionState, frame: ReceivedFrame): Detect
   return { ...state, loadDetectedAtMs: frame.receivedAtMs, isOfferOpen: false };
 }
 
+/** Returns null unless `frame` has the key of an earlier result. */
+function applyKnownResult(state: DetectionState, frame: ReceivedFrame): DetectionResult | null {
+  const { lastWeighIn, lastOffer, recentFrameKeys } = state;
+  if (lastWeighIn && includesFrameKey(lastWeighIn.frameKeys, frame)) {
+    return mergeFrame(state, 'lastWeighIn', lastWeighIn, frame);
+  }
+  if (lastOffer && includesFrameKey(lastOffer.frameKeys, frame)) {
+    return mergeFrame(state, 'lastOffer', lastOffer, frame);
+  }
+  return includesFrameKey(recentFrameKeys, frame) ? { state, event: null } : null;
+}
+
 /** Handles a result that the phone observed while it was taken. */
 function applyLiveResult(
   state: DetectionState,
@@ -81,7 +95,7 @@ function applyLiveResult(
   if (state.lastWeighIn && isDuplicate(frame, state.lastWeighIn)) {
     return mergeFrame(idleState, 'lastWeighIn', state.lastWeighIn, frame);
   }
-  const weighIn = createWeighIn(createId(), frame);
+  const weighIn = createWeighIn(createId(), frame, state);
   return {
     state: storeFrameKey({ ...idleState, lastWeighIn: weighIn }, frame).state,
     event: { type: 'weighInDetected', weighIn },
@@ -97,7 +111,7 @@ function applyUnobservedResult(
   if (state.lastOffer && isContinuation(frame, state.lastOffer)) {
     return mergeFrame(state, 'lastOffer', state.lastOffer, frame);
   }
-  const weighIn = createWeighIn(createId(), frame);
+  const weighIn = createWeighIn(createId(), frame, state);
   return {
     state: storeFrameKey({ ...state, lastOffer: weighIn, isOfferOpen: true }, frame).state,
     event: { type: 'resultOffered', weighIn },
@@ -113,22 +127,20 @@ export function detectWeighIn(
   frame: ReceivedFrame,
   createId: () => string,
 ): DetectionResult {
-  const { lastWeighIn, lastOffer, recentFrameKeys } = state;
+  const { lastWeighIn } = state;
   if (!frame.stable) return { state: applyUnstableFrame(state, frame), event: null };
   if (!isWeightInRange(frame)) return { state: { ...state, loadDetectedAtMs: null }, event: null };
 
-  if (lastWeighIn && includesFrameKey(lastWeighIn.frameKeys, frame)) {
-    return mergeFrame(state, 'lastWeighIn', lastWeighIn, frame);
-  }
-  if (lastOffer && includesFrameKey(lastOffer.frameKeys, frame)) {
-    return mergeFrame(state, 'lastOffer', lastOffer, frame);
-  }
-  if (includesFrameKey(recentFrameKeys, frame)) return { state, event: null };
+  // A stuck or reset scale clock gives a new weigh-in the key of an earlier one.
+  const knownResult = isFreshResult(frame, state) ? null : applyKnownResult(state, frame);
+  if (knownResult) return knownResult;
 
   if (lastWeighIn && !isLoadDetected(frame, state) && isContinuation(frame, lastWeighIn)) {
     return mergeFrame(state, 'lastWeighIn', lastWeighIn, frame);
   }
-  if (isSpuriousResult(frame, lastWeighIn)) return storeFrameKey(state, frame);
+  if (isSpuriousResult(frame, lastWeighIn)) {
+    return storeFrameKey({ ...state, loadDetectedAtMs: null }, frame);
+  }
 
   return hasLoad(frame) || isLoadDetected(frame, state)
     ? applyLiveResult(state, frame, createId)

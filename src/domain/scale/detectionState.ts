@@ -5,6 +5,8 @@ export interface WeighIn {
   impedanceOhm: number | null;
   /** The phone's time at the first stable frame. */
   takenAtMs: number;
+  /** True if the first stable frame had a load and followed unstable frames, so it is no repeat. */
+  isFreshResult: boolean;
 }
 
 /** A weigh-in with the data that identifies its later frames. */

@@ -38,6 +38,11 @@ export function isLoadDetected(
   return loadDetectedAtMs !== null && isWithinWindow(frame, loadDetectedAtMs, LOAD_TIMEOUT_MS);
 }
 
+/** True if the stable `frame` cannot be a repeat or a replay, whatever its `frameKey`. */
+export function isFreshResult(frame: ReceivedFrame, state: DetectionState): boolean {
+  return hasLoad(frame) && isLoadDetected(frame, state);
+}
+
 /** True for an object on the scale, and for the few kilograms that can follow a weigh-in. */
 export function isSpuriousResult(frame: ReceivedFrame, lastWeighIn: WeighIn | null): boolean {
   if (frame.weightKg >= SPURIOUS_WEIGHT_LIMIT_KG) return false;

@@ -7,10 +7,11 @@ import type { Unsubscribe } from '@/types/subscription';
 
 import { saveDetectionHistory } from './detectionHistory';
 import { LiveStateTracker } from './LiveStateTracker';
+import { deriveReadingId, resolveNewReadingId, resolveSavedReadingId } from './readingIds';
 import { RestartableTimer } from './RestartableTimer';
 import { addMissingImpedance, saveReading } from './saveReading';
 import type { SaveOutcome } from './saveReading';
-import { createScaleReading, deriveReadingId } from './scaleReadings';
+import { createScaleReading } from './scaleReadings';
 import type { WeighInState } from './WeighInState';
 import type { WriteQueue } from './WriteQueue';
 
@@ -110,7 +111,9 @@ export class FrameProcessor {
     const selectedProfileId = this.options.getSelectedProfileId();
     this.options.writeQueue.enqueue(async (transaction) => {
       await saveDetectionHistory(transaction, scaleId, state);
-      return saveReading(transaction, createScaleReading(scaleId, weighIn), selectedProfileId);
+      const id = await resolveNewReadingId(transaction, weighIn);
+      const reading = createScaleReading(scaleId, { ...weighIn, id });
+      return saveReading(transaction, reading, selectedProfileId);
     }, this.options.onReadingSaved);
   }
 
@@ -118,7 +121,8 @@ export class FrameProcessor {
     const { scaleId, state } = this;
     this.options.writeQueue.enqueue(async (transaction) => {
       await saveDetectionHistory(transaction, scaleId, state);
-      await addMissingImpedance(transaction, weighIn);
+      const id = await resolveSavedReadingId(transaction, weighIn);
+      await addMissingImpedance(transaction, { ...weighIn, id });
     });
   }
 

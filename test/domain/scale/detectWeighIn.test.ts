@@ -74,6 +74,15 @@ it('detects a new weigh-in of the same weight while the scale repeats the previo
   expect(collectWeights(frames)).toEqual([72.4, 72.4]);
 });
 
+it('counts one weigh-in if the weight becomes unstable and stable again with the same key', () => {
+  const frames = [
+    buildFrame(0, 72.4, { frameKey: 'A' }),
+    buildFrame(2, 72.1, { stable: false }),
+    buildFrame(4, 72.4, { frameKey: 'A' }),
+  ];
+  expect(collectWeights(frames)).toEqual([72.4]);
+});
+
 it("detects a weigh-in after the phone's clock is set back", () => {
   expect(collectWeights([buildFrame(3600, 72.4), buildFrame(0, 72.4)])).toHaveLength(2);
 });
@@ -107,6 +116,16 @@ describe('a result under 10 kg', () => {
       buildFrame(0, 78.4),
       buildFrame(60, 4.2, { frameKey: 'B' }),
       buildFrame(90, 4.2, { frameKey: 'B' }),
+    ];
+    expect(collectWeights(frames)).toEqual([78.4]);
+  });
+
+  it('stays ignored when it follows unstable frames and then repeats', () => {
+    const frames = [
+      buildFrame(0, 78.4),
+      buildFrame(58, 4, { stable: false }),
+      buildFrame(60, 4.2, { frameKey: 'B' }),
+      buildFrame(62, 4.2, { frameKey: 'B' }),
     ];
     expect(collectWeights(frames)).toEqual([78.4]);
   });
