@@ -64,7 +64,7 @@ export class WeighInController {
     return this.writeQueue.waitUntilIdle();
   }
 
-  /** Final. Resolves after the last write, so await it before closing the database. */
+  /** Final. Call it before closing the database. Resolves after the last write, and never rejects. */
   stop(): Promise<void> {
     this.subscriptions.forEach((unsubscribe) => unsubscribe());
     this.expiryTimer.cancel();

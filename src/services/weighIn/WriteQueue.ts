@@ -4,8 +4,8 @@ import { RestartableTimer } from './RestartableTimer';
 
 const RETRY_DELAY_MS = 3000;
 
-/** Runs one transaction, and resolves with the function that reports its result. */
-type QueuedWrite = () => Promise<() => void>;
+/** Runs its statements in `transaction`, and resolves with the function that reports the result. */
+type QueuedWrite = (transaction: Transaction) => Promise<() => void>;
 
 /**
  * Runs transactions in order, and retries a failed one before any later one. A later detection
@@ -28,8 +28,8 @@ export class WriteQueue {
     task: (transaction: Transaction) => Promise<Result>,
     onCommit?: (result: Result) => void,
   ): void {
-    this.writes.push(async () => {
-      const result = await this.database.write(task);
+    this.writes.push(async (transaction) => {
+      const result = await task(transaction);
       return () => onCommit?.(result);
     });
     this.scheduleDrain();
@@ -40,12 +40,23 @@ export class WriteQueue {
     return this.drainPromise;
   }
 
-  /** Makes one last attempt at the remaining transactions, without calling any callback. */
-  close(): Promise<void> {
+  /**
+   * Makes one last attempt at the remaining writes, without calling any callback. They form one
+   * transaction that is submitted synchronously, so a later `Database.close` waits for it.
+   */
+  async close(): Promise<void> {
     this.isClosed = true;
     this.retryTimer.cancel();
-    this.scheduleDrain();
-    return this.drainPromise;
+    if (this.writes.length === 0) return;
+    try {
+      await this.database.write(async (transaction) => {
+        // Resolves once the transaction that was in progress has left `writes` or failed.
+        await this.drainPromise;
+        for (const write of this.writes) await write(transaction);
+      });
+    } catch {
+      // The detection history is rolled back too, so the scale's repeats offer the result again.
+    }
   }
 
   private scheduleDrain(): void {
@@ -53,10 +64,10 @@ export class WriteQueue {
   }
 
   private async drainWrites(): Promise<void> {
-    for (let write = this.writes[0]; write; write = this.writes[0]) {
+    for (let write = this.writes[0]; write && !this.isClosed; write = this.writes[0]) {
       let reportResult: () => void;
       try {
-        reportResult = await write();
+        reportResult = await this.database.write(write);
       } catch (error) {
         return this.handleFailure(write, error);
       }

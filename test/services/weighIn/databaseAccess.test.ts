@@ -1,3 +1,5 @@
+import { selectMeasurements } from '@/services/database/measurementQueries';
+
 import { advanceTime, createFixture, START_TIME, startController } from './weighInFixture';
 
 afterEach(() => jest.useRealTimers());
@@ -67,4 +69,17 @@ it('offers a weigh-in after a restart if its write never succeeded', async () =>
   await advanceTime(2000);
 
   expect(restarted.getState().offeredReading).toMatchObject({ weightKg: 72.4 });
+});
+
+it('commits the queued weigh-ins before a database operation that directly follows stop', async () => {
+  const { controller, database, scaleLink } = await createFixture();
+  scaleLink.emitFrame({ weightKg: 72.4, stable: true, impedanceOhm: 512 });
+  scaleLink.emitFrame({ weightKg: 73.4, stable: true, impedanceOhm: 512 });
+
+  void controller.stop();
+  const measurements = await database.read((reader) =>
+    selectMeasurements(reader, 'source = ?', ['scale']),
+  );
+
+  expect(measurements).toHaveLength(2);
 });
