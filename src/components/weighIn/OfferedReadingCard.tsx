@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { RowContent } from '@/components/common/RowContent';
+import { useTimePhrases } from '@/hooks/measurements/useTimePhrases';
 import { useUnitFormatter } from '@/hooks/useUnitFormatter';
 import { acceptOfferedReading, dismissOfferedReading, useWeighInStore } from '@/store/weighInStore';
 import { SPACING } from '@/theme';
@@ -12,6 +13,7 @@ import { SPACING } from '@/theme';
 /** Offers the result that the scale took without the phone, if there is one. */
 export const OfferedReadingCard = (): ReactElement | null => {
   const formatter = useUnitFormatter();
+  const timePhrases = useTimePhrases();
   const reading = useWeighInStore((state) => state.offeredReading);
   if (reading === null) return null;
 
@@ -20,7 +22,7 @@ export const OfferedReadingCard = (): ReactElement | null => {
       <RowContent
         icon={Weight}
         title={`Your scale has a reading of ${formatter.formatWeight(reading.weightKg)}`}
-        subtitle="It was taken without this phone."
+        subtitle={`${timePhrases.formatRelativeTime(reading)}\nTaken without this phone`}
       />
       <View style={styles.actions}>
         <Button

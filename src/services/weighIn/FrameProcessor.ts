@@ -48,6 +48,7 @@ export class FrameProcessor {
     private readonly options: FrameProcessorOptions,
   ) {
     this.unsubscribe = options.scaleLink.frames(scaleId, (frame) => this.handleFrame(frame));
+    this.scheduleOffer(this.getOpenOffer()?.id ?? null);
   }
 
   acceptOffer(): void {

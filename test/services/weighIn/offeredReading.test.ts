@@ -43,6 +43,14 @@ describe('a result taken without the phone', () => {
     expect(fixture.getState().offeredReading).toMatchObject({ weightKg: 71.5 });
   });
 
+  it('is offered after a restart although the scale has gone to sleep', async () => {
+    fixture.scaleLink.stopPlayback();
+    await fixture.restartController();
+    await advanceTime(5000);
+
+    expect(fixture.getState().offeredReading).toMatchObject({ weightKg: 71.5 });
+  });
+
   it('stays dismissed after a restart', async () => {
     fixture.controller.dismissOffer();
     await fixture.restartController();
