@@ -6,6 +6,7 @@ import { PROJECT_DIRECTORY, runExpo } from './expoCli';
 import { runScript } from './runScript';
 
 const PLATFORMS = ['android', 'ios'] as const;
+const MAX_BUNDLE_BYTES = 5_000_000;
 const FORBIDDEN_SOURCE_PATTERN = /^\/?(dev|test|e2e|bench)\//;
 const APP_SOURCE_PATTERN = /^\/?src\/App\.tsx$/;
 /** Importing the other platform's health library could crash the app at launch. */
@@ -34,7 +35,13 @@ async function checkBundle(platform: (typeof PLATFORMS)[number]): Promise<void> 
   if (forbiddenSources.length > 0) {
     throw new Error(`The ${platform} bundle contains ${forbiddenSources.join(', ')}`);
   }
-  console.log(`${platform}: ${(await stat(bundlePath)).size} bytes, no development code`);
+  const { size: sizeBytes } = await stat(bundlePath);
+  if (sizeBytes > MAX_BUNDLE_BYTES) {
+    throw new Error(
+      `The ${platform} bundle must have at most ${MAX_BUNDLE_BYTES} bytes, received ${sizeBytes}`,
+    );
+  }
+  console.log(`${platform}: ${sizeBytes} bytes, no development code`);
 }
 
 runScript(async () => {

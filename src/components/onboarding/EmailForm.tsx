@@ -2,7 +2,7 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import Mail from 'lucide-react-native/icons/mail';
 import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { Button } from '@/components/common/Button';
 import { TextField } from '@/components/form/TextField';
@@ -14,7 +14,7 @@ import { SignInFailureNotice } from './SignInFailureNotice';
 
 const EMAIL_ERROR = 'Enter an email address like you@example.com.';
 const emailFormSchema = z.object({
-  email: z.string().trim().toLowerCase().pipe(z.email(EMAIL_ERROR).max(254, EMAIL_ERROR)),
+  email: z.string().trim().toLowerCase().email(EMAIL_ERROR).max(254, EMAIL_ERROR),
 });
 
 interface EmailFormProps {

@@ -4,15 +4,15 @@ import {
   getLastNotificationResponse,
   type NotificationResponse,
 } from 'expo-notifications';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import type { NotificationData } from '@/services/device/NotificationService';
 import type { Unsubscribe } from '@/types/subscription';
 
 const notificationDataSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('reminder') }),
-  z.object({ type: z.literal('post'), postId: z.guid() }),
-  z.object({ type: z.literal('goal'), profileId: z.guid() }),
+  z.object({ type: z.literal('post'), postId: z.string().uuid() }),
+  z.object({ type: z.literal('goal'), profileId: z.string().uuid() }),
 ]);
 
 /** Ignores a tap on a notification with an unknown payload. */

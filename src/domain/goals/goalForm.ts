@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { MAX_WEIGHT_KG, MIN_WEIGHT_KG } from '@/domain/scale/frameRules';
 import type { UnitFormatter } from '@/domain/units/createUnitFormatter';
@@ -46,21 +46,21 @@ export function createGoalFormSchema({
   latestWeightKg,
   today,
   formatter,
-}: GoalFormContext): z.ZodType<GoalInput, GoalFormValues> {
+}: GoalFormContext): z.ZodType<GoalInput, z.ZodTypeDef, GoalFormValues> {
   // A weight that is displayed in pounds does not convert back to the same kilograms.
   function isSameDisplayedWeight(firstKg: number, secondKg: number): boolean {
     return formatter.calculateChange('weightKg', firstKg, secondKg) === 0;
   }
 
-  function createWeightSchema(minimumKg: number): z.ZodType<number, QuantityInput> {
-    const error = `Enter a weight between ${formatter.formatWeight(minimumKg)} and ${formatter.formatWeight(MAX_WEIGHT_KG)}.`;
+  function createWeightSchema(minimumKg: number): z.ZodType<number, z.ZodTypeDef, QuantityInput> {
+    const message = `Enter a weight between ${formatter.formatWeight(minimumKg)} and ${formatter.formatWeight(MAX_WEIGHT_KG)}.`;
     const clampWeight = (weightKg: number): number =>
       clampNumber(weightKg, minimumKg, MAX_WEIGHT_KG);
     return z
       .custom<QuantityInput>()
       .transform((input) => parseWeightInput(input, formatter.weightUnit))
-      .pipe(z.number(error))
-      .refine((weightKg) => isSameDisplayedWeight(weightKg, clampWeight(weightKg)), error)
+      .pipe(z.number({ message }))
+      .refine((weightKg) => isSameDisplayedWeight(weightKg, clampWeight(weightKg)), message)
       .transform(clampWeight);
   }
 
@@ -89,6 +89,6 @@ export function createGoalFormSchema({
     .transform(({ start, target, targetDate }) => toGoalInput(start, target, targetDate))
     .refine(({ startKg, targetKg }) => !isSameDisplayedWeight(startKg, targetKg), {
       path: ['target'],
-      error: 'Choose a target above or below your current weight.',
+      message: 'Choose a target above or below your current weight.',
     });
 }

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { countCodePoints } from '@/domain/text/countCodePoints';
 import { formatCount } from '@/domain/units/numberFormatting';
@@ -9,8 +9,8 @@ const MAX_NOTE_LENGTH = 1000;
 export const noteSchema = z
   .string()
   .trim()
+  .transform((note) => (note === '' ? null : note))
   .refine(
-    (note) => countCodePoints(note) <= MAX_NOTE_LENGTH,
+    (note) => note === null || countCodePoints(note) <= MAX_NOTE_LENGTH,
     `Use at most ${formatCount(MAX_NOTE_LENGTH, 'character')}.`,
-  )
-  .transform((note) => (note === '' ? null : note));
+  );

@@ -1,6 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import {
   getLocalDate,
@@ -56,6 +56,10 @@ export function toWeightEntryFormValues(
   };
 }
 
+function isValidWeight(weightKg: number | null): weightKg is number {
+  return weightKg !== null && weightKg >= MIN_WEIGHT_KG && weightKg <= MAX_WEIGHT_KG;
+}
+
 /**
  * A field that still shows its initial value yields the exact value of `initialEntry`: the form
  * displays neither the weight's second decimal nor the seconds and the time zone.
@@ -64,7 +68,7 @@ export function createWeightEntrySchema(
   initialEntry: InitialWeightEntry,
   unit: WeightUnit,
   birthDate: string,
-): z.ZodType<WeightEntry, WeightEntryFormValues> {
+): z.ZodType<WeightEntry, z.ZodTypeDef, WeightEntryFormValues> {
   const initialValues = toWeightEntryFormValues(initialEntry, unit);
   const weightError = WEIGHT_ERRORS[unit];
 
@@ -78,6 +82,10 @@ export function createWeightEntrySchema(
     return date === initialValues.date && time === initialValues.time;
   }
 
+  function isChangedToFuture(date: string): boolean {
+    return date !== initialValues.date && date > toCalendarDate(new Date());
+  }
+
   function resolveTime(date: string, time: string): ReadingTime {
     if (!isInitialTime(date, time)) return toReadingTime(parseISO(`${date}T${time}`));
     return { takenAt: initialEntry.takenAt, utcOffsetMinutes: initialEntry.utcOffsetMinutes };
@@ -88,26 +96,20 @@ export function createWeightEntrySchema(
       weight: z
         .custom<QuantityInput>()
         .transform(resolveWeightKg)
-        .pipe(
-          z.number(weightError).min(MIN_WEIGHT_KG, weightError).max(MAX_WEIGHT_KG, weightError),
-        ),
+        .refine(isValidWeight, weightError),
       date: z
         .string()
         .refine((date) => date >= birthDate, 'That’s before this person was born.')
-        .refine(
-          (date) => date === initialValues.date || date <= toCalendarDate(new Date()),
-          'Choose today or an earlier date.',
-        ),
+        .refine((date) => !isChangedToFuture(date), 'Choose today or an earlier date.'),
       time: z.string(),
       note: noteSchema,
     })
     .refine(
-      ({ date, time }) => isInitialTime(date, time) || parseISO(`${date}T${time}`) <= new Date(),
-      {
-        path: ['time'],
-        error: 'Choose a time that has passed.',
-        when: ({ issues }) => issues.every(({ path }) => path?.[0] !== 'date'),
-      },
+      ({ date, time }) =>
+        isInitialTime(date, time) ||
+        isChangedToFuture(date) ||
+        parseISO(`${date}T${time}`) <= new Date(),
+      { path: ['time'], message: 'Choose a time that has passed.' },
     )
     .transform(({ weight, date, time, note }) => ({
       weightKg: weight,

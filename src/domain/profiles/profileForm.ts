@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { toCalendarDate } from '@/domain/time/localTime';
 import {
@@ -69,7 +69,7 @@ function resolveHeightCm(
 export function createProfileFormSchema(
   heightUnit: HeightUnit,
   storedHeightCm?: number,
-): z.ZodType<ProfileInput, ProfileFormValues> {
+): z.ZodType<ProfileInput, z.ZodTypeDef, ProfileFormValues> {
   const heightError = HEIGHT_ERRORS[heightUnit];
 
   return z
@@ -84,20 +84,25 @@ export function createProfileFormSchema(
         ),
       sex: z
         .custom<Sex | null>()
-        .pipe(z.enum(['male', 'female'], 'Choose one. The body formulas depend on it.')),
+        .pipe(
+          z.enum(['male', 'female'], { message: 'Choose one. The body formulas depend on it.' }),
+        ),
       birthDate: z
         .string()
         .nullable()
         .pipe(
           z
-            .string('Choose a birth date.')
+            .string({ message: 'Choose a birth date.' })
             .refine((date) => date <= toCalendarDate(new Date()), 'Choose a date in the past.'),
         ),
       height: z
         .custom<QuantityInput>()
         .transform((input) => resolveHeightCm(input, heightUnit, storedHeightCm))
         .pipe(
-          z.number(heightError).min(MIN_HEIGHT_CM, heightError).max(MAX_HEIGHT_CM, heightError),
+          z
+            .number({ message: heightError })
+            .min(MIN_HEIGHT_CM, heightError)
+            .max(MAX_HEIGHT_CM, heightError),
         ),
       activity: z.enum(['low', 'normal', 'athlete']),
       photoThumb: z.string().nullable(),

@@ -1,4 +1,4 @@
-import { z } from 'zod';
+import { z } from 'zod/v3';
 
 import { METRICS } from '@/constants/metrics';
 import { countCodePoints } from '@/domain/text/countCodePoints';
