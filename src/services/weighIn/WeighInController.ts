@@ -8,8 +8,13 @@ import {
   PROFILES_TABLE,
   UNASSIGNED_READINGS_TABLE,
 } from '@/services/database/tableNames';
-import { assignReading, deleteUnassignedReading } from '@/services/database/unassignedReadings';
+import {
+  assignReading,
+  deleteExpiredReadings,
+  deleteUnassignedReading,
+} from '@/services/database/unassignedReadings';
 import type { ScaleLink } from '@/services/device/ScaleLink';
+import { mergeUnassignedReadings } from '@/services/sync/mergeUnassignedReadings';
 import type { Measurement } from '@/types/measurement';
 import type { Profile } from '@/types/profile';
 import type { Unsubscribe } from '@/types/subscription';
@@ -17,7 +22,7 @@ import type { Unsubscribe } from '@/types/subscription';
 import { loadDetectionState } from './detectionHistory';
 import { FrameProcessor } from './FrameProcessor';
 import { getConnectionState } from './getConnectionState';
-import { deleteObsoleteReadings, listPendingAssignments } from './pendingAssignments';
+import { listPendingAssignments } from './pendingAssignments';
 import { RestartableTimer } from './RestartableTimer';
 import type { SaveOutcome } from './saveReading';
 import { INITIAL_WEIGH_IN_STATE } from './WeighInState';
@@ -158,7 +163,8 @@ export class WeighInController {
     this.writeQueue.enqueue(
       async (transaction) => {
         const now = new Date();
-        await deleteObsoleteReadings(transaction, now);
+        await deleteExpiredReadings(transaction, now);
+        await mergeUnassignedReadings(transaction);
         return listPendingAssignments(transaction, this.options.getSelectedProfileId(), now);
       },
       (pendingAssignments) => {

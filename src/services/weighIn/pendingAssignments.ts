@@ -1,25 +1,9 @@
 import { rankProfiles } from '@/domain/profiles/profileMatching';
-import type { SqlReader, Transaction } from '@/services/database/Database';
-import { isKnownMeasurementId } from '@/services/database/measurementQueries';
+import type { SqlReader } from '@/services/database/Database';
 import { listProfileSummaries } from '@/services/database/profiles';
-import {
-  deleteExpiredReadings,
-  deleteUnassignedReading,
-  listUnassignedReadings,
-} from '@/services/database/unassignedReadings';
+import { listUnassignedReadings } from '@/services/database/unassignedReadings';
 
-import { addMissingImpedance } from './saveReading';
 import type { PendingAssignment } from './WeighInState';
-
-/** Deletes the unassigned readings that have expired or that another phone has assigned. */
-export async function deleteObsoleteReadings(transaction: Transaction, now: Date): Promise<void> {
-  await deleteExpiredReadings(transaction, now);
-  for (const reading of await listUnassignedReadings(transaction, now)) {
-    if (!(await isKnownMeasurementId(transaction, reading.id))) continue;
-    await addMissingImpedance(transaction, reading);
-    await deleteUnassignedReading(transaction, reading.id);
-  }
-}
 
 export async function listPendingAssignments(
   reader: SqlReader,
