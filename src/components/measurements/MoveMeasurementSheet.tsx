@@ -5,6 +5,7 @@ import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
 import { Sheet } from '@/components/overlay/Sheet';
 import { ProfileAvatar } from '@/components/profiles/ProfileAvatar';
+import { useIsAddingProfile } from '@/hooks/measurements/useIsAddingProfile';
 import { useProfiles, useSelectProfile } from '@/hooks/profiles/useProfiles';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useUnitFormatter } from '@/hooks/useUnitFormatter';
@@ -20,12 +21,14 @@ interface MoveMeasurementSheetProps {
   onClose: () => void;
 }
 
+/** Hidden while a family member is added, and then shown again with the new profile listed. */
 export const MoveMeasurementSheet = ({
   measurement,
   onClose,
 }: MoveMeasurementSheetProps): ReactElement => {
   const formatter = useUnitFormatter();
   const selectProfile = useSelectProfile();
+  const [isAddingProfile, startAddingProfile] = useIsAddingProfile();
   const otherProfiles = useProfiles().filter(({ id }) => id !== measurement.profileId);
   const mutation = useDatabaseMutation((transaction, profileId: string) =>
     moveMeasurement(transaction, measurement.id, profileId),
@@ -45,7 +48,7 @@ export const MoveMeasurementSheet = ({
     <Sheet
       title={`Move ${formatter.formatWeight(measurement.weightKg)} to…`}
       subtitle="The results are worked out again for that person."
-      isVisible
+      isVisible={!isAddingProfile}
       onClose={onClose}
       footer={<Button label="Cancel" variant="secondary" onPress={onClose} />}
     >
@@ -59,7 +62,7 @@ export const MoveMeasurementSheet = ({
             onPress={() => handleSelect(profile)}
           />
         ))}
-        <AddProfileRow onNavigate={onClose} />
+        <AddProfileRow onNavigate={startAddingProfile} />
       </ListGroup>
     </Sheet>
   );

@@ -38,6 +38,7 @@ export const WeighInListener = (): ReactElement => {
       {assignment ? <ProfileChooser key={assignment.reading.id} {...assignment} /> : null}
       {measurementToMove ? (
         <MoveMeasurementSheet
+          key={measurementToMove.id}
           measurement={measurementToMove}
           onClose={() => setMeasurementToMove(null)}
         />

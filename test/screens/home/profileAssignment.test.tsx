@@ -4,7 +4,7 @@ import type { Profile } from '@/types/profile';
 
 import { FAKE_SCALES } from '../../../dev/fakes/FakeScaleLink';
 import { TestApp } from '../../support/TestApp';
-import { fillProfileForm, pressButton } from '../../support/userActions';
+import { fillProfileForm, openTab, pressButton, selectOption } from '../../support/userActions';
 import { emitWeighIn, launchHome, syncMeasurements } from './homeActions';
 
 let app: TestApp;
@@ -59,6 +59,18 @@ describe('with profiles of distinct weights', () => {
 
     expect(await screen.findByText('Saved to Priya')).toBeOnTheScreen();
     expect(await screen.findByLabelText('Priya, switch profile')).toBeOnTheScreen();
+  });
+
+  it('moves a matched reading to a family member who is added from Change', async () => {
+    await emitWeighIn(app, 81.3);
+    await pressButton('Change');
+    await pressButton('Add a family member');
+    await fillProfileForm({ name: 'Sam' });
+    await pressButton('Save');
+
+    await pressButton('Sam');
+
+    expect(await screen.findByText('Moved to Sam')).toBeOnTheScreen();
   });
 
   it('matches the next reading while a visitor’s stays unassigned', async () => {
@@ -145,5 +157,32 @@ describe('with a reading that matches two profiles', () => {
 
     const { profileId } = await findMeasurement(73.2);
     expect(app.serverAccount.findRow('profile', profileId).name).toBe('Sam');
+  });
+});
+
+describe('the profile from which a reading is moved', () => {
+  beforeEach(async () => {
+    jest.useFakeTimers({ now: new Date(2026, 4, 20, 12) });
+    addProfileWithWeight('Daniel', 72);
+    app.addGoal(addProfileWithWeight('Priya', 74), { startKg: 78, targetKg: 70 });
+    await launchHome(app);
+    await emitWeighIn(app, 73);
+    await pressButton('Priya');
+    await screen.findByText('3.0 kg to go');
+    await pressButton('Change');
+    await screen.findByText('Move 73.0 kg to…');
+    await pressButton('Daniel');
+    await pressButton('Daniel, switch profile');
+    await selectOption(/^Priya/);
+  });
+
+  it('has its previous goal progress', async () => {
+    expect(await screen.findByLabelText('Goal 70.0 kg, 50% done, 4.0 kg to go')).toBeOnTheScreen();
+  });
+
+  it('has its previous chart', async () => {
+    await openTab('Stats');
+
+    expect(await screen.findByLabelText('Min 74.0 kg')).toBeOnTheScreen();
   });
 });
