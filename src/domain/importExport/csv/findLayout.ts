@@ -41,10 +41,11 @@ function readLeadingRecord(text: string, delimiter: string): LeadingRecord {
 function readHeaders(text: string, delimiter: string): LeadingRecord {
   const first = readLeadingRecord(text, delimiter);
   const second = readLeadingRecord(text.slice(first.endOffset), delimiter);
-  const hasUnitCell = second.cells.map(parseHeader).some(({ name, unit }) => name === '' && unit);
-  if (!hasUnitCell || second.cells.some((cell) => /\d/.test(cell))) return first;
+  const units = second.cells.map(parseHeader).map(({ name, unit }) => (name === '' ? unit : null));
+  const hasDigit = second.cells.some((cell) => /\d/.test(cell));
+  if (hasDigit || units.every((unit) => unit === null)) return first;
   return {
-    cells: first.cells.map((cell, index) => `${cell} ${second.cells[index] ?? ''}`),
+    cells: first.cells.map((cell, index) => `${cell} ${units[index] ?? ''}`),
     endOffset: first.endOffset + second.endOffset,
   };
 }
