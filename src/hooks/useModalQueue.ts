@@ -1,8 +1,15 @@
 import { useEffect, useId } from 'react';
+import { Keyboard, Platform } from 'react-native';
 
-import { dequeueModal, enqueueModal, useModalQueueStore } from '@/store/modalQueueStore';
+import {
+  dequeueModal,
+  enqueueModal,
+  selectHasModal,
+  useModalQueueStore,
+} from '@/store/modalQueueStore';
 
-export const MODAL_DISMISS_DURATION_MS = 400;
+/** An upper bound of the platform's dismissal animation. An unmounted modal reports no end. */
+export const MODAL_DISMISS_DURATION_MS = Platform.OS === 'ios' ? 600 : 400;
 
 /**
  * Returns true when the calling modal may be presented. iOS drops a modal that is presented while
@@ -13,6 +20,8 @@ export function useModalQueue(isRequested: boolean): boolean {
 
   useEffect(() => {
     if (!isRequested) return undefined;
+    // While another modal is presented, the keyboard belongs to that modal.
+    if (!selectHasModal(useModalQueueStore.getState())) Keyboard.dismiss();
     enqueueModal(modalId);
     return () => {
       setTimeout(() => dequeueModal(modalId), MODAL_DISMISS_DURATION_MS);

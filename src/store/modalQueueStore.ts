@@ -1,6 +1,15 @@
 import { create } from 'zustand';
 
-export const useModalQueueStore = create<{ modalIds: string[] }>(() => ({ modalIds: [] }));
+interface ModalQueueState {
+  /** The first modal is presented or being dismissed; the others wait. */
+  modalIds: string[];
+}
+
+export const useModalQueueStore = create<ModalQueueState>(() => ({ modalIds: [] }));
+
+export function selectHasModal({ modalIds }: ModalQueueState): boolean {
+  return modalIds.length > 0;
+}
 
 export function enqueueModal(modalId: string): void {
   useModalQueueStore.setState(({ modalIds }) => ({ modalIds: [...modalIds, modalId] }));

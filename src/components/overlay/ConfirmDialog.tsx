@@ -33,30 +33,36 @@ export const ConfirmDialog = ({
   isLoading = false,
   onConfirm,
   onCancel,
-}: ConfirmDialogProps): ReactElement => (
-  <Overlay label={title} isVisible={isVisible} onClose={onCancel}>
-    <Card onAccessibilityEscape={onCancel} style={styles.dialog}>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
-        <AppText role="heading" variant="heading">
-          {title}
-        </AppText>
-        <AppText color="textSecondary">{message}</AppText>
-        {error ? (
-          <AppText role="alert" color="error">
-            {error}
+}: ConfirmDialogProps): ReactElement => {
+  function handleClose(): void {
+    if (!isLoading) onCancel();
+  }
+
+  return (
+    <Overlay label={title} isVisible={isVisible} onClose={handleClose}>
+      <Card onAccessibilityEscape={handleClose} style={styles.dialog}>
+        <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.text}>
+          <AppText role="heading" variant="heading">
+            {title}
           </AppText>
-        ) : null}
-      </ScrollView>
-      <Button
-        label={confirmLabel}
-        variant={isDestructive ? 'destructive' : 'primary'}
-        isLoading={isLoading}
-        onPress={onConfirm}
-      />
-      <Button label={cancelLabel} variant="secondary" isDisabled={isLoading} onPress={onCancel} />
-    </Card>
-  </Overlay>
-);
+          <AppText color="textSecondary">{message}</AppText>
+          {error ? (
+            <AppText role="alert" color="error">
+              {error}
+            </AppText>
+          ) : null}
+        </ScrollView>
+        <Button
+          label={confirmLabel}
+          variant={isDestructive ? 'destructive' : 'primary'}
+          isLoading={isLoading}
+          onPress={onConfirm}
+        />
+        <Button label={cancelLabel} variant="secondary" isDisabled={isLoading} onPress={onCancel} />
+      </Card>
+    </Overlay>
+  );
+};
 
 const styles = StyleSheet.create({
   dialog: {

@@ -1,10 +1,10 @@
-import { createContext, useContext, useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { useIsFocused } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useModalQueue } from '@/hooks/useModalQueue';
 import { useTheme } from '@/theme';
-
-const IsInsideOverlayContext = createContext(false);
 
 interface OverlayProps {
   /** Read by screen readers. */
@@ -17,8 +17,8 @@ interface OverlayProps {
 }
 
 /**
- * The base of every sheet and dialog. Sibling overlays are presented one after another. To show
- * one above another, render it among the other's children.
+ * The base of every sheet and dialog. Overlays are presented one after another, so one must not
+ * contain another. An overlay is dismissed for as long as its screen is not focused.
  */
 export const Overlay = ({
   label,
@@ -28,17 +28,15 @@ export const Overlay = ({
   children,
 }: OverlayProps): ReactElement => {
   const { colors } = useTheme();
-  const isNested = useContext(IsInsideOverlayContext);
-  const isFirstInQueue = useModalQueue(isVisible && !isNested);
-
-  useEffect(() => {
-    if (isVisible) Keyboard.dismiss();
-  }, [isVisible]);
+  const insets = useSafeAreaInsets();
+  const isScreenFocused = useIsFocused();
+  // iOS cannot present from a covered screen, whose overlay would then block the queue.
+  const isPresented = useModalQueue(isVisible && isScreenFocused);
 
   return (
     <Modal
       aria-label={label}
-      visible={isNested ? isVisible : isFirstInQueue}
+      visible={isPresented}
       onRequestClose={onClose}
       animationType="fade"
       transparent
@@ -47,6 +45,8 @@ export const Overlay = ({
     >
       <KeyboardAvoidingView
         behavior="padding"
+        // The keyboard covers the padding that a sheet reserves for the home indicator.
+        keyboardVerticalOffset={-insets.bottom}
         style={[styles.container, { justifyContent, backgroundColor: colors.backdrop }]}
       >
         <Pressable
@@ -55,7 +55,7 @@ export const Overlay = ({
           onPress={onClose}
           style={StyleSheet.absoluteFill}
         />
-        <IsInsideOverlayContext value>{children}</IsInsideOverlayContext>
+        {children}
       </KeyboardAvoidingView>
     </Modal>
   );
