@@ -1,5 +1,6 @@
 import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import X from 'lucide-react-native/icons/x';
 import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -7,8 +8,10 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { FadeInView } from '@/components/common/FadeInView';
+import { IconButton } from '@/components/common/IconButton';
 import { IconTile } from '@/components/common/IconTile';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { selectHasModal, useModalQueueStore } from '@/store/modalQueueStore';
 import { hideToast, useToastStore, type ToastContent } from '@/store/toastStore';
 import { RADIUS, SHADOW, SPACING, createStylesHook } from '@/theme';
 
@@ -21,13 +24,16 @@ export const Toast = (): ReactElement | null => {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const toast = useToastStore((state) => state.toast);
+  const hasModal = useModalQueueStore(selectHasModal);
+  // A modal covers the toast, so an error or an action must outlast it.
+  const isTimeoutSuspended = hasModal && Boolean(toast?.isError || toast?.action);
   useAnnouncement(toast?.message);
 
   useEffect(() => {
-    if (!toast) return undefined;
+    if (!toast || isTimeoutSuspended) return undefined;
     const timer = setTimeout(hideToast, getDurationMs(toast));
     return () => clearTimeout(timer);
-  }, [toast]);
+  }, [toast, isTimeoutSuspended]);
 
   if (!toast) return null;
   const { message, isError, action } = toast;
@@ -41,11 +47,30 @@ export const Toast = (): ReactElement | null => {
     <View style={[styles.container, { top: insets.top + SPACING.xs }]}>
       <FadeInView key={message} offsetY={-16} style={[styles.toast, !action && styles.passThrough]}>
         <IconTile icon={isError ? TriangleAlert : Check} tone={isError ? 'error' : 'normal'} />
-        <AppText role="alert" variant="bodyStrong" style={styles.message}>
-          {message}
-        </AppText>
+        <View style={styles.body}>
+          <AppText role="alert" variant="bodyStrong" style={styles.message}>
+            {message}
+          </AppText>
+          {action ? (
+            <Button
+              label={action.label}
+              variant="text"
+              size="compact"
+              onPress={handleAction}
+              style={styles.action}
+            />
+          ) : null}
+        </View>
         {action ? (
-          <Button label={action.label} variant="text" size="compact" onPress={handleAction} />
+          <View style={styles.action}>
+            <IconButton
+              icon={X}
+              label="Dismiss message"
+              variant="plain"
+              color="textSecondary"
+              onPress={hideToast}
+            />
+          </View>
         ) : null}
       </FadeInView>
     </View>
@@ -73,5 +98,14 @@ const useStyles = createStylesHook(({ colors }) => ({
     boxShadow: SHADOW.floating,
   },
   passThrough: { pointerEvents: 'none' },
-  message: { flex: 1 },
+  body: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.sm,
+  },
+  message: { flexShrink: 1 },
+  action: { marginHorizontal: -SPACING.sm },
 }));
