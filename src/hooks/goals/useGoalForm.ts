@@ -10,6 +10,7 @@ import {
   type GoalFormValues,
   type GoalInput,
 } from '@/domain/goals/goalForm';
+import { usePushPermissionPrompt } from '@/hooks/notifications/usePushPermissionPrompt';
 import { useToday } from '@/hooks/periods/useToday';
 import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
@@ -38,6 +39,7 @@ export function useGoalForm({ goal, latestWeightKg }: GoalStatus): GoalForm {
   const formatter = useUnitFormatter();
   const today = useToday();
   const { createUuid } = useServices();
+  const requestNotificationPermission = usePushPermissionPrompt('goalOn');
   const [warning, setWarning] = useState<string | null>(null);
   const mutation = useDatabaseMutation((transaction, input: GoalInput) =>
     saveGoal(transaction, profile.id, input, createUuid),
@@ -49,15 +51,16 @@ export function useGoalForm({ goal, latestWeightKg }: GoalStatus): GoalForm {
     resetOptions: { keepDirtyValues: true },
   });
 
-  function handleSaved(): void {
+  function handleSaved({ existingGoalId }: GoalInput): void {
     form.reset(form.getValues(), { keepDirtyValues: false });
     Keyboard.dismiss();
     showToast('Goal saved');
+    if (existingGoalId === null) requestNotificationPermission();
   }
 
   function saveInput(input: GoalInput): void {
     setWarning(null);
-    mutation.mutate(input, { onSuccess: handleSaved });
+    mutation.mutate(input, { onSuccess: () => handleSaved(input) });
   }
 
   function saveOrWarn(input: GoalInput): void {
