@@ -39,6 +39,8 @@ export const Screen = ({
   return (
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the padding that the footer reserves for the home indicator.
+      keyboardVerticalOffset={footer ? SPACING.sm - bottomInset : 0}
       style={[styles.screen, { paddingTop: topInset + SPACING.md }]}
     >
       {header ? <View style={styles.header}>{header}</View> : null}
