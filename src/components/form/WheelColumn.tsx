@@ -1,4 +1,4 @@
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import {
   ScrollView,
   StyleSheet,
@@ -24,7 +24,11 @@ interface WheelColumnProps {
   formatValue?: (value: number) => string;
 }
 
-/** Selects an integer from `minimum` to `maximum` by scrolling or by tapping a row. */
+/**
+ * Selects an integer from `minimum` to `maximum` by scrolling or by tapping a row. It scrolls to
+ * `value` only on mount and when the range changes: `value` lags behind a fast scroll, and
+ * scrolling back to it would end the momentum.
+ */
 export const WheelColumn = ({
   label,
   minimum,
@@ -38,19 +42,15 @@ export const WheelColumn = ({
   const scrollViewRef = useRef<ScrollView>(null);
   const centeredIndexRef = useRef(selectedIndex);
 
-  function scrollToCenteredRow(): void {
-    scrollViewRef.current?.scrollTo({
-      y: centeredIndexRef.current * WHEEL_ROW_HEIGHT,
-      animated: false,
-    });
+  function scrollToRow(index: number): void {
+    centeredIndexRef.current = index;
+    scrollViewRef.current?.scrollTo({ y: index * WHEEL_ROW_HEIGHT, animated: false });
   }
 
-  // Scrolls only for a change that did not come from scrolling, so momentum is not interrupted.
-  useEffect(() => {
-    if (centeredIndexRef.current === selectedIndex) return;
-    centeredIndexRef.current = selectedIndex;
-    scrollToCenteredRow();
-  }, [selectedIndex]);
+  function handleRowPress(option: number): void {
+    scrollToRow(option - minimum);
+    onChange(option);
+  }
 
   function handleScroll(event: NativeSyntheticEvent<NativeScrollEvent>): void {
     const index = Math.round(event.nativeEvent.contentOffset.y / WHEEL_ROW_HEIGHT);
@@ -69,7 +69,7 @@ export const WheelColumn = ({
       contentContainerStyle={styles.content}
       decelerationRate="fast"
       nestedScrollEnabled
-      onContentSizeChange={scrollToCenteredRow}
+      onContentSizeChange={() => scrollToRow(selectedIndex)}
       onScroll={handleScroll}
       scrollEventThrottle={16}
       showsVerticalScrollIndicator={false}
@@ -81,7 +81,7 @@ export const WheelColumn = ({
           key={option}
           role="radio"
           aria-checked={option === value}
-          onPress={() => onChange(option)}
+          onPress={() => handleRowPress(option)}
           style={styles.row}
         >
           <AppText
