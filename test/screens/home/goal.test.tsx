@@ -1,7 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Mutex } from 'async-mutex';
+
+import { updateNotificationPrefs } from '@/services/database/notificationPrefs';
+import * as goalStatusService from '@/services/goals/readGoalStatus';
 
 import { addWeeklyLoss, addWeight, app, daniel, setWeightUnit } from '../../support/historyFixture';
-import { enterText, pressButton } from '../../support/userActions';
+import { enterText, openTab, pressButton } from '../../support/userActions';
 import { emitWeighIn, launchHome } from './homeActions';
 
 async function openGoal() {
@@ -18,6 +22,19 @@ async function syncGoals() {
   await app.syncNow();
   return app.serverAccount.listRows('goal');
 }
+
+/** Blocks goal queries. Resolves with the function that resumes them. */
+function suspendGoalQueries() {
+  const { readGoalStatus } = goalStatusService;
+  const mutex = new Mutex();
+  jest.spyOn(goalStatusService, 'readGoalStatus').mockImplementation(async (reader, profileId) => {
+    await mutex.waitForUnlock();
+    return readGoalStatus(reader, profileId);
+  });
+  return mutex.acquire();
+}
+
+afterEach(() => jest.restoreAllMocks());
 
 it('shows 50% on Home after a reading halfway to the target', async () => {
   addWeight('2026-05-01T07:00', 80);
@@ -48,6 +65,80 @@ it('shows the trend weight on Home', async () => {
   await launchHome(app);
 
   expect(await screen.findByText('Trend 72.7')).toBeOnTheScreen();
+});
+
+it('loads the goal again after a failed query', async () => {
+  const readSpy = jest.spyOn(goalStatusService, 'readGoalStatus');
+  readSpy.mockRejectedValue(new Error('I/O error'));
+  await launchHome(app);
+  await pressButton('Goal couldn’t be loaded');
+  await screen.findByText('Something went wrong');
+  readSpy.mockRestore();
+
+  await pressButton('Try again');
+
+  expect(await screen.findByText('Where do you want to be?')).toBeOnTheScreen();
+});
+
+describe.each(['Home', 'Report'])('opened just after a first weigh-in on %s', (tabName) => {
+  let resumeGoalQueries: () => void;
+
+  beforeEach(async () => {
+    await launchHome(app);
+    // Stats stays mounted and observes the same query as Home and Goal.
+    await openTab('Stats');
+    await screen.findByText('No measurements in this period.');
+    await openTab(tabName);
+    resumeGoalQueries = await suspendGoalQueries();
+    await emitWeighIn(app, 72.4);
+    await openTab('Home');
+    await pressButton('Set a goal');
+    await screen.findByRole('heading', { name: 'Goal' });
+  });
+
+  afterEach(() => resumeGoalQueries());
+
+  it('does not show the status from before the weigh-in', () => {
+    expect(screen.queryByText(/no measurement yet/)).not.toBeOnTheScreen();
+  });
+
+  it('starts the goal from the new weight', async () => {
+    resumeGoalQueries();
+
+    await submitTarget('70');
+
+    expect(await screen.findByLabelText('Start 72.4 kg')).toBeOnTheScreen();
+  });
+});
+
+describe('notification permission', () => {
+  const getPermission = () => app.services.notificationService.store.getState().permission;
+
+  beforeEach(async () => {
+    addWeight('2026-05-01T07:00', 80);
+    await openGoal();
+  });
+
+  it('is requested after a first goal is saved', async () => {
+    expect(getPermission()).toBe('requestable');
+
+    await submitTarget('70');
+
+    await waitFor(() => expect(getPermission()).toBe('granted'));
+  });
+
+  it('is not requested while goal notifications are off', async () => {
+    await act(() =>
+      app.session.database.write((transaction) =>
+        updateNotificationPrefs(transaction, { goalOn: false }),
+      ),
+    );
+
+    await submitTarget('70');
+    await screen.findByText('0%');
+
+    expect(getPermission()).toBe('requestable');
+  });
 });
 
 describe('with a goal from 80 to 70 kg', () => {
@@ -97,6 +188,16 @@ describe('with a goal from 80 to 70 kg', () => {
     await pressButton('Back');
 
     expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+  });
+
+  it('keeps a typed target when a measurement is pulled', async () => {
+    await enterText('Target weight (kg)', '68');
+
+    addWeight('2026-05-20T08:00', 72.1);
+    await app.syncNow();
+
+    await screen.findByLabelText('Current 72.1 kg');
+    expect(screen.getByLabelText('Target weight (kg)')).toHaveDisplayValue('68');
   });
 
   it('marks a goal that was saved offline', async () => {
