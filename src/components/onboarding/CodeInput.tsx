@@ -16,12 +16,19 @@ interface CodeInputProps {
   error?: string;
 }
 
+/** A whole code that is pasted or autofilled after `previousCode` replaces it. */
+function parseCode(text: string, previousCode: string): string {
+  const digits = text.replace(/\D/g, '');
+  const appendedDigits = digits.slice(previousCode.length);
+  return (appendedDigits.length >= CODE_LENGTH ? appendedDigits : digits).slice(0, CODE_LENGTH);
+}
+
 /** One transparent input above six cells, so that paste and one-time-code autofill work. */
 export const CodeInput = ({ value, onChange, onComplete, error }: CodeInputProps): ReactElement => {
   const [isFocused, setIsFocused] = useState(false);
 
   function handleChangeText(text: string): void {
-    const code = text.replace(/\D/g, '').slice(0, CODE_LENGTH);
+    const code = parseCode(text, value);
     if (code === value) return;
     onChange(code);
     if (code.length === CODE_LENGTH) onComplete(code);
@@ -49,6 +56,8 @@ export const CodeInput = ({ value, onChange, onComplete, error }: CodeInputProps
           autoFocus
           caretHidden
           inputMode="numeric"
+          // A tap would otherwise move the hidden caret between the digits.
+          selection={{ start: value.length, end: value.length }}
           value={value}
           onChangeText={handleChangeText}
           onFocus={() => setIsFocused(true)}

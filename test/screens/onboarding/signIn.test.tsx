@@ -9,6 +9,10 @@ beforeEach(() => {
   app = new TestApp();
 });
 
+function getWrongCode() {
+  return app.api.getLatestCode(app.email) === '111111' ? '222222' : '111111';
+}
+
 it('shows an inline error for a malformed email address', async () => {
   app.launch();
 
@@ -39,11 +43,21 @@ it('accepts a pasted code that contains a space', async () => {
 it('shows an inline error for a wrong code', async () => {
   app.launch();
   await app.requestCode();
-  const wrongCode = app.api.getLatestCode(app.email) === '111111' ? '222222' : '111111';
 
-  await enterText('Sign-in code', wrongCode);
+  await enterText('Sign-in code', getWrongCode());
 
   expect(await screen.findByText(/That code is wrong/)).toBeOnTheScreen();
+});
+
+it('replaces a wrong code with one that is pasted after it', async () => {
+  app.launch();
+  await app.requestCode();
+  await enterText('Sign-in code', getWrongCode());
+  await screen.findByText(/That code is wrong/);
+
+  await enterText('Sign-in code', getWrongCode() + app.api.getLatestCode(app.email));
+
+  expect(await screen.findByText('About you')).toBeOnTheScreen();
 });
 
 it('sends a new code on request after 30 seconds', async () => {
@@ -67,6 +81,21 @@ it('shows the retry card when the server is unreachable', async () => {
   await pressButton('Email me a code');
 
   expect(await screen.findByText('Can’t reach Kinscale')).toBeOnTheScreen();
+});
+
+it('shows the retry card after 10 seconds without a response', async () => {
+  jest.useFakeTimers();
+  const requestArrival = app.api.pauseNextRequest('POST /auth/start');
+  app.launch();
+  await enterText('Email', app.email);
+  await pressButton('Email me a code');
+  await requestArrival;
+
+  await act(() => jest.advanceTimersByTimeAsync(9_900));
+  expect(screen.queryByText('Can’t reach Kinscale')).not.toBeOnTheScreen();
+
+  await act(() => jest.advanceTimersByTimeAsync(100));
+  expect(screen.getByText('Can’t reach Kinscale')).toBeOnTheScreen();
 });
 
 it('repeats the request from the retry card', async () => {
