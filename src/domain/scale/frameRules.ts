@@ -66,3 +66,9 @@ export function isDuplicate(frame: ReceivedFrame, weighIn: WeighIn): boolean {
     isWithinWindow(frame, weighIn.takenAtMs, DUPLICATE_WINDOW_MS)
   );
 }
+
+/** True if `frame` is the first stable frame of a duplicate that the phone observed live. */
+export function isFreshDuplicate(frame: ReceivedFrame, state: DetectionState): boolean {
+  if (!frame.stable || state.lastWeighIn === null) return false;
+  return isFreshResult(frame, state) && isDuplicate(frame, state.lastWeighIn);
+}

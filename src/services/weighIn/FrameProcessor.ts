@@ -1,5 +1,6 @@
 import type { DetectionEvent, DetectionState, WeighIn } from '@/domain/scale/detectionState';
 import { detectWeighIn } from '@/domain/scale/detectWeighIn';
+import { isFreshDuplicate } from '@/domain/scale/frameRules';
 import { isKnownMeasurementId } from '@/services/database/measurementQueries';
 import type { ScaleLink } from '@/services/device/ScaleLink';
 import type { ScaleFrame } from '@/types/scale';
@@ -83,22 +84,21 @@ export class FrameProcessor {
   }
 
   private handleFrame(frame: ScaleFrame): void {
-    const { frameKey } = frame;
-    const { state, event } = detectWeighIn(
-      this.state,
-      { ...frame, receivedAtMs: Date.now() },
-      () =>
-        frameKey === undefined
-          ? this.options.createUuid()
-          : deriveReadingId(this.scaleId, frameKey),
-    );
+    const receivedFrame = { ...frame, receivedAtMs: Date.now() };
+    const isSecondAttempt = isFreshDuplicate(receivedFrame, this.state);
+    const { state, event } = detectWeighIn(this.state, receivedFrame, () => this.createId(frame));
     this.state = state;
     if (event) this.persistEvent(event);
 
     this.receptionTimer.start(RECEPTION_TIMEOUT_MS);
     this.setReceivingFrames(true);
-    this.liveStateTracker.handleFrame(frame, event?.type === 'weighInDetected');
+    this.liveStateTracker.handleFrame(frame, event?.type === 'weighInDetected' || isSecondAttempt);
     this.scheduleOffer(this.getOpenOffer()?.id ?? null);
+  }
+
+  private createId({ frameKey }: ScaleFrame): string {
+    if (frameKey === undefined) return this.options.createUuid();
+    return deriveReadingId(this.scaleId, frameKey);
   }
 
   private persistEvent(event: DetectionEvent): void {

@@ -18,13 +18,13 @@ export class LiveStateTracker {
 
   constructor(private readonly onChange: (changes: Partial<LiveState>) => void) {}
 
-  /** `isNewWeighIn` is true for the first stable frame of a weigh-in. */
-  handleFrame(frame: ScaleFrame, isNewWeighIn: boolean): void {
-    if (isNewWeighIn || (!frame.stable && hasLoad(frame))) this.setWeight(frame);
+  /** `isNewResult` is true for the first stable frame of a weigh-in or of its second attempt. */
+  handleFrame(frame: ScaleFrame, isNewResult: boolean): void {
+    if (isNewResult || (!frame.stable && hasLoad(frame))) this.setWeight(frame);
     else if (this.hasUnstableWeight) this.clearWeight();
 
     if (!frame.isImpedancePending) this.setMeasuring(false);
-    else if (isNewWeighIn) this.setMeasuring(true);
+    else if (isNewResult) this.setMeasuring(true);
   }
 
   reset(): void {

@@ -92,6 +92,15 @@ describe('composition measurement', () => {
     expect(fixture.getState().isMeasuringComposition).toBe(true);
   });
 
+  it('starts again when a reading in socks is repeated barefoot within 30 s', async () => {
+    await fixture.emitFrame({ frameKey: 'A', impedanceOhm: null });
+    await advanceTime(20_000);
+    await fixture.emitFrame({ stable: false });
+    await fixture.emitFrame({ ...pendingFrame, frameKey: 'B' });
+
+    expect(fixture.getState().isMeasuringComposition).toBe(true);
+  });
+
   it.each([
     ['a valid impedance', { frameKey: 'A' }],
     ['a failed impedance', { frameKey: 'A', impedanceOhm: null }],
