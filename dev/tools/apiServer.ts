@@ -72,7 +72,7 @@ export async function startApiServer(options: ApiServerOptions): Promise<ApiServ
   }
   const port = await findFreePort(options.port);
   const env = {
-    LOG_LEVEL: 'warn',
+    LOG_LEVEL: 'error',
     ...process.env,
     DATABASE_URL: options.databaseUrl,
     SMTP_URL: options.smtpUrl,

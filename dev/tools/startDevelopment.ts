@@ -10,14 +10,20 @@ import { findFreePort } from './ports';
 import { createDatabaseIfMissing, getDevelopmentDatabaseUrl } from './postgres';
 import { runScript } from './runScript';
 
-const API_PORT = Number(process.env.PORT ?? 3000);
-const GATEWAY_PORT = Number(process.env.DEV_GATEWAY_PORT ?? 3001);
-const APP_PORT = Number(process.env.DEV_APP_PORT ?? 8081);
 /** This computer's LAN address, for a phone. Without it, every server listens on loopback. */
 const LAN_HOST = process.env.DEV_HOST;
 
+/** Returns the port in the environment variable `variableName`. Rejects if it is unavailable. */
+async function resolvePort(variableName: string, defaultPort: number): Promise<number> {
+  const port = process.env[variableName] ?? defaultPort;
+  return findFreePort(Number(port)).catch((error: NodeJS.ErrnoException) => {
+    const problem = error.code === 'EADDRINUSE' ? 'is in use' : `is unusable (${error.code})`;
+    throw new Error(`Port ${port} ${problem}. Set ${variableName} to a free port.`);
+  });
+}
+
 /** Resolves when Metro exits or this process is interrupted. */
-async function runDevEntry(gatewayUrl: string): Promise<void> {
+async function runDevEntry(port: number, gatewayUrl: string): Promise<void> {
   const args = [
     'start',
     '--web',
@@ -25,7 +31,7 @@ async function runDevEntry(gatewayUrl: string): Promise<void> {
     '--scheme',
     'kinscale',
     '--port',
-    String(APP_PORT),
+    String(port),
     LAN_HOST ? '--lan' : '--localhost',
   ];
   const metro = spawnExpo(DEV_DIRECTORY, args, {
@@ -37,12 +43,15 @@ async function runDevEntry(gatewayUrl: string): Promise<void> {
   });
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => metro.kill());
   await once(metro, 'exit');
+  if (metro.exitCode && !metro.killed) throw new Error(`Metro exited with code ${metro.exitCode}.`);
 }
 
 async function startDevelopment(): Promise<void> {
+  const apiPort = await resolvePort('PORT', 3000);
+  const gatewayPort = await resolvePort('DEV_GATEWAY_PORT', 3001);
+  const appPort = await resolvePort('DEV_APP_PORT', 8081);
   const databaseUrl = getDevelopmentDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
-  for (const port of [API_PORT, GATEWAY_PORT, APP_PORT]) await findFreePort(port);
 
   const mailInbox = await startMailInbox(({ email, code }) =>
     console.log(`Sign-in code for ${email}: ${code}`),
@@ -50,22 +59,22 @@ async function startDevelopment(): Promise<void> {
   const apiServer = await startApiServer({
     databaseUrl,
     smtpUrl: mailInbox.smtpUrl,
-    port: API_PORT,
+    port: apiPort,
   });
   try {
     await loadSampleCatalogue(databaseUrl);
     const gateway = await startGateway({
       apiUrl: apiServer.url,
       mailInbox,
-      port: GATEWAY_PORT,
+      port: gatewayPort,
       host: LAN_HOST,
     });
     console.log(`
-  App         http://localhost:${APP_PORT}
+  App         http://localhost:${appPort}
   API         ${apiServer.url}
   Mail inbox  ${gateway.url}/inbox/latest-code
 `);
-    await runDevEntry(gateway.url);
+    await runDevEntry(appPort, gateway.url);
   } finally {
     await apiServer.stop();
   }
