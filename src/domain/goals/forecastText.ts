@@ -21,6 +21,10 @@ interface ForecastText {
 
 const NO_FORECAST_TEXTS: Record<NoForecastReason, ForecastText> = {
   insufficientData: { title: 'No forecast yet', subtitle: INSUFFICIENT_DATA_HINT },
+  steady: {
+    title: 'No forecast right now',
+    subtitle: 'Your weight held steady over the last 4 weeks.',
+  },
   movingAway: {
     title: 'No forecast right now',
     subtitle: 'The last 4 weeks moved away from your target.',

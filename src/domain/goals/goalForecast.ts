@@ -1,12 +1,12 @@
 import { addCalendarDays } from '@/domain/statistics/series';
 import { DAYS_PER_WEEK, type WeightTrend } from '@/domain/statistics/weightTrend';
-import { toHundredths } from '@/domain/units/rounding';
+import { roundHalfUp } from '@/domain/units/rounding';
 
 import { isLossGoal, type GoalWeights } from './goalProgress';
 
 const MAX_FORECAST_DAYS = 730;
 
-export type NoForecastReason = 'insufficientData' | 'movingAway' | 'tooSlow';
+export type NoForecastReason = 'insufficientData' | 'steady' | 'movingAway' | 'tooSlow';
 
 export type GoalForecast = { date: string } | { date: null; reason: NoForecastReason };
 
@@ -17,9 +17,10 @@ export function forecastGoal(
   today: string,
 ): GoalForecast {
   if (trendKg === null || weeklyRateKg === null) return { date: null, reason: 'insufficientData' };
-  if (toHundredths(weeklyRateKg) === 0) return { date: null, reason: 'tooSlow' };
-  const isLosing = weeklyRateKg < 0;
-  if (isLosing !== isLossGoal(goal)) return { date: null, reason: 'movingAway' };
+  const approachesTarget = isLossGoal(goal) ? weeklyRateKg < 0 : weeklyRateKg > 0;
+  if (!approachesTarget) {
+    return { date: null, reason: roundHalfUp(weeklyRateKg, 1) === 0 ? 'steady' : 'movingAway' };
+  }
 
   const remainingDays = Math.round(((goal.targetKg - trendKg) / weeklyRateKg) * DAYS_PER_WEEK);
   if (remainingDays > MAX_FORECAST_DAYS) return { date: null, reason: 'tooSlow' };

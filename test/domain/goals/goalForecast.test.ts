@@ -18,7 +18,8 @@ it.each([
 it.each([
   [null, 'insufficientData'],
   [0.2, 'movingAway'],
-  [0, 'tooSlow'],
+  [0.02, 'steady'],
+  [0, 'steady'],
   [-0.04, 'tooSlow'],
 ])('gives no date for a weeklyRateKg of %p', (weeklyRateKg, reason) => {
   expect(forecastGoal(LOSS_GOAL, { trendKg: 80, weeklyRateKg }, TODAY)).toEqual({
