@@ -1,7 +1,6 @@
 import type { AppDriver } from './support/AppDriver';
 import { expect, test } from './support/fixtures';
 import { generateEmail } from './support/TestAccount';
-import { wakeScale } from './support/wakeScale';
 
 async function completeProfileSetup(app: AppDriver) {
   await app.submitSignIn(generateEmail());
@@ -40,7 +39,7 @@ test.describe('with a paired scale', () => {
     await account.addProfile({ heightCm: 175 });
     await account.pairScale();
     await app.launchSignedIn(account);
-    await wakeScale(app);
+    await app.wakeScale();
   });
 
   test('a weigh-in shows ten tiles and is stored once', async ({ app, account, page }) => {

@@ -33,6 +33,7 @@ export class FakeScaleLink implements ScaleLink {
     isBluetoothOn: true,
     isLocationServicesOn: true,
   };
+  private isDiscoverable = true;
   private lastResultFrame = createResultFrame(DEFAULT_RESULT, Date.now() - millisecondsInDay);
   private playbackTimer: ReturnType<typeof setTimeout> | undefined;
   private resolvePlayback: (() => void) | undefined;
@@ -60,7 +61,8 @@ export class FakeScaleLink implements ScaleLink {
 
   scan(listener: (scale: DiscoveredScale) => void): Unsubscribe {
     const timer = setInterval(() => {
-      if (this.getAvailability() === 'ready') FAKE_SCALES.forEach((scale) => listener(scale));
+      if (!this.isDiscoverable || this.getAvailability() !== 'ready') return;
+      FAKE_SCALES.forEach((scale) => listener(scale));
     }, DISCOVERY_INTERVAL_MS);
     return () => clearInterval(timer);
   }
@@ -68,6 +70,15 @@ export class FakeScaleLink implements ScaleLink {
   frames(_scaleId: string, listener: (frame: ScaleFrame) => void): Unsubscribe {
     this.frameListeners.add(listener);
     return () => void this.frameListeners.delete(listener);
+  }
+
+  hasFrameListener(): boolean {
+    return this.frameListeners.size > 0;
+  }
+
+  /** While false, `scan` reports no scale. */
+  setDiscoverable(isDiscoverable: boolean): void {
+    this.isDiscoverable = isDiscoverable;
   }
 
   /** True is the state of a new installation; `requestPermission` ends it. */

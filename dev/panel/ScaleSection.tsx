@@ -11,6 +11,7 @@ import { parseDecimal } from '@/domain/units/quantityInput';
 import { SPACING } from '@/theme';
 
 import type { SectionProps } from './SectionProps';
+import { ToggleRow } from './ToggleRow';
 
 export const ScaleSection = ({ controls: { scaleLink } }: SectionProps): ReactElement => {
   const [weightText, setWeightText] = useState('72.4');
@@ -60,6 +61,10 @@ export const ScaleSection = ({ controls: { scaleLink } }: SectionProps): ReactEl
           subtitle="Replay, late impedance, repeats"
           isOn={hasRealTiming}
           onChange={setHasRealTiming}
+        />
+        <ToggleRow
+          title="Hide from pairing"
+          onChange={(isOn) => scaleLink.setDiscoverable(!isOn)}
         />
         <ListRow
           title="Weigh without the phone"

@@ -9,7 +9,6 @@ import type { AppDriver } from '../support/AppDriver';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import type { TestAccount } from '../support/TestAccount';
-import { wakeScale } from '../support/wakeScale';
 
 function getMorningTime(elapsedDays: number) {
   return toReadingTime(set(subDays(new Date(), elapsedDays), { hours: 7, minutes: 41 }));
@@ -42,7 +41,7 @@ async function launchWithFamily(app: AppDriver, account: TestAccount, ownerName 
   ]);
   await app.launchSignedIn(account);
   await expect(app.getText(/^Trend/)).toBeVisible();
-  await wakeScale(app);
+  await app.wakeScale();
   return latestMeasurement;
 }
 

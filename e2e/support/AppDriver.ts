@@ -56,14 +56,29 @@ export class AppDriver {
     await this.page.getByRole('tab', { name, exact: true }).click();
   }
 
+  /** The app subscribes shortly after Home appears, and does not receive earlier frames. */
+  async waitForFrameListener() {
+    await expect
+      .poll(() => this.page.evaluate(() => devControls.scaleLink.hasFrameListener()))
+      .toBe(true);
+  }
+
+  /** Sends a frame without a load, and waits until Home shows the connection. */
+  async wakeScale() {
+    await this.emitFrame({ weightKg: 0, stable: false, impedanceOhm: null });
+    await expect(this.getButton('Scale: Connected')).toBeVisible();
+  }
+
   /** Resolves after the last frame of the weigh-in. */
   async stepOn(
     options: { weightKg?: number; impedanceOhm?: number | null; hasRealTiming?: boolean } = {},
   ) {
+    await this.waitForFrameListener();
     await this.page.evaluate((value) => devControls.scaleLink.stepOn(value), options);
   }
 
   async emitFrame(frame: ScaleFrame) {
+    await this.waitForFrameListener();
     await this.page.evaluate((value) => devControls.scaleLink.emitFrame(value), frame);
   }
 
