@@ -7,6 +7,7 @@ import { initialWindowMetrics, SafeAreaProvider } from 'react-native-safe-area-c
 
 import { ErrorBoundary } from '@/components/layout/ErrorBoundary';
 import { ErrorScreen } from '@/components/layout/ErrorScreen';
+import { UpdateRequiredScreen } from '@/components/layout/UpdateRequiredScreen';
 import { Toast } from '@/components/overlay/Toast';
 import { useAppStartup } from '@/hooks/useAppStartup';
 import { useSelectedTheme } from '@/hooks/useSelectedTheme';
@@ -40,9 +41,9 @@ export const App = ({ services, children }: AppProps): ReactElement | null => {
       <SafeAreaProvider initialMetrics={initialWindowMetrics}>
         <StatusBar style={theme.isDark ? 'light' : 'dark'} />
         <NavigationBar style={theme.isDark ? 'light' : 'dark'} />
-        {startup.status === 'failed' ? (
-          <ErrorScreen onRetry={startup.retry} />
-        ) : (
+        {startup.status === 'updateRequired' ? <UpdateRequiredScreen /> : null}
+        {startup.status === 'failed' ? <ErrorScreen onRetry={startup.retry} /> : null}
+        {startup.status === 'ready' ? (
           <ServicesContext value={startup.appServices}>
             <ErrorBoundary>
               <RootNavigator />
@@ -50,7 +51,7 @@ export const App = ({ services, children }: AppProps): ReactElement | null => {
             <Toast />
             {children}
           </ServicesContext>
-        )}
+        ) : null}
       </SafeAreaProvider>
     </ThemeContext>
   );

@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 
+import { NewerSchemaError } from '@/services/database/NewerSchemaError';
 import { openDeviceDatabase } from '@/services/database/openDeviceDatabase';
 import type { DeviceServices } from '@/services/device/DeviceServices';
 import { createSessionManager } from '@/services/session/createSessionManager';
@@ -11,6 +12,7 @@ import type { AppServices } from './useServices';
 
 type StartupState =
   | { status: 'loading' }
+  | { status: 'updateRequired' }
   | { status: 'failed'; retry: () => void }
   | { status: 'ready'; appServices: AppServices };
 
@@ -51,6 +53,7 @@ export function useAppStartup(deviceServices: DeviceServices): StartupState {
     startup.then(
       (appServices) => setState({ status: 'ready', appServices }),
       (error: unknown) => {
+        if (error instanceof NewerSchemaError) return setState({ status: 'updateRequired' });
         console.error('App startup failed', error);
         setState({ status: 'failed', retry: () => setRetryCount(retryCount + 1) });
       },

@@ -2,6 +2,7 @@ import type { DatabaseProvider, SqlConnection } from '@/services/device/Database
 
 import { createDatabase } from './createDatabase';
 import type { Database } from './Database';
+import { NewerSchemaError } from './NewerSchemaError';
 
 /** `PRAGMA user_version` holds the count of applied migrations. */
 async function runMigrations(
@@ -14,9 +15,7 @@ async function runMigrations(
   );
   const appliedCount = pragma?.user_version ?? 0;
   if (appliedCount > migrations.length) {
-    throw new RangeError(
-      `user_version must be at most ${migrations.length}, received ${appliedCount} from a newer app version`,
-    );
+    throw new NewerSchemaError(migrations.length, appliedCount);
   }
   for (const [index, sql] of migrations.entries()) {
     if (index < appliedCount) continue;
