@@ -18,13 +18,16 @@ interface EmptyPeriodProps {
   message?: string;
 }
 
+function getDefaultMessage({ historyRange }: Period): string | null {
+  if (historyRange === undefined) return null;
+  if (historyRange === null) return 'Step on the scale, or add a weight by hand.';
+  return `The latest one is from ${formatCalendarDate(historyRange.lastDate)}.`;
+}
+
 /** Card content for a period without data. Leads to the latest measurement, or to the first one. */
 export const EmptyPeriod = ({ icon, period, message }: EmptyPeriodProps): ReactElement => {
   const navigation = useAppNavigation();
   const latestDate = period.historyRange?.lastDate;
-  const defaultMessage = latestDate
-    ? `The latest one is from ${formatCalendarDate(latestDate)}.`
-    : 'Step on the scale, or add a weight by hand.';
 
   return (
     <View style={styles.content}>
@@ -34,10 +37,10 @@ export const EmptyPeriod = ({ icon, period, message }: EmptyPeriodProps): ReactE
           No measurements in this period.
         </AppText>
         <AppText color="textSecondary" align="center">
-          {message ?? defaultMessage}
+          {message ?? getDefaultMessage(period)}
         </AppText>
       </View>
-      {latestDate === undefined ? (
+      {period.historyRange === null ? (
         <Button
           label="Enter a weight"
           variant="tinted"

@@ -5,15 +5,14 @@ import { listAverages } from '@/services/database/measurementAverages';
 import { getHistoryRange } from '@/services/database/measurementDates';
 import { MEASUREMENTS_TABLE } from '@/services/database/tableNames';
 
-/** Returns the dates of the selected profile's first and last measurement. */
-export function useHistoryRange(): DateRange | null {
+/** Returns the dates of the selected profile's first and last measurement; undefined until loaded. */
+export function useHistoryRange(): DateRange | null | undefined {
   const profileId = useSelectedProfile().id;
-  const { data: historyRange = null } = useFocusedDatabaseQuery({
+  return useFocusedDatabaseQuery({
     queryKey: ['historyRange', profileId],
     tableNames: [MEASUREMENTS_TABLE],
     read: (reader) => getHistoryRange(reader, profileId),
-  });
-  return historyRange;
+  }).data;
 }
 
 /** Returns the dates in `range` on which the selected profile has a measurement. */

@@ -20,8 +20,8 @@ export interface Period {
   unit: PeriodOption;
   range: DateRange;
   today: string;
-  /** The dates of the selected profile's first and last measurement; null without any. */
-  historyRange: DateRange | null;
+  /** The dates of the first and last measurement; null without any, undefined until loaded. */
+  historyRange: DateRange | null | undefined;
   /** The dates that the user can navigate to. */
   selectableRange: DateRange;
   selectUnit(unit: PeriodOption): void;

@@ -1,10 +1,14 @@
 import { act, screen } from '@testing-library/react-native';
 
+import * as measurementDates from '@/services/database/measurementDates';
+
 import { addWeight, app, setWeightUnit } from '../../support/historyFixture';
 import { openTab, pressButton, selectOption } from '../../support/userActions';
 import { emitWeighIn, launchHome } from '../home/homeActions';
 
 const EMPTY_TEXT = 'No measurements in this period.';
+
+afterEach(() => jest.restoreAllMocks());
 
 async function openReport() {
   await launchHome(app);
@@ -58,6 +62,16 @@ it('leads from an empty period to the latest measurement', async () => {
   await pressButton('Show the latest');
 
   expect(await screen.findByText('Tue 3')).toBeOnTheScreen();
+});
+
+it('does not ask for a first weight while the history range is unknown', async () => {
+  addWeight('2026-02-03T07:00', 70);
+  jest.spyOn(measurementDates, 'getHistoryRange').mockRejectedValue(new Error('I/O error'));
+
+  await openReport();
+
+  await screen.findByText(EMPTY_TEXT);
+  expect(screen.queryByText(/add a weight by hand/)).not.toBeOnTheScreen();
 });
 
 it('opens a day that the calendar marks', async () => {
