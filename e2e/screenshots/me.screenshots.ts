@@ -46,6 +46,7 @@ test('My Scale', async ({ app, page }) => {
 
 test('Family', async ({ app, page }) => {
   await app.getButton(/^Family/).click();
+  await expect(app.getButton(/^Priya/)).toBeVisible();
   await captureScreen(page, 'family');
 
   await app.getButton('Add profile').click();
@@ -99,6 +100,15 @@ test('Account', async ({ app, page }) => {
   await captureScreen(page, 'account-offline');
 });
 
+test('sign-out with an unassigned reading', async ({ app, page }) => {
+  await app.getButton(/Account$/).click();
+  await app.stepOn({ weightKg: 50 });
+  await app.getButton('Decide later').click();
+  await app.getButton('Sign out').click();
+  await expect(app.getText('Sign out?')).toBeVisible();
+  await captureScreen(page, 'account-sign-out-reading');
+});
+
 test('Shop', async ({ app, page }) => {
   const productsRoute = new Promise((resolve) =>
     page.route('**/api/products', resolve, { times: 1 }),
@@ -129,9 +139,11 @@ test('About', async ({ app, page }) => {
   await app.getButton('About').click();
   await captureScreen(page, 'about');
 
-  await app.getButton('Privacy policy').click();
-  await captureScreen(page, 'privacy-policy');
-  await app.getButton('Back').click();
+  for (const title of ['Medical notice', 'Community rules', 'Terms of use', 'Privacy policy']) {
+    await app.getButton(title).click();
+    await captureScreen(page, title.toLowerCase().replaceAll(' ', '-'));
+    await app.getButton('Back').click();
+  }
 
   await app.getButton('Sources').click();
   await captureScreen(page, 'sources');
