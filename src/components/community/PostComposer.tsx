@@ -1,5 +1,5 @@
 import Info from 'lucide-react-native/icons/info';
-import { useCallback, useEffect, useRef, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
 import { Keyboard, type ScrollView } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -7,8 +7,9 @@ import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { MAX_POST_LENGTH, type PostDraft } from '@/domain/community/contentRules';
+import { useCommunityPermissionPrompt } from '@/hooks/community/useCommunityPermissionPrompt';
 import { useDraftForm } from '@/hooks/community/useDraftForm';
-import { useIsDraftInFeed } from '@/hooks/community/useDraftQuery';
+import { useIsDraftInFeed } from '@/hooks/community/useIsDraftInFeed';
 import { usePublishPost } from '@/hooks/community/usePublishPost';
 
 import { AudienceNotice } from './AudienceNotice';
@@ -24,20 +25,25 @@ interface PostComposerProps {
 
 export const PostComposer = ({ initialDraft, isFirstPost }: PostComposerProps): ReactElement => {
   const scrollViewRef = useRef<ScrollView>(null);
-  const scrollToTextField = useCallback(() => scrollViewRef.current?.scrollToEnd(), []);
-  const { isPublishing, error, publishPost, clearError } = usePublishPost();
+  const scrollToTextField = (): void => scrollViewRef.current?.scrollToEnd();
+  const promptForPermission = useCommunityPermissionPrompt();
+  const { isPublishing, error, publishPost, clearError } = usePublishPost(
+    isFirstPost ? promptForPermission : undefined,
+  );
   const form = useDraftForm(initialDraft, publishPost, scrollToTextField);
   const isDraftInFeed = useIsDraftInFeed();
   const hasDraft = form.text !== '' || form.photos.length > 0 || isDraftInFeed;
 
+  const handleKeyboardShow = useEffectEvent(() => {
+    // On a small screen, the error would cover the text field.
+    clearError();
+    scrollToTextField();
+  });
+
   useEffect(() => {
-    const subscription = Keyboard.addListener('keyboardDidShow', () => {
-      // On a small screen, the error would cover the text field.
-      clearError();
-      scrollToTextField();
-    });
+    const subscription = Keyboard.addListener('keyboardDidShow', () => handleKeyboardShow());
     return () => subscription.remove();
-  }, [clearError, scrollToTextField]);
+  }, []);
 
   return (
     <Screen

@@ -24,7 +24,8 @@ function setUploadProgress(uploadProgress: number): void {
   usePublishStore.setState({ uploadProgress });
 }
 
-export function usePublishPost(): PublishControl {
+/** Calls `onPublished` even if the calling screen was closed during the upload. */
+export function usePublishPost(onPublished?: () => void): PublishControl {
   const navigation = useAppNavigation();
   const queryClient = useQueryClient();
   const services = useCommunityServices();
@@ -37,6 +38,7 @@ export function usePublishPost(): PublishControl {
     onSuccess: (post) => {
       playHaptic('success');
       usePublishStore.setState({ lastPublishedPostId: post.id });
+      onPublished?.();
     },
     onError: () => {
       if (!navigation.isFocused()) showErrorToast('Publishing didn’t finish. Your draft is saved.');
@@ -50,5 +52,10 @@ export function usePublishPost(): PublishControl {
     mutate(draft);
   }
 
-  return { isPublishing, error, publishPost, clearError: reset };
+  function clearError(): void {
+    // Resetting a pending mutation would also discard its later error.
+    if (error) reset();
+  }
+
+  return { isPublishing, error, publishPost, clearError };
 }

@@ -1,7 +1,9 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { DeviceEventEmitter } from 'react-native';
 
 import type { HttpClient } from '@/services/api/createHttpClient';
 import { listPosts } from '@/services/api/posts';
+import { updateNotificationPrefs } from '@/services/database/notificationPrefs';
 
 import type { TestApp } from '../../support/TestApp';
 import { enterText, pressButton } from '../../support/userActions';
@@ -30,7 +32,12 @@ async function fillDraft(text = 'First run') {
 
 async function publishAndWaitForFeed() {
   await pressButton('Publish');
-  await screen.findByLabelText('Options for Daniel’s post');
+  await screen.findAllByLabelText('Options for Daniel’s post');
+}
+
+async function openKeyboard() {
+  const endCoordinates = { screenX: 0, screenY: 544, width: 390, height: 300 };
+  await act(async () => DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates }));
 }
 
 async function restartInComposer() {
@@ -165,6 +172,19 @@ it('tells a suspended account why it cannot publish', async () => {
   expect(await screen.findByText(/Your account is suspended from posting/)).toBeOnTheScreen();
 });
 
+it('reports a failure when the keyboard opened during the upload', async () => {
+  await fillDraft();
+  const pausedRequest = app.api.pauseNextRequest('POST /posts');
+  await pressButton('Publish');
+  await screen.findByRole('progressbar', { name: 'Upload progress' });
+  await openKeyboard();
+  app.api.suspendAccount(app.email);
+
+  await act(async () => (await pausedRequest)());
+
+  expect(await screen.findByText(/Your draft is saved/)).toBeOnTheScreen();
+});
+
 it('publishes once when a lost response is retried after a restart', async () => {
   await fillDraft();
   app.api.dropNextResponse('POST /posts');
@@ -187,4 +207,49 @@ it('discards the draft after a confirmation', async () => {
 
   await pressButton('New post');
   expect(await screen.findByLabelText('Your story')).toHaveDisplayValue('');
+});
+
+describe('notification permission', () => {
+  let requestPermission: jest.SpyInstance;
+
+  beforeEach(() => {
+    // Android offers the prompt again after one refusal.
+    requestPermission = jest
+      .spyOn(app.services.notificationService, 'requestPermission')
+      .mockResolvedValue('requestable');
+  });
+
+  it('is requested after the first post', async () => {
+    await fillDraft();
+    expect(requestPermission).not.toHaveBeenCalled();
+
+    await publishAndWaitForFeed();
+
+    expect(requestPermission).toHaveBeenCalledTimes(1);
+  });
+
+  it('is not requested after a later post', async () => {
+    await fillDraft();
+    await publishAndWaitForFeed();
+    requestPermission.mockClear();
+    await pressButton('New post');
+    await fillDraft('Second run');
+
+    await publishAndWaitForFeed();
+
+    expect(requestPermission).not.toHaveBeenCalled();
+  });
+
+  it('is not requested while community activity is switched off', async () => {
+    await act(() =>
+      app.session.database.write((transaction) =>
+        updateNotificationPrefs(transaction, { communityOn: false }),
+      ),
+    );
+    await fillDraft();
+
+    await publishAndWaitForFeed();
+
+    expect(requestPermission).not.toHaveBeenCalled();
+  });
 });
