@@ -20,6 +20,13 @@ interface CommentDraft {
   sendComment: () => void;
 }
 
+/** Keeps the part of `currentText` that was typed while the request was in flight. */
+function removeSentText(currentText: string, sentText: string): string {
+  const trimmedText = currentText.trimStart();
+  if (!trimmedText.startsWith(sentText)) return currentText;
+  return trimmedText.slice(sentText.length).trimStart();
+}
+
 export function useCommentDraft(postId: string, onSent: () => void): CommentDraft {
   const services = useCommunityServices();
   const [sender] = useState(() => createCommentSender(services, postId));
@@ -28,8 +35,7 @@ export function useCommentDraft(postId: string, onSent: () => void): CommentDraf
     sendRequest: (_, sentText: string) => sender.sendComment(sentText),
     updateCache: (cache, comment) => cache.addComment(comment),
     onSuccess: (comment) => {
-      // Keeps whatever was typed while the request was in flight.
-      setText((currentText) => currentText.replace(comment.text, '').trimStart());
+      setText((currentText) => removeSentText(currentText, comment.text));
       onSent();
     },
   });
