@@ -39,12 +39,18 @@ export const EditTextSheet = ({
     mutation.reset();
   }
 
+  function handleCloseRequest(): void {
+    if (mutation.isPending) return;
+    if (hasChanges) setIsConfirmingDiscard(true);
+    else closeSheet();
+  }
+
   return (
     <>
       <Sheet
         title={`Edit ${noun}`}
         isVisible={isVisible && !isConfirmingDiscard}
-        onClose={hasChanges ? () => setIsConfirmingDiscard(true) : closeSheet}
+        onClose={handleCloseRequest}
         footer={
           <Button
             label="Save"
