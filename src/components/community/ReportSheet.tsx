@@ -6,6 +6,7 @@ import { ListGroup } from '@/components/common/ListGroup';
 import { RadioRow } from '@/components/form/RadioRow';
 import { Sheet } from '@/components/overlay/Sheet';
 import { useReportPost } from '@/hooks/community/usePostMutations';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { getFailureMessage } from '@/services/community/communityErrors';
 import type { ReportReason } from '@/services/community/types';
 
@@ -32,6 +33,8 @@ export const ReportSheet = ({
 }: ReportSheetProps): ReactElement => {
   const [selectedReason, setSelectedReason] = useState<ReportReason | null>(null);
   const mutation = useReportPost(postId);
+  const errorMessage = mutation.isError ? getFailureMessage(mutation.error) : undefined;
+  useAnnouncement(errorMessage);
 
   function handleSend(): void {
     if (selectedReason) mutation.mutate(selectedReason, { onSuccess: onReported });
@@ -51,9 +54,9 @@ export const ReportSheet = ({
       onClose={handleCancel}
       footer={
         <>
-          {mutation.isError ? (
+          {errorMessage ? (
             <AppText role="alert" variant="caption" color="error">
-              {getFailureMessage(mutation.error)}
+              {errorMessage}
             </AppText>
           ) : null}
           <Button
