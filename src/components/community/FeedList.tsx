@@ -58,7 +58,7 @@ export const FeedList = ({ feed, onOpenMenu, onCompose }: FeedListProps): ReactE
         <LoadErrorCard
           subject="the community"
           isRetrying={feed.isFetching}
-          onRetry={feed.refresh}
+          onRetry={feed.refetchLoadedPages}
         />
       }
       emptyState={

@@ -9,8 +9,10 @@ import { SPACING } from '@/theme';
 
 interface PagedListProps<Item> extends Omit<FlatListProps<Item>, 'data' | 'onRefresh'> {
   query: PagedQuery<Item>;
-  /** Defaults to `query.refresh`. */
+  /** Defaults to `query.refetchFirstPage`. */
   onRefresh?: () => Promise<unknown>;
+  /** If false, only the "Load more" button loads the next page. */
+  loadsOnScroll?: boolean;
   loadingState: ReactElement;
   errorState: ReactElement;
   emptyState: ReactElement;
@@ -22,7 +24,8 @@ const ItemSeparator = (): ReactElement => <View style={styles.separator} />;
 /** A virtualized list with pull to refresh that loads the next page as its end comes near. */
 export function PagedList<Item>({
   query,
-  onRefresh = query.refresh,
+  onRefresh = query.refetchFirstPage,
+  loadsOnScroll = true,
   loadingState,
   errorState,
   emptyState,
@@ -36,7 +39,7 @@ export function PagedList<Item>({
     <FlatList
       data={query.items}
       refreshControl={<RefreshControl {...refreshProps} />}
-      onEndReached={query.isOffline ? undefined : query.loadNextPage}
+      onEndReached={loadsOnScroll && !query.isOffline ? query.loadNextPage : undefined}
       ItemSeparatorComponent={ItemSeparator}
       ListEmptyComponent={query.items ? emptyState : unloadedState}
       ListFooterComponent={

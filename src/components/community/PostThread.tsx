@@ -1,5 +1,5 @@
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useRef, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View, type FlatList, type TextInput } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -40,7 +40,14 @@ export const PostThread = ({
   const listRef = useRef<FlatList<PostComment>>(null);
   const inputRef = useRef<TextInput>(null);
   const { requestScroll, handleContentSizeChange } = useScrollToEnd(listRef);
-  const refreshThread = (): Promise<unknown> => Promise.all([onRefreshPost(), comments.refresh()]);
+  const [hasSentComment, setHasSentComment] = useState(false);
+  const refreshThread = (): Promise<unknown> =>
+    Promise.all([onRefreshPost(), comments.refetchLoadedPages()]);
+
+  function handleCommentSent(): void {
+    setHasSentComment(true);
+    requestScroll();
+  }
 
   return (
     <Screen
@@ -62,7 +69,7 @@ export const PostThread = ({
           postId={post.id}
           isOffline={isOffline}
           inputRef={inputRef}
-          onSent={requestScroll}
+          onSent={handleCommentSent}
         />
       }
     >
@@ -71,6 +78,8 @@ export const PostThread = ({
         testID="comments"
         query={comments}
         onRefresh={refreshThread}
+        // Each further page is inserted before the new comment, which would move it off screen.
+        loadsOnScroll={!hasSentComment}
         onContentSizeChange={handleContentSizeChange}
         keyboardDismissMode="on-drag"
         renderItem={({ item }) => (

@@ -49,7 +49,7 @@ export class CommunityCache {
       this.replaceComment(comment);
       return;
     }
-    // Any page will do: `useComments` sorts the items.
+    // The page index is arbitrary, because `useComments` sorts the items.
     this.updatePages<PostComment>(queryKey, (comments, index) =>
       index === 0 ? [...comments, comment] : comments,
     );

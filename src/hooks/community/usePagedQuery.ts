@@ -1,4 +1,9 @@
-import { useInfiniteQuery, type QueryKey } from '@tanstack/react-query';
+import {
+  infiniteQueryOptions,
+  useInfiniteQuery,
+  useQueryClient,
+  type QueryKey,
+} from '@tanstack/react-query';
 import { useMemo } from 'react';
 
 import type { Page } from '@/services/community/types';
@@ -13,20 +18,23 @@ export interface PagedQuery<Item> {
   isFetching: boolean;
   hasNextPage: boolean;
   loadNextPage: () => void;
-  /** Reloads every loaded page. */
-  refresh: () => Promise<unknown>;
+  refetchLoadedPages: () => Promise<unknown>;
+  /** Discards the later pages if the request succeeds. */
+  refetchFirstPage: () => Promise<unknown>;
 }
 
 export function usePagedQuery<Item>(
   queryKey: QueryKey,
   fetchPage: (cursor: string | null, signal: AbortSignal) => Promise<Page<Item>>,
 ): PagedQuery<Item> {
-  const query = useInfiniteQuery({
+  const queryClient = useQueryClient();
+  const options = infiniteQueryOptions({
     queryKey,
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
     initialPageParam: null as string | null,
     getNextPageParam: (page) => page.nextCursor,
   });
+  const query = useInfiniteQuery(options);
   const { data, hasNextPage, isFetching, isFetchingNextPage, fetchNextPage, refetch } = query;
   const { isOffline } = useServerRefresh(query);
   const items = useMemo(() => data?.pages.flatMap((page) => page.items), [data]);
@@ -35,5 +43,19 @@ export function usePagedQuery<Item>(
     if (hasNextPage && !isFetchingNextPage) void fetchNextPage();
   }
 
-  return { items, isOffline, isFetching, hasNextPage, loadNextPage, refresh: () => refetch() };
+  async function refetchFirstPage(): Promise<void> {
+    await queryClient.cancelQueries({ queryKey });
+    // `isOffline` reports the failure.
+    await queryClient.infiniteQuery({ ...options, pages: 1 }).catch(() => undefined);
+  }
+
+  return {
+    items,
+    isOffline,
+    isFetching,
+    hasNextPage,
+    loadNextPage,
+    refetchLoadedPages: () => refetch(),
+    refetchFirstPage,
+  };
 }

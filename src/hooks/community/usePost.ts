@@ -14,7 +14,7 @@ interface PostState {
   post: Post | null | undefined;
   isOffline: boolean;
   isFetching: boolean;
-  refresh: () => Promise<unknown>;
+  refetchPost: () => Promise<unknown>;
 }
 
 /** Starts with the feed's copy of the post, and writes the server's copy back to the feed. */
@@ -36,5 +36,5 @@ export function usePost(postId: string): PostState {
   const { isOffline } = useServerRefresh(query);
   const { data: post = storedPost, isFetching, refetch } = query;
 
-  return { post, isOffline, isFetching, refresh: () => refetch() };
+  return { post, isOffline, isFetching, refetchPost: () => refetch() };
 }

@@ -34,7 +34,7 @@ export const BlockedAuthorsScreen = (): ReactElement => {
           <LoadErrorCard
             subject="the people you blocked"
             isRetrying={authors.isFetching}
-            onRetry={authors.refresh}
+            onRetry={authors.refetchLoadedPages}
           />
         }
         emptyState={

@@ -35,9 +35,9 @@ export const CommunityScreen = (): ReactElement => {
           </TabHeader>
           {feed.isOffline && feed.items ? (
             <OfflineNotice
-              message="Showing saved posts, read-only."
+              message="Saved posts are read-only."
               isRetrying={feed.isFetching}
-              onRetry={feed.refresh}
+              onRetry={feed.refetchLoadedPages}
             />
           ) : null}
         </>

@@ -18,7 +18,7 @@ export const PostDetailScreen = ({
   navigation,
   route,
 }: StackScreenProps<'PostDetail'>): ReactElement => {
-  const { post, isOffline, isFetching, refresh } = usePost(route.params.postId);
+  const { post, isOffline, isFetching, refetchPost } = usePost(route.params.postId);
   const { menuState, openMenu } = useContentMenu<Post>();
 
   function renderPlaceholder(): ReactElement {
@@ -39,7 +39,7 @@ export const PostDetailScreen = ({
       );
     }
     if (isOffline)
-      return <LoadErrorCard subject="this post" isRetrying={isFetching} onRetry={refresh} />;
+      return <LoadErrorCard subject="this post" isRetrying={isFetching} onRetry={refetchPost} />;
     return <ContentSkeleton label="Loading the post" cardCount={1} hasPhoto />;
   }
 
@@ -49,7 +49,7 @@ export const PostDetailScreen = ({
         <PostThread
           post={post}
           isOffline={isOffline}
-          onRefreshPost={refresh}
+          onRefreshPost={refetchPost}
           onOpenPostMenu={openMenu}
         />
       ) : (

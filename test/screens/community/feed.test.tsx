@@ -26,6 +26,14 @@ beforeEach(async () => {
   ({ app, daniel, maya } = await createCommunityFixture());
 });
 
+function getRefreshControl() {
+  return screen.getByTestId('feed').findByType(RefreshControl);
+}
+
+function countFeedRequests() {
+  return app.api.requests.filter(({ endpoint }) => endpoint === 'GET /posts').length;
+}
+
 it('invites the first post when the feed is empty', async () => {
   await openCommunity(app);
 
@@ -55,6 +63,20 @@ it('neither skips nor repeats a post when one is published between two pages', a
   await waitFor(() =>
     expect(screen.getByTestId('feed').props.data.map(({ id }) => id)).toEqual(expectedIds),
   );
+});
+
+it('requests only the first page on a pull to refresh', async () => {
+  for (let index = 0; index < 25; index++) await addPost(maya, `Walk ${index}`);
+  await openCommunity(app);
+  await pressButton('Load more');
+  await waitFor(() => expect(screen.getByTestId('feed').props.data).toHaveLength(25));
+  await addPost(maya, 'Walk 25');
+  const previousRequestCount = countFeedRequests();
+
+  await fireEventAsync(getRefreshControl(), 'refresh');
+
+  await waitFor(() => expect(screen.getByTestId('feed').props.data[0].text).toBe('Walk 25'));
+  expect(countFeedRequests()).toBe(previousRequestCount + 1);
 });
 
 it('collapses a long post until it is tapped', async () => {
@@ -99,10 +121,6 @@ describe('with a post by another member', () => {
     await openCommunity(app);
     await screen.findByText('Sunrise hike');
   });
-
-  function getRefreshControl() {
-    return screen.getByTestId('feed').findByType(RefreshControl);
-  }
 
   /** The server answers at once; the app receives the response when the result is called. */
   async function refreshWithHeldResponse() {

@@ -1,4 +1,4 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import type { HttpClient } from '@/services/api/createHttpClient';
 import { deletePost } from '@/services/api/posts';
@@ -100,6 +100,19 @@ describe('post', () => {
     expect(await screen.findByLabelText('Text')).toHaveDisplayValue('First 5 km run');
   });
 
+  it('keeps the editor open while the text is being saved', async () => {
+    await startEditing();
+    const pausedRequest = app.api.pauseNextRequest('PATCH /posts');
+    await pressButton('Save');
+    await waitFor(() => expect(screen.getByLabelText('Text')).toHaveProp('readOnly', true));
+
+    await pressButton('Close');
+
+    expect(screen.getByLabelText('Text')).toBeOnTheScreen();
+    await act(async () => (await pausedRequest)());
+    await screen.findByText('Post updated');
+  });
+
   it('returns to the feed after its deletion', async () => {
     await openPost();
     await pressButton('Options for Daniel’s post');
@@ -138,6 +151,18 @@ describe('comments', () => {
     );
   });
 
+  it('does not displace a new comment by loading the pages before it', async () => {
+    for (let index = 0; index < 32; index++) await addComment(maya, post.id, `Reply ${index}`);
+    await openPost();
+    await sendComment('Thanks');
+    await screen.findByLabelText('33 comments');
+    const previousRequestCount = app.api.requests.length;
+
+    await fireEventAsync(screen.getByTestId('comments'), 'endReached');
+
+    expect(app.api.requests).toHaveLength(previousRequestCount);
+  });
+
   it('updates the count in the feed', async () => {
     await openPost();
     await sendComment('Thanks');
@@ -168,6 +193,18 @@ describe('comments', () => {
 
     await screen.findByText('Thanks.');
     expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Also');
+  });
+
+  it('keeps replacement text that contains the comment being sent', async () => {
+    await openPost();
+    const pausedRequest = app.api.pauseNextRequest(`POST /posts/${post.id}/comments`);
+    await sendComment('ok');
+    await enterText('Comment', 'Looks great');
+
+    await act(async () => (await pausedRequest)());
+
+    await screen.findByText('ok');
+    expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Looks great');
   });
 
   it('refuses text beyond 500 characters', async () => {
