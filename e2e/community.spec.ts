@@ -7,6 +7,7 @@ import {
   generatePostText,
   publishPost,
   renderPhoto,
+  throttleUploads,
 } from './support/community';
 import { expect, test } from './support/fixtures';
 
@@ -44,7 +45,9 @@ test('a like raises the count by one and a second tap lowers it again', async ({
 });
 
 test('a post disappears from the feed after three accounts report it', async ({ app, page }) => {
-  const post = await publishPost(await createMember('Maya'));
+  const author = await createMember('Maya');
+  const olderPost = await publishPost(author);
+  const post = await publishPost(author);
   await addReports(post.id, 2);
   await app.launchSignedIn(await createMember('Daniel'));
   await app.openTab('Community');
@@ -54,7 +57,8 @@ test('a post disappears from the feed after three accounts report it', async ({ 
   await app.openTab('Me');
   await app.openTab('Community');
 
-  await expect(app.getButton('New post')).toBeVisible();
+  // The list unmounts distant cards, so the absence counts only beside the adjacent post.
+  await findPostCard(page, olderPost.text);
   await expect(card).toHaveCount(0);
 });
 
@@ -96,6 +100,24 @@ test('a large gallery photo is shrunk, published and shown in the feed', async (
   await expect
     .poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth))
     .toBeGreaterThan(0);
+});
+
+test('the progress bar advances during a slow upload', async ({ app, page }) => {
+  const progressBar = page.getByRole('progressbar', { name: 'Upload progress' });
+  const readPercentage = async () => Number(await progressBar.getAttribute('aria-valuenow'));
+  await app.launchSignedIn(await createMember('Daniel'));
+  await app.openTab('Community');
+  await app.getButton('New post').click();
+  await chooseGalleryPhotos(page, [await createCameraPhoto()]);
+  await expect(app.getText('1 of 4 photos')).toBeVisible();
+  await page.getByLabel('Your story').fill(generatePostText());
+  await throttleUploads(page, 3_000);
+
+  await app.getButton('Publish').click();
+
+  await expect.poll(readPercentage).toBeGreaterThan(0);
+  const firstPercentage = await readPercentage();
+  await expect.poll(readPercentage).toBeGreaterThan(firstPercentage);
 });
 
 test('a comment appears under the post and in the feed’s count', async ({ app, page }) => {

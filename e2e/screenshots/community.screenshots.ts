@@ -1,43 +1,48 @@
-import type { Route } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+
+import type { Page, Route } from '@playwright/test';
 
 import { DEMO_POSTS } from '../../dev/demo/community/demoPosts';
 import { seedDemoCommunity } from '../../dev/demo/community/seedDemoCommunity';
 import { queryDatabase } from '../../dev/tools/postgres';
 import { captureScreen } from '../support/captureScreen';
 import {
+  POSTS_URL_PATTERN,
   chooseGalleryPhotos,
   createMember,
+  filterFeed,
   findPostCard,
   publishPost,
   renderPhoto,
+  throttleUploads,
 } from '../support/community';
 import { expect, test } from '../support/fixtures';
+import type { TestAccount } from '../support/TestAccount';
 
-const FEED_URL_PATTERN = '**/api/posts';
 const [LONG_POST, , , NEWEST_POST] = DEMO_POSTS;
 const DEMO_POST_AGES = ['3 days', '26 hours', '2 hours', '12 minutes'];
 
-async function backdateDemoPosts() {
-  for (const [index, { id }] of DEMO_POSTS.entries()) {
+/** Each test gets its own copy, so that its likes and comments affect no other test. */
+async function seedDemoFeed(page: Page, viewer: TestAccount) {
+  const posts = DEMO_POSTS.map((post) => ({ ...post, id: randomUUID() }));
+  await seedDemoCommunity(process.env.E2E_GATEWAY_URL, posts);
+  for (const [index, { id }] of posts.entries()) {
     await queryDatabase(
       process.env.E2E_DATABASE_URL,
       'UPDATE posts SET created_at = now() - $2::interval WHERE id = $1',
       [id, DEMO_POST_AGES[index]],
     );
   }
+  await filterFeed(page, viewer, posts);
 }
 
-// In order, so that the posts of one test do not appear in the pictures of another.
-test.describe.configure({ mode: 'default' });
-
 test.beforeEach(async ({ app, account }) => {
-  await seedDemoCommunity(process.env.E2E_GATEWAY_URL);
-  await backdateDemoPosts();
   await account.addProfile({ name: 'Daniel' });
   await app.launchSignedIn(account);
 });
 
-test('community feed', async ({ app, page }) => {
+test('community feed', async ({ app, account, page }) => {
+  await seedDemoFeed(page, account);
   await app.openTab('Community');
   const card = await findPostCard(page, NEWEST_POST.text);
   await card.getByRole('button', { name: /^Like/ }).click();
@@ -63,7 +68,7 @@ test('community feed', async ({ app, page }) => {
 });
 
 test('community feed without posts', async ({ app, page }) => {
-  const feedRoute = new Promise<Route>((resolve) => page.route(FEED_URL_PATTERN, resolve));
+  const feedRoute = new Promise<Route>((resolve) => page.route(POSTS_URL_PATTERN, resolve));
   await app.openTab('Community');
   await captureScreen(page, 'community-loading');
 
@@ -71,7 +76,7 @@ test('community feed without posts', async ({ app, page }) => {
   await expect(app.getText('Offline')).toBeVisible();
   await captureScreen(page, 'community-error');
 
-  await page.route(FEED_URL_PATTERN, (route) =>
+  await page.route(POSTS_URL_PATTERN, (route) =>
     route.fulfill({ json: { items: [], nextCursor: null } }),
   );
   await app.openTab('Me');
@@ -95,16 +100,19 @@ test('compose post', async ({ app, page }) => {
     .fill('Twelve kilometres around the lake with the whole family. Nobody asked to be carried!');
   await captureScreen(page, 'compose-post');
 
-  const publishRoute = new Promise<Route>((resolve) => page.route(FEED_URL_PATTERN, resolve));
+  await page.route(POSTS_URL_PATTERN, (route) => route.abort(), { times: 1 });
   await app.getButton('Publish').click();
-  await captureScreen(page, 'compose-post-uploading');
-
-  await (await publishRoute).abort();
   await expect(app.getText(/Your draft is saved/)).toBeVisible();
   await captureScreen(page, 'compose-post-failed');
+
+  await throttleUploads(page, 1_500);
+  await app.getButton('Publish').click();
+  await expect(app.getText(/^Uploading… \d{2}%$/)).toBeVisible();
+  await captureScreen(page, 'compose-post-uploading');
 });
 
-test('post detail', async ({ app, page }) => {
+test('post detail', async ({ app, account, page }) => {
+  await seedDemoFeed(page, account);
   await app.openTab('Community');
   await app.getButton(NEWEST_POST.text).click();
   await expect(app.getText(NEWEST_POST.comments[0].text)).toBeVisible();
@@ -118,12 +126,30 @@ test('post detail', async ({ app, page }) => {
   await captureScreen(page, 'post-detail-edit-comment');
 });
 
-test('unavailable post', async ({ app, page }) => {
+test('post detail without comments', async ({ app, account, page }) => {
+  const post = await publishPost(account, 'A quiet hour in the woods before work.');
+  await filterFeed(page, account, [post]);
+  await page.route('**/api/posts/*/comments', (route) => route.abort());
+  await app.openTab('Community');
+  await app.getButton(post.text).click();
+  await expect(app.getButton('Load comments')).toBeVisible();
+  await captureScreen(page, 'post-detail-comments-error');
+
+  await page.unroute('**/api/posts/*/comments');
+  await app.getButton('Back').click();
+  await app.getButton(post.text).click();
+  await expect(app.getText(/^No comments yet/)).toBeVisible();
+  await page.getByLabel('Comment', { exact: true }).fill('One step at a time. '.repeat(26));
+  await captureScreen(page, 'post-detail-long-comment');
+});
+
+test('unavailable post', async ({ app, account, page }) => {
   const author = await createMember('Maximiliana Wolfgang');
   const post = await publishPost(
     author,
     'مشيت اليوم خمسة كيلومترات في الغابة، وأشعر بتحسن كبير. خطوة بعد خطوة!',
   );
+  await filterFeed(page, account, [post]);
   await app.openTab('Community');
   await findPostCard(page, post.text);
   await app.setOffline(true);

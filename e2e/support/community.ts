@@ -5,6 +5,8 @@ import sharp from 'sharp';
 
 import { TestAccount } from './TestAccount';
 
+export const POSTS_URL_PATTERN = '**/api/posts';
+
 /** Rasterizes one of the demo drawings. */
 export function renderPhoto(name: string) {
   return sharp(`dev/demo/community/photos/${name}.svg`).jpeg();
@@ -28,6 +30,17 @@ export async function publishPost(author: TestAccount, text = generatePostText()
   return { id, text };
 }
 
+async function listAllPosts(viewer: TestAccount) {
+  const posts = [];
+  let cursor = null;
+  do {
+    const { data } = await viewer.api.get('/posts', { params: { cursor } });
+    posts.push(...data.items);
+    cursor = data.nextCursor;
+  } while (cursor !== null);
+  return posts;
+}
+
 /** Scrolls down the virtualized feed until the post is rendered. */
 export async function findPostCard(page: Page, text: string) {
   const card = page.getByRole('article').filter({ hasText: text });
@@ -40,6 +53,26 @@ export async function findPostCard(page: Page, text: string) {
   }).toPass({ intervals: [0], timeout: 60_000 });
   await card.scrollIntoViewIfNeeded();
   return card;
+}
+
+/** Removes the posts of other tests from the feed that `page` receives. */
+export async function filterFeed(page: Page, viewer: TestAccount, posts: { id: string }[]) {
+  const postIds = new Set(posts.map(({ id }) => id));
+  await page.route(POSTS_URL_PATTERN, async (route) => {
+    const items = (await listAllPosts(viewer)).filter(({ id }) => postIds.has(id));
+    await route.fulfill({ json: { items, nextCursor: null } });
+  });
+}
+
+export async function throttleUploads(page: Page, bytesPerSecond: number) {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Network.enable');
+  await session.send('Network.emulateNetworkConditions', {
+    offline: false,
+    latency: 0,
+    downloadThroughput: -1,
+    uploadThroughput: bytesPerSecond,
+  });
 }
 
 export async function chooseGalleryPhotos(page: Page, jpegs: Buffer[]) {

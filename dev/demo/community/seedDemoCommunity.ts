@@ -15,8 +15,11 @@ async function fetchDemoPhoto(gatewayUrl: string, name: string): Promise<string>
     .base64;
 }
 
-/** Creates the demo members, posts, likes and comments, unless an earlier call created them. */
-export async function seedDemoCommunity(gatewayUrl: string): Promise<void> {
+/** Creates `posts` with their authors, likes and comments, unless an earlier call created them. */
+export async function seedDemoCommunity(
+  gatewayUrl: string,
+  posts: DemoPost[] = DEMO_POSTS,
+): Promise<void> {
   const clientsByName = new Map<MemberName, HttpClient>();
 
   async function getMemberClient(name: MemberName): Promise<HttpClient> {
@@ -38,10 +41,10 @@ export async function seedDemoCommunity(gatewayUrl: string): Promise<void> {
   }
 
   try {
-    for (const post of DEMO_POSTS) await seedPost(post);
+    for (const post of posts) await seedPost(post);
   } catch (error) {
     for (const client of clientsByName.values()) await deleteAccount(client);
-    // The post ids are fixed, so the server refuses the first one if an earlier call used it.
+    // The server rejects the first post if an earlier call used its id.
     const isSeeded = hasErrorCode(error, 'forbidden') || hasErrorCode(error, 'row_deleted');
     if (!isSeeded) throw error;
   }
