@@ -15,11 +15,10 @@ async function findChanges(
 ): Promise<Change[]> {
   const options = {
     where: { accountId, revision: { [Op.gt]: afterRevision } },
-    order: ['revision'],
     limit: PAGE_SIZE + 1,
     transaction,
   };
-  const tombstones = await TombstoneModel.findAll({ ...options, raw: true });
+  const tombstones = await TombstoneModel.findAll({ ...options, order: ['revision'], raw: true });
   const changes = tombstones.map(({ entity, id, revision }): Change => ({
     entity,
     id,
@@ -28,7 +27,7 @@ async function findChanges(
   }));
   for (const entity of Object.keys(SYNCED_TABLES) as Entity[]) {
     const isSetting = !SYNCED_TABLES[entity].model.primaryKeyAttributes.includes('id');
-    for (const row of await findRows(entity, options)) {
+    for (const row of await findRows(entity, { ...options, sortColumns: ['revision'] })) {
       const id = !isSetting && 'id' in row ? row.id : accountId;
       changes.push({ entity, id, revision: row.revision, row } as Change);
     }

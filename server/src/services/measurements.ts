@@ -60,10 +60,7 @@ export async function listMeasurements(
 ): Promise<MeasurementPage> {
   const rows = await findRows('measurement', {
     where: { accountId, profileId: query.profileId, [Op.and]: buildRangeConditions(query) },
-    order: [
-      ['takenAt', 'ASC'],
-      ['id', 'ASC'],
-    ],
+    sortColumns: ['taken_at', 'id'],
     limit: PAGE_SIZE + 1,
   });
   if (rows.length === 0) await assertProfileExists(accountId, query.profileId);

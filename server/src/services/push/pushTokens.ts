@@ -1,4 +1,3 @@
-import { Op } from 'sequelize';
 import type { AccountContext } from '../../context.js';
 import { PushTokenModel } from '../../models/pushToken.js';
 import { SessionModel } from '../../models/session.js';
@@ -16,7 +15,9 @@ export async function putPushToken(
     await acquireLock(database, token, transaction);
     const session = await SessionModel.findByPk(sessionId, { lock: true, transaction });
     if (!session) throw createUnauthorizedError();
-    await PushTokenModel.destroy({ where: { [Op.or]: [{ token }, { sessionId }] }, transaction });
+    // Two statements, so that each uses its own index.
+    await PushTokenModel.destroy({ where: { token }, transaction });
+    await PushTokenModel.destroy({ where: { sessionId }, transaction });
     await PushTokenModel.create({ token, sessionId }, { transaction });
   });
 }

@@ -1,10 +1,12 @@
 import {
+  col,
   DataTypes,
   literal,
   type FindOptions,
   type Model,
   type ModelStatic,
   type ProjectionAlias,
+  type WhereOptions,
 } from 'sequelize';
 import type { z } from 'zod';
 import { GoalModel } from '../../models/goal.js';
@@ -50,14 +52,23 @@ function buildProjection(entity: Entity): (string | ProjectionAlias)[] {
     });
 }
 
+interface FindRowsOptions extends Pick<FindOptions, 'limit' | 'transaction'> {
+  where: WhereOptions & { accountId: string };
+  /** Column names, each in ascending order. */
+  sortColumns?: string[];
+}
+
 /** Reads rows in their API representation, without creating model instances. */
 export async function findRows<Name extends Entity>(
   entity: Name,
-  options: FindOptions & { where: { accountId: string } },
+  { sortColumns = [], ...options }: FindRowsOptions,
 ): Promise<EntityRows[Name][]> {
-  const rows: unknown[] = await SYNCED_TABLES[entity].model.findAll({
+  const { model } = SYNCED_TABLES[entity];
+  const rows: unknown[] = await model.findAll({
     ...options,
     attributes: buildProjection(entity),
+    // An unqualified name would sort by the converted value, which no index covers.
+    order: sortColumns.map((column) => col(`${model.name}.${column}`)),
     raw: true,
   });
   return rows as EntityRows[Name][];
