@@ -3,7 +3,7 @@ import { z } from 'zod/v3';
 import { countCodePoints } from '@/domain/text/countCodePoints';
 import { formatCount } from '@/domain/units/numberFormatting';
 
-const MAX_NOTE_LENGTH = 1000;
+export const MAX_NOTE_LENGTH = 1000;
 
 /** Parses blank text as null. */
 export const noteSchema = z

@@ -11,9 +11,9 @@ import { countCodePoints } from '@/domain/text/countCodePoints';
 import type { HeightUnit } from '@/types/preferences';
 import type { ActivityLevel, ProfileInput, Sex } from '@/types/profile';
 
-const MAX_NAME_LENGTH = 20;
-const MIN_HEIGHT_CM = 100;
-const MAX_HEIGHT_CM = 220;
+export const MAX_NAME_LENGTH = 20;
+export const MIN_HEIGHT_CM = 100;
+export const MAX_HEIGHT_CM = 220;
 
 const HEIGHT_ERRORS: Record<HeightUnit, string> = {
   cm: 'Enter a height between 100 and 220 cm.',

@@ -1,6 +1,7 @@
 import { z } from 'zod/v3';
 
 import { METRICS } from '@/constants/metrics';
+import { MAX_HEIGHT_CM, MAX_NAME_LENGTH, MIN_HEIGHT_CM } from '@/domain/profiles/profileForm';
 import { countCodePoints } from '@/domain/text/countCodePoints';
 import type { IndexKey } from '@/types/measurement';
 import type { ProfileInput } from '@/types/profile';
@@ -19,10 +20,10 @@ const MAX_QUANTITY = 100_000;
 const MAX_SCALE_ID_LENGTH = 100;
 
 const profileSchema = z.object({
-  name: z.string().refine((name) => name !== '' && countCodePoints(name) <= 20),
+  name: z.string().refine((name) => name !== '' && countCodePoints(name) <= MAX_NAME_LENGTH),
   sex: z.enum(['male', 'female']),
   birthDate: z.string().refine((date) => date >= '1900' && date < '2101'),
-  heightCm: z.number().min(100).max(220),
+  heightCm: z.number().min(MIN_HEIGHT_CM).max(MAX_HEIGHT_CM),
   activity: z.enum(['low', 'normal', 'athlete']),
   photoThumb: z.null(),
 });

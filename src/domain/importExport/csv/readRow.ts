@@ -1,15 +1,15 @@
+import { MAX_NOTE_LENGTH } from '@/domain/measurements/noteSchema';
+
 import type { DateOrder, HistoryRow } from '../HistoryRow';
 import { getCell, getRawCell, getTextCell, validateText } from './cells';
 import type { Column } from './columnAliases';
+import { removeFormulaGuard } from './formulaGuard';
 import type { ColumnMap } from './mapColumns';
 import { parseQuantity, type Unit } from './quantities';
 import { readKinscaleValues } from './readKinscaleValues';
 import { readComposition, readWeight } from './readMasses';
 import type { CsvRecord } from './readRecords';
 import { readRowTime } from './readRowTime';
-import { removeFormulaGuard } from './formulaGuard';
-
-const MAX_NOTE_LENGTH = 1000;
 
 /** Throws `UnreadableRowError` if any imported value of `record` is unreadable or out of range. */
 export function readRow(

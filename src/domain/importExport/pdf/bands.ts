@@ -1,6 +1,5 @@
 import { getBand, type Band, type BandLevel } from '@/domain/bodyComposition/getBand';
-import { calculateAgeYears } from '@/domain/profiles/calculateAgeYears';
-import { getLocalDate } from '@/domain/time/localTime';
+import { getDemographics } from '@/domain/bodyComposition/getDemographics';
 import type { Measurement, MetricKey } from '@/types/measurement';
 import type { Profile } from '@/types/profile';
 
@@ -12,6 +11,5 @@ export function getMeasurementBand(
   measurement: Measurement,
   profile: Profile,
 ): Band | null {
-  const ageYears = calculateAgeYears(profile.birthDate, getLocalDate(measurement));
-  return getBand(key, measurement, { sex: profile.sex, ageYears });
+  return getBand(key, measurement, getDemographics(profile, measurement));
 }
