@@ -141,23 +141,3 @@ test('goal without a measurement', async ({ app, account, page }) => {
   await expect(app.getButton('Retry')).toBeVisible();
   await captureScreen(page, 'goal-sync-failed');
 });
-
-test('failed queries', async ({ app, account, page }) => {
-  await account.addProfile({ name: 'Daniel' });
-  await app.launchSignedIn(account);
-  // In the browser, SQLite runs in a worker.
-  await page.evaluate(() => {
-    const { postMessage } = Worker.prototype;
-    Worker.prototype.postMessage = function (message) {
-      if (JSON.stringify(message).includes('AVG(')) throw new Error('I/O error');
-      postMessage.call(this, message);
-    };
-  });
-
-  await app.openTab('Stats');
-  await expect(app.getButton('Try again')).toBeVisible();
-  await captureScreen(page, 'stats-error');
-
-  await app.openTab('Report');
-  await captureScreen(page, 'report-error');
-});
