@@ -5,9 +5,6 @@ import type { Column } from './columnAliases';
 import type { CsvRecord } from './readRecords';
 
 const NULL_TEXT = /^([-–—]+|null|none|nan|#?n\/?a)$/i;
-const FULL_WIDTH_DIGIT = /[\uFF10-\uFF19]/;
-/** With the `u` flag, the halves of a valid pair do not match. */
-const LONE_SURROGATE = /[\uD800-\uDFFF]/u;
 
 export class UnreadableRowError extends Error {
   readonly skippedRow: SkippedRow;
@@ -26,18 +23,12 @@ export function getRawCell({ cells }: CsvRecord, column: Column | undefined): st
 }
 
 /** Returns an empty string for an absent column and for a placeholder such as "--" or "null". */
-export function getTextCell(record: CsvRecord, column: Column | undefined): string {
+export function getCell(record: CsvRecord, column: Column | undefined): string {
   const text = getRawCell(record, column);
   return NULL_TEXT.test(text) ? '' : text;
 }
 
-/** Like `getTextCell`, for a number or a date: full-width digits become ASCII. */
-export function getCell(record: CsvRecord, column: Column | undefined): string {
-  const text = getTextCell(record, column);
-  return FULL_WIDTH_DIGIT.test(text) ? text.normalize('NFKC') : text;
-}
-
-/** Returns `text`, or null if it is empty. Throws if the server would refuse it. */
+/** Returns `text`, or null if it is empty. Throws if it exceeds `maxLength` code points. */
 export function validateText(
   text: string,
   maxLength: number,
@@ -47,6 +38,5 @@ export function validateText(
   if (text === '') return null;
   if (countCodePoints(text) > maxLength)
     throw new UnreadableRowError('text_too_long', record, column);
-  if (LONE_SURROGATE.test(text)) throw new UnreadableRowError('invalid_value', record, column);
   return text;
 }

@@ -1,7 +1,7 @@
 import { MAX_NOTE_LENGTH } from '@/domain/measurements/noteSchema';
 
 import type { DateOrder, HistoryRow } from '../HistoryRow';
-import { getCell, getRawCell, getTextCell, validateText } from './cells';
+import { getCell, getRawCell, validateText } from './cells';
 import type { Column } from './columnAliases';
 import { removeFormulaGuard } from './formulaGuard';
 import type { ColumnMap } from './mapColumns';
@@ -20,7 +20,7 @@ export function readRow(
 ): HistoryRow {
   // In a Kinscale export, "null" and "--" are what the user typed, not placeholders.
   const readText = (column: Column | undefined): string =>
-    columns.kinscale ? removeFormulaGuard(getRawCell(record, column)) : getTextCell(record, column);
+    columns.kinscale ? removeFormulaGuard(getRawCell(record, column)) : getCell(record, column);
 
   const time = readRowTime(record, columns, dateOrder);
   const weight = readWeight(record, columns, defaultUnit);
