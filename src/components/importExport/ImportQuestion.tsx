@@ -7,6 +7,7 @@ import { ListGroup } from '@/components/common/ListGroup';
 import { StateCard } from '@/components/common/StateCard';
 import { RadioRow } from '@/components/form/RadioRow';
 import { parseCalendarDate } from '@/domain/importExport/csv/parseCalendarDate';
+import { expandStoneNotation } from '@/domain/importExport/csv/stoneNotation';
 import type { DateOrder, MissingOption, ParseOptions } from '@/domain/importExport/HistoryRow';
 import { formatCalendarDate } from '@/domain/time/dateFormatting';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -15,6 +16,7 @@ import { ImportLayout } from './ImportLayout';
 
 const QUESTION_HEADINGS = {
   massUnit: { icon: Weight, title: 'What is the weight unit?' },
+  stoneNotation: { icon: Weight, title: 'What comes after the point?' },
   dateOrder: { icon: CalendarDays, title: 'How are the dates written?' },
 };
 const MASS_UNITS = [
@@ -46,6 +48,20 @@ function listAnswers(question: MissingOption): Answer[] {
       subtitle: `${question.example} ${massUnit}`,
       options: { massUnit },
     }));
+  }
+  if (question.missingOption === 'stoneNotation') {
+    return [
+      {
+        title: 'Pounds',
+        subtitle: `${expandStoneNotation(question.example, 'stoneAndPounds')} lb`,
+        options: { stoneNotation: 'stoneAndPounds' },
+      },
+      {
+        title: 'Part of a stone',
+        subtitle: 'A decimal, so .5 is 7 lb',
+        options: { stoneNotation: 'decimal' },
+      },
+    ];
   }
   return question.candidates.map((dateOrder) => {
     const date = parseCalendarDate(question.example, dateOrder);

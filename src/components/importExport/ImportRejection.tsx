@@ -33,7 +33,7 @@ const PROBLEM_TEXTS: Record<FileProblem, { title: string; message: string }> = {
   no_header: {
     title: 'No date and weight columns found',
     message:
-      'The file needs a row of headings that includes “Date” and “Weight”. Add or rename them in a spreadsheet app.',
+      'In a spreadsheet app, head one column “Date” and one just “Weight”, with or without a unit. For several people, add a “Name” column.',
   },
   ambiguous_columns: {
     title: 'This file has two weight columns',

@@ -4,9 +4,13 @@ import type { ProfileInput } from '@/types/profile';
 
 export type DateOrder = 'dmy' | 'mdy' | 'ymd';
 
+/** Whether "12.9" stone is a decimal number or 12 st 9 lb. */
+export type StoneNotation = 'decimal' | 'stoneAndPounds';
+
 /** Each option applies only where the file itself is ambiguous. */
 export interface ParseOptions {
   massUnit?: WeightUnit;
+  stoneNotation?: StoneNotation;
   dateOrder?: DateOrder;
 }
 
@@ -51,6 +55,7 @@ export type SkipReason =
   | 'future_date'
   | 'missing_weight'
   | 'zero_weight'
+  | 'ambiguous_pounds'
   | 'weight_out_of_range'
   | 'invalid_value'
   | 'text_too_long';
@@ -80,7 +85,9 @@ export interface ParsedHistory {
 
 /** `example` is a cell that cannot be read without `missingOption`. */
 export type MissingOption = { status: 'missingOption'; example: string } & (
-  { missingOption: 'massUnit' } | { missingOption: 'dateOrder'; candidates: DateOrder[] }
+  | { missingOption: 'massUnit' }
+  | { missingOption: 'stoneNotation' }
+  | { missingOption: 'dateOrder'; candidates: DateOrder[] }
 );
 
 export type RejectionReason = 'not_utf8' | 'no_header' | 'ambiguous_columns' | 'no_rows';

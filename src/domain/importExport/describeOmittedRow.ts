@@ -27,9 +27,9 @@ export function describeOmittedRow(row: OmittedRow, formatter: UnitFormatter): s
     case 'missing_date':
       return 'The date is missing.';
     case 'invalid_date':
-      return `${quoteText(text)} isn’t a date that Kinscale can read.`;
+      return `${quoteText(text)} isn’t a valid date with a day, month and year.`;
     case 'invalid_time':
-      return `${quoteText(text)} isn’t a time that Kinscale can read.`;
+      return `${quoteText(text)} isn’t a time of day such as 07:30.`;
     case 'date_out_of_range':
       return `${quoteText(text)} is too far from today.`;
     case 'future_date':
@@ -38,10 +38,12 @@ export function describeOmittedRow(row: OmittedRow, formatter: UnitFormatter): s
       return 'The weight is missing.';
     case 'zero_weight':
       return 'The weight is zero.';
+    case 'ambiguous_pounds':
+      return `${quoteText(text)} could end in 1 lb or 10 lb. Write it out, as in “12 st 10 lb”.`;
     case 'weight_out_of_range':
       return `${quoteText(text)} isn’t a weight from ${formatter.formatWeight(MIN_WEIGHT_KG)} to ${formatter.formatWeight(MAX_WEIGHT_KG)}.`;
     case 'invalid_value':
-      return `${quoteText(text)} isn’t a valid value for ${header}.`;
+      return `${quoteText(text)} isn’t a valid value for ${header || 'its column'}.`;
     case 'text_too_long':
       return `The text under ${header} is too long.`;
   }

@@ -1,13 +1,12 @@
 import { alignCells } from './csv/alignCells';
-import { getCell, UnreadableRowError } from './csv/cells';
+import type { CellFormat } from './csv/CellFormat';
+import { UnreadableRowError } from './csv/cells';
 import { findLayout, type Layout } from './csv/findLayout';
+import { findMissingWeightOption } from './csv/findMissingWeightOption';
 import { inferDateOrder } from './csv/inferDateOrder';
-import type { Unit } from './csv/quantities';
-import { lacksWeightUnit } from './csv/readMasses';
 import { readRecords, type CsvRecord } from './csv/readRecords';
 import { readRow } from './csv/readRow';
 import type {
-  DateOrder,
   HistoryRow,
   ParsedHistory,
   ParseOptions,
@@ -19,8 +18,7 @@ import { forEachInSteps, runSteps, scaleProgress, type Steps } from './steps';
 function* readRows(
   records: readonly CsvRecord[],
   layout: Layout,
-  defaultUnit: Unit | null,
-  dateOrder: DateOrder | null,
+  format: CellFormat,
 ): Steps<ParsedHistory> {
   const minCellCount = records.reduce(
     (count, { cells }) => Math.min(count, cells.length),
@@ -32,7 +30,7 @@ function* readRows(
   yield* forEachInSteps(records, (record) => {
     try {
       const alignedRecord = alignCells(record, layout, minCellCount);
-      rows.push(readRow(alignedRecord, layout.columns, defaultUnit, dateOrder));
+      rows.push(readRow(alignedRecord, layout.columns, format));
     } catch (error) {
       if (!(error instanceof UnreadableRowError)) throw error;
       skippedRows.push(error.skippedRow);
@@ -60,13 +58,14 @@ export function* parseHistoryCsvInSteps(
   const records = yield* scaleProgress(readRecords(body, delimiter, bodyLineNumber), 0, 0.25);
   if (records.length === 0) return { status: 'rejected', reason: 'no_rows' };
 
-  const unitlessRecord = options.massUnit
-    ? undefined
-    : records.find((record) => lacksWeightUnit(record, layout));
-  if (unitlessRecord) {
-    const example = getCell(unitlessRecord, columns.weight);
-    return { status: 'missingOption', missingOption: 'massUnit', example };
-  }
+  const defaultUnit = layout.defaultUnit ?? options.massUnit ?? null;
+  const missingOption = findMissingWeightOption(
+    records,
+    columns,
+    defaultUnit,
+    options.stoneNotation,
+  );
+  if (missingOption) return missingOption;
 
   const evidence = yield* scaleProgress(inferDateOrder(records, columns.date), 0.25, 0.35);
   const isOrderAmbiguous = evidence.candidates.length > 1;
@@ -75,8 +74,12 @@ export function* parseHistoryCsvInSteps(
     return { status: 'missingOption', missingOption: 'dateOrder', ...evidence };
   }
 
-  const defaultUnit = layout.defaultUnit ?? options.massUnit ?? null;
-  return yield* scaleProgress(readRows(records, layout, defaultUnit, dateOrder ?? null), 0.35, 1);
+  const format: CellFormat = {
+    defaultUnit,
+    stoneNotation: options.stoneNotation ?? 'decimal',
+    dateOrder: dateOrder ?? null,
+  };
+  return yield* scaleProgress(readRows(records, layout, format), 0.35, 1);
 }
 
 /**

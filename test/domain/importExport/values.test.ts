@@ -4,7 +4,7 @@ it.each([
   ['72,4 kg', 72.4],
   ['160lbs', 72.57],
   ['11 st 6 lb', 72.57],
-  ['11.5 st', 73.03],
+  ['11.25 st', 71.44],
 ])('reads the unit inside the cell %s', (text, expectedKg) => {
   expect(parseRow('Date;Weight', `2025-05-17;${text}`).weightKg).toBe(expectedKg);
 });
@@ -22,6 +22,10 @@ it('applies massUnit to every mass without a unit', () => {
     weightKg: 72.57,
     boneKg: 2.9,
   });
+});
+
+it.each(['#DIV/0!', '#WERT!'])('reads the formula error %s as not measured', (text) => {
+  expect(parseRow('Date,Weight (kg),Fat', `2025-05-17,80,${text}`).fatPct).toBeNull();
 });
 
 it('prefers a declared unit to massUnit', () => {

@@ -54,13 +54,24 @@ it('imports with the unit and date order that the user chooses', async () => {
   ]);
 });
 
+it('imports stone in the notation that the user chooses', async () => {
+  await chooseFile('Date,Weight (st)\n2025-03-04,12.9');
+
+  await selectOption(/^Pounds.*12 st 9 lb/);
+  await pressButton('Continue');
+
+  expect(await confirmImport()).toMatchObject([{ weightKg: 80.29 }]);
+});
+
 it('lists an unreadable row with its line and reason', async () => {
   await chooseFile('Date,Weight (kg)\n2025-02-28,80\n2025-02-30,80');
 
   await pressButton(/^Unreadable/);
 
   expect(await screen.findByText('Line 3')).toBeOnTheScreen();
-  expect(screen.getByText('“2025-02-30” isn’t a date that Kinscale can read.')).toBeOnTheScreen();
+  expect(
+    screen.getByText('“2025-02-30” isn’t a valid date with a day, month and year.'),
+  ).toBeOnTheScreen();
 });
 
 it('says that a file has nothing new after it was imported', async () => {

@@ -2,9 +2,12 @@ import { countCodePoints } from '@/domain/text/countCodePoints';
 
 import type { SkippedRow, SkipReason } from '../HistoryRow';
 import type { Column } from './columnAliases';
+import { parseQuantity, type Quantity } from './quantities';
 import type { CsvRecord } from './readRecords';
 
 const NULL_TEXT = /^([-–—]+|null|none|nan|#?n\/?a)$/i;
+/** A formula's result when an input is empty, in English, German and French. */
+const FORMULA_ERROR = /^#(DIV\/0!|VALUE!|WERT!|VALEUR!|NV)$/;
 
 export class UnreadableRowError extends Error {
   readonly skippedRow: SkippedRow;
@@ -25,7 +28,16 @@ export function getRawCell({ cells }: CsvRecord, column: Column | undefined): st
 /** Returns an empty string for an absent column and for a placeholder such as "--" or "null". */
 export function getCell(record: CsvRecord, column: Column | undefined): string {
   const text = getRawCell(record, column);
-  return NULL_TEXT.test(text) ? '' : text;
+  return NULL_TEXT.test(text) || FORMULA_ERROR.test(text) ? '' : text;
+}
+
+/** Returns null for an empty cell. A unit in the cell takes precedence over the header's. */
+export function readQuantity(record: CsvRecord, column: Column | undefined): Quantity | null {
+  const text = getCell(record, column);
+  if (column === undefined || text === '') return null;
+  const quantity = parseQuantity(text);
+  if (quantity === null) throw new UnreadableRowError('invalid_value', record, column);
+  return { value: quantity.value, unit: quantity.unit ?? column.unit };
 }
 
 /** Returns `text`, or null if it is empty. Throws if it exceeds `maxLength` code points. */

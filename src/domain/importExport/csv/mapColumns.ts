@@ -1,5 +1,6 @@
 import type { HeaderReport } from '../HistoryRow';
-import { COLUMN_ALIASES, parseHeader, type Column, type ColumnRole } from './columnAliases';
+import { findColumns, parseHeader, type Column, type ColumnRole } from './columnAliases';
+import { findWeightColumns } from './findWeightColumns';
 import { KINSCALE_FIELDS, KINSCALE_HEADERS, type KinscaleField } from './kinscaleHeaders';
 
 /** A file can give a body component as a percentage, as a mass, or as both. */
@@ -34,12 +35,9 @@ export interface ColumnMap {
   headerReport: HeaderReport;
 }
 
-function findColumns(columns: Column[], role: ColumnRole): Column[] {
-  return COLUMN_ALIASES[role].flatMap((alias) => columns.filter(({ name }) => name === alias));
-}
-
+/** Without a unit, "Fat mass" and "Fettmasse" are masses, but "Masse grasse" is a percentage. */
 function isMassColumn({ name, unit }: Column): boolean {
-  return unit === null ? /mass|bone/.test(name) : unit !== '%';
+  return unit === null ? /masse?$|bone|knochen|osseuse/.test(name) : unit !== '%';
 }
 
 function findComponentColumns(columns: Column[], role: ColumnRole): ComponentColumns {
@@ -74,11 +72,9 @@ export function mapColumns(headers: readonly string[]): ColumnMap | null {
     columns.find((column) => column.name === name);
 
   const [date] = findColumns(columns, 'date');
-  const weights = findColumns(columns, 'weight').filter(({ unit }) => unit !== '%');
-  const findWeight = (unit: string): Column | undefined =>
-    weights.find((column) => column.unit === unit);
-  const weight = findWeight('kg') ?? findWeight('st') ?? weights[0];
-  if (date === undefined || weight === undefined) return null;
+  const weightColumns = findWeightColumns(columns);
+  if (date === undefined || weightColumns === null) return null;
+  const { weight, weightPounds, isAmbiguous } = weightColumns;
 
   const isZeppFile = findByName('fatrate') !== undefined;
   const isOpenScale2File = date.name === 'datetime' && ['lbm', 'lbw'].some(findByName);
@@ -89,7 +85,7 @@ export function mapColumns(headers: readonly string[]): ColumnMap | null {
     time: findColumns(columns, 'time').find((column) => column !== date),
     timeZone: findColumns(columns, 'timeZone')[0],
     weight,
-    weightPounds: weight.unit === 'st' ? findWeight('lb') : undefined,
+    weightPounds,
     unit: findColumns(columns, 'unit')[0],
     note: findColumns(columns, 'note')[0],
     member: findColumns(columns, 'member')[0],
@@ -115,7 +111,7 @@ export function mapColumns(headers: readonly string[]): ColumnMap | null {
     ...components,
     kinscale,
     isAlwaysKg,
-    isAmbiguous: weights.filter(({ unit }) => unit === weight.unit).length > 1,
+    isAmbiguous,
     headerReport: {
       ignored: columns
         .filter((column) => column.header !== '' && !usedColumns.includes(column))

@@ -1,31 +1,53 @@
 import { getDaysInMonth } from 'date-fns/getDaysInMonth';
 
 import type { DateOrder } from '../HistoryRow';
+import { foldText } from './foldText';
 
-// prettier-ignore
+/** English, German and French, as `foldText` returns them. Excel abbreviates März as Mrz. */
 const MONTH_NAMES = [
-  'january', 'february', 'march', 'april', 'may', 'june', 'july', 'august', 'september', 'october',
-  'november', 'december',
+  ['january', 'janvier'],
+  ['february', 'fevrier'],
+  ['march', 'marz', 'mrz', 'mars'],
+  ['april', 'avril'],
+  ['may', 'mai'],
+  ['june', 'juni', 'juin'],
+  ['july', 'juli', 'juillet'],
+  ['august', 'aout'],
+  ['september', 'septembre'],
+  ['october', 'oktober', 'octobre'],
+  ['november', 'novembre'],
+  ['december', 'dezember', 'decembre'],
 ];
 /** Two-digit years from this one on are in the 20th century. */
 const CENTURY_PIVOT = 70;
 
 const COMPACT_DATE = /^(\d{4})(\d{2})(\d{2})$/;
-const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
-const ORDINAL_SUFFIX = /(\d)(st|nd|rd|th)( of)?\b/;
-const FIELD_SEPARATOR = /[\s,./-]+/;
+/** In "mar. 14/01", mar is a French weekday and not the month of 14 March 2001. */
+const WEEKDAY_WITHOUT_YEAR = /^[a-z]+[\s.,]+\d+\/\d+$/;
+const ORDINAL_SUFFIX = /(\d)(st|nd|rd|th|er)( of)?\b/;
+const WORD = /^[a-z]+$/;
+const FIELD_SEPARATOR = /[\s,./()-]+/;
 
 type DateFields = [string, string, string];
 
+/** Removes a leading or trailing word from four fields, which covers weekdays in any language. */
+function removeWeekday(fields: string[]): string[] {
+  if (fields.length !== 4) return fields;
+  if (WORD.test(fields[3] ?? '')) return fields.slice(0, 3);
+  return WORD.test(fields[0] ?? '') ? fields.slice(1) : fields;
+}
+
 /** Returns the three fields of a date in the order of `text`, or null if it has another count. */
 export function splitDateFields(text: string): DateFields | null {
-  const fields = text
-    .toLowerCase()
-    .replace(COMPACT_DATE, '$1-$2-$3')
-    .replace(WEEKDAY_PREFIX, '')
-    .replace(ORDINAL_SUFFIX, '$1')
-    .split(FIELD_SEPARATOR)
-    .filter((field) => field !== '');
+  const foldedText = foldText(text);
+  if (WEEKDAY_WITHOUT_YEAR.test(foldedText)) return null;
+  const fields = removeWeekday(
+    foldedText
+      .replace(COMPACT_DATE, '$1-$2-$3')
+      .replace(ORDINAL_SUFFIX, '$1')
+      .split(FIELD_SEPARATOR)
+      .filter((field) => field !== ''),
+  );
   return fields.length === 3 ? (fields as DateFields) : null;
 }
 
@@ -45,7 +67,9 @@ function parseYear(field: string): number {
 
 function parseMonth(field: string): number {
   if (/^\d{1,2}$/.test(field)) return Number(field);
-  return field.length < 3 ? NaN : MONTH_NAMES.findIndex((name) => name.startsWith(field)) + 1;
+  const matchesField = (names: string[]): boolean => names.some((name) => name.startsWith(field));
+  const isUnique = field.length >= 3 && MONTH_NAMES.filter(matchesField).length === 1;
+  return isUnique ? MONTH_NAMES.findIndex(matchesField) + 1 : NaN;
 }
 
 /** Returns `yyyy-MM-dd`, or null if `fields` are no valid date in `order`. */

@@ -4,12 +4,13 @@ const MAX_UTC_OFFSET_MINUTES = 18 * 60;
 
 /** Hour, minute, second, AM or PM, and the remaining text. A fraction of a second is dropped. */
 const CLOCK_TIME =
-  /^(\d{1,2})(?:[:.h](\d{2})(?:[:.](\d{2})(?:[.,]\d+)?)?)?\s*(?:([ap])\.?\s?m\.?)?\s*(.*)$/i;
+  /^(\d{1,2})(?:[:.](\d{2})(?:[:.](\d{2})(?:[.,]\d+)?)?)?\s*(?:([ap])\.?\s?m\.?)?\s*(.*)$/i;
 /** A spreadsheet's unformatted time: 0.25 is 06:00. */
 const DAY_FRACTION = /^0[.,]\d+$/;
 const UTC_OFFSET = /^(?:z|utc|gmt)?\s*(?:([+-])(\d{1,2})(?::?([0-5]\d))?)?$/i;
 /** The boundary between a date and the time that follows it in the same cell. */
-const DATE_TIME_BOUNDARY = /(\d\.?)(?:T|,?\s+(?:at\s+)?)(?=\d{1,2}(?:[:.h]\d{2}|\s*[ap]\.?m\b))/i;
+const DATE_TIME_BOUNDARY =
+  /(\d\.?)(?:T|,?\s+(?:(?:at|um|à)\s+)?)(?=\d{1,2}(?:[:.]\d{2}|\s*(?:h|uhr|[ap]\.?m\b)))/i;
 
 interface TimeOfDay {
   secondOfDay: number;
@@ -36,6 +37,14 @@ export function parseUtcOffset(text: string): number | null {
   return sign === '-' ? 0 - magnitude : magnitude;
 }
 
+/** Rewrites "7 h 30", "7h", "7 Uhr" and "7:30 Uhr" as "7:30" or "7:00". */
+function removeHourSuffix(text: string): string {
+  return text
+    .replace(/^(\d{1,2})\s*(h|uhr)$/i, '$1:00')
+    .replace(/^(\d{1,2})\s*(h|uhr)\s*/i, '$1:')
+    .replace(/\s*(h|uhr)$/i, '');
+}
+
 /** Parses "21:05", "9:05:00 PM" or "06:41:12.000Z". Returns null for an invalid time. */
 export function parseTimeOfDay(text: string): TimeOfDay | null {
   if (DAY_FRACTION.test(text)) {
@@ -43,7 +52,8 @@ export function parseTimeOfDay(text: string): TimeOfDay | null {
     return { secondOfDay, utcOffsetMinutes: null };
   }
 
-  const [, hourText, minuteText, secondText, meridiem, zoneText = ''] = CLOCK_TIME.exec(text) ?? [];
+  const [, hourText, minuteText, secondText, meridiem, zoneText = ''] =
+    CLOCK_TIME.exec(removeHourSuffix(text)) ?? [];
   if (minuteText === undefined && meridiem === undefined) return null;
   const writtenHour = Number(hourText);
   const minute = Number(minuteText ?? 0);

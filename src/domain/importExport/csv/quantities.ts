@@ -16,17 +16,21 @@ export const KG_PER_UNIT: Record<MassUnit, number> = {
   st: KG_PER_POUND * POUNDS_PER_STONE,
 };
 
+/** The precision of an imported mass or percentage. */
+export const STORED_DECIMALS = 2;
+
 const UNIT_PATTERNS: [Unit, RegExp][] = [
-  ['kg', /^(kgs?|kilos?|kilograms?)$/i],
+  ['kg', /^(kgs?|kilos?|kilogram(me?)?s?)$/i],
   ['lb', /^(lbs?|pounds?)$/i],
   ['st', /^(st|stones?)$/i],
   ['g', /^(g|grams?)$/i],
-  ['%', /^(%|pct|percent|percentage)$/i],
+  ['%', /^(%|pct|percent|percentage|prozent|pourcentage)$/i],
 ];
 
 // A comma is always a decimal comma: no weight in kg, lb or st and no percentage reaches 1,000.
 const NUMBER_WITH_UNIT = /^\+?(\d+(?:[.,]\d*)?(?:e[+-]?\d+)?)\s*(%|[a-z]*)\.?$/i;
 const STONES_AND_POUNDS = /^(\d+)\s*(?:st|stones?)[\s.,:]*(\d+(?:[.,]\d+)?)\s*(?:lbs?|pounds?)?$/i;
+const HALF_FRACTION = /\s*½|\s+1\/2/;
 const THOUSANDS_SEPARATOR = /^(\d{1,3})[,.'’\s](?=\d{3}(?!\d))/;
 
 export function parseUnit(text: string): Unit | null {
@@ -37,8 +41,9 @@ function parseDecimal(text: string): number {
   return Number(text.replace(',', '.'));
 }
 
-/** Parses "72.4", "72,4 kg", "22.4%" or "11 st 5.6 lb". Returns null for any other text. */
-export function parseQuantity(text: string): Quantity | null {
+/** Parses "72.4", "72,4 kg", "22.4%" or "11 st 5½ lb". Returns null for any other text. */
+export function parseQuantity(cellText: string): Quantity | null {
+  const text = cellText.replace(HALF_FRACTION, '.5');
   const [, numberText, unitText] = NUMBER_WITH_UNIT.exec(text) ?? [];
   if (numberText !== undefined) {
     if (!unitText) return { value: parseDecimal(numberText), unit: null };
@@ -47,7 +52,7 @@ export function parseQuantity(text: string): Quantity | null {
   }
 
   const [, stonesText, poundsText] = STONES_AND_POUNDS.exec(text) ?? [];
-  if (poundsText === undefined) return null;
+  if (poundsText === undefined || parseDecimal(poundsText) > POUNDS_PER_STONE) return null;
   return { value: Number(stonesText) * POUNDS_PER_STONE + parseDecimal(poundsText), unit: 'lb' };
 }
 

@@ -42,6 +42,19 @@ function readNumber(record: CsvRecord, columns: KinscaleColumns, key: NumericFie
   return quantity.value;
 }
 
+/** A spreadsheet can save 1955 as "55", which must not become a birth after the measurement. */
+function readBirthDate(
+  record: CsvRecord,
+  columns: KinscaleColumns,
+  dateOrder: DateOrder | null,
+): string | null {
+  const text = expandNumericDate(getCell(record, columns.birthDate));
+  const birthDate = parseCalendarDate(text, dateOrder);
+  if (birthDate === null || /\d{4}/.test(text)) return birthDate;
+  const rowDate = parseCalendarDate(expandNumericDate(getCell(record, columns.date)), dateOrder);
+  return rowDate !== null && birthDate > rowDate ? birthDate.replace(/^20/, '19') : birthDate;
+}
+
 function readProfile(
   record: CsvRecord,
   columns: KinscaleColumns,
@@ -50,7 +63,7 @@ function readProfile(
   const result = profileSchema.safeParse({
     name: removeFormulaGuard(getRawCell(record, columns.name)),
     sex: getCell(record, columns.sex).toLowerCase(),
-    birthDate: parseCalendarDate(expandNumericDate(getCell(record, columns.birthDate)), dateOrder),
+    birthDate: readBirthDate(record, columns, dateOrder),
     heightCm: parseQuantity(getCell(record, columns.heightCm))?.value,
     activity: getCell(record, columns.activity).toLowerCase(),
     photoThumb: null,

@@ -1,31 +1,28 @@
 import { MAX_NOTE_LENGTH } from '@/domain/measurements/noteSchema';
 
-import type { DateOrder, HistoryRow } from '../HistoryRow';
+import type { HistoryRow } from '../HistoryRow';
+import type { CellFormat } from './CellFormat';
 import { getCell, getRawCell, validateText } from './cells';
 import type { Column } from './columnAliases';
 import { removeFormulaGuard } from './formulaGuard';
 import type { ColumnMap } from './mapColumns';
-import { parseQuantity, type Unit } from './quantities';
+import { parseQuantity } from './quantities';
+import { readComposition } from './readComposition';
 import { readKinscaleValues } from './readKinscaleValues';
-import { readComposition, readWeight } from './readMasses';
 import type { CsvRecord } from './readRecords';
 import { readRowTime } from './readRowTime';
+import { readWeight } from './readWeight';
 
 /** Throws `UnreadableRowError` if any imported value of `record` is unreadable or out of range. */
-export function readRow(
-  record: CsvRecord,
-  columns: ColumnMap,
-  defaultUnit: Unit | null,
-  dateOrder: DateOrder | null,
-): HistoryRow {
+export function readRow(record: CsvRecord, columns: ColumnMap, format: CellFormat): HistoryRow {
   // In a Kinscale export, "null" and "--" are what the user typed, not placeholders.
   const readText = (column: Column | undefined): string =>
     columns.kinscale ? removeFormulaGuard(getRawCell(record, column)) : getCell(record, column);
 
-  const time = readRowTime(record, columns, dateOrder);
-  const weight = readWeight(record, columns, defaultUnit);
+  const time = readRowTime(record, columns, format.dateOrder);
+  const weight = readWeight(record, columns, format);
   const kinscaleValues =
-    columns.kinscale && readKinscaleValues(record, columns.kinscale, dateOrder);
+    columns.kinscale && readKinscaleValues(record, columns.kinscale, format.dateOrder);
   const composition = kinscaleValues?.measurement ?? readComposition(record, columns, weight);
 
   return {

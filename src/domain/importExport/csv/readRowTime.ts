@@ -42,7 +42,8 @@ export function readRowTime(
 
   const timeCell = getCell(record, columns.time);
   if (timeCell === '' && timeText === '') return { localDate: date };
-  const time = parseTimeOfDay(timeCell || timeText);
+  // A spreadsheet can save a time with a date before it.
+  const time = parseTimeOfDay(splitDateTime(timeCell).timeText || timeCell || timeText);
   if (time === null) {
     throw new UnreadableRowError('invalid_time', record, timeCell ? columns.time : columns.date);
   }
