@@ -12,7 +12,7 @@ import { useUnitFormatter } from '@/hooks/useUnitFormatter';
 import type { MetricKey } from '@/types/measurement';
 import type { Profile } from '@/types/profile';
 
-import { MetricRow } from './MetricRow';
+import { MetricRow, NO_CHANGE_TEXT } from './MetricRow';
 import { MetricSheet } from './MetricSheet';
 
 interface MetricListProps extends MeasurementComparison {
@@ -37,11 +37,10 @@ export const MetricList = ({
     const value = measurement[key];
     const previousValue = previousMeasurement?.[key] ?? null;
     if (value === null || previousValue === null) return null;
-    // With neither a sign nor a unit, a zero would read as the metric's value.
-    const isBareZero =
-      formatter.calculateChange(key, previousValue, value) === 0 &&
-      formatter.getDisplayUnit(key) === '';
-    return isBareZero ? 'No change' : formatter.formatChange(key, previousValue, value);
+    // A zero has no sign, so "0 years" would read as the value of the index.
+    const isUnchangedIndex =
+      key !== 'weightKg' && formatter.calculateChange(key, previousValue, value) === 0;
+    return isUnchangedIndex ? NO_CHANGE_TEXT : formatter.formatChange(key, previousValue, value);
   }
 
   return (

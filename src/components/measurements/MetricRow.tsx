@@ -17,6 +17,8 @@ import type { MetricKey } from '@/types/measurement';
 import { BAND_LABELS } from './bandLabels';
 import { MetricRange } from './MetricRange';
 
+export const NO_CHANGE_TEXT = 'No change';
+
 interface MetricRowProps {
   metricKey: MetricKey;
   value: number | null;
@@ -39,7 +41,7 @@ export const MetricRow = ({
     label,
     value === null ? 'no value' : formatter.formatMetric(metricKey, value),
     band && BAND_LABELS[band.level],
-    changeText && `change ${changeText}`,
+    changeText === null || changeText === NO_CHANGE_TEXT ? changeText : `change ${changeText}`,
     band && `normal range ${formatNormalRange(metricKey, band.range, formatter)}`,
   ];
 

@@ -47,6 +47,10 @@ it('gives an index its value, band, change and range', () => {
   ).toBeOnTheScreen();
 });
 
+it('announces an unchanged index as "No change"', () => {
+  expect(screen.getByLabelText(/^Bone mass, 3\.0 kg, Normal, No change, /)).toBeOnTheScreen();
+});
+
 it('explains BMR with its source and the daily energy need', async () => {
   await pressButton(/^BMR, 1,670 kcal.*normal range/);
 
