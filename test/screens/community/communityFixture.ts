@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import { createMember } from '../../support/communityMembers';
 import { TestApp } from '../../support/TestApp';
@@ -22,6 +23,10 @@ export async function openCommunity(app: TestApp) {
 export async function restartInCommunity(app: TestApp) {
   await app.restart();
   await openTab('Community');
+}
+
+export function getRefreshControl() {
+  return screen.getByTestId('feed').findByType(RefreshControl);
 }
 
 export function expectTextToDisappear(text: string) {
