@@ -18,15 +18,18 @@ import { WeightChangeBadge } from './WeightChangeBadge';
 interface WeightDialProps {
   /** Null if the selected profile has no measurement, and undefined until that is known. */
   comparison: MeasurementComparison | null | undefined;
+  /** Hides the dial, except during a weigh-in. */
+  hasReadFailed: boolean;
 }
 
 /** Shows the weigh-in in progress, or else the latest measurement. */
-export const WeightDial = ({ comparison }: WeightDialProps): ReactElement => {
+export const WeightDial = ({ comparison, hasReadFailed }: WeightDialProps): ReactElement | null => {
   const navigation = useAppNavigation();
   const timePhrases = useTimePhrases();
   const isWeighInActive = useWeighInStore(selectIsWeighInActive);
 
   if (isWeighInActive) return <LiveDial />;
+  if (hasReadFailed) return null;
   if (comparison === undefined) return <DialCard position={null}>{null}</DialCard>;
   if (comparison === null) {
     return (

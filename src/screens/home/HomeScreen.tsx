@@ -29,7 +29,7 @@ export const HomeScreen = (): ReactElement => {
 
   return (
     <Screen header={<HomeHeader />} scrollViewRef={scrollViewRef}>
-      <WeightDial comparison={comparison} />
+      <WeightDial comparison={comparison} hasReadFailed={isError} />
       <OfferedReadingCard />
       <UnassignedReadingsCard />
       <OfflineBanner />
