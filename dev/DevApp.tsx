@@ -1,13 +1,16 @@
-import { useEffect, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Fragment, useEffect, type ReactElement } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { App } from '@/App';
 import { useServices } from '@/hooks/useServices';
 import type { DeviceServices } from '@/services/device/DeviceServices';
 
+import { SingleTabGuard } from './browser/SingleTabGuard';
 import type { DevControls } from './DevControls';
 import { DockedPanel } from './panel/DockedPanel';
+
+const InstanceGuard = Platform.OS === 'web' ? SingleTabGuard : Fragment;
 
 interface DevAppProps {
   services: DeviceServices;
@@ -26,9 +29,11 @@ const AppServicesPublisher = (): null => {
 export const DevApp = ({ services, controls, hasPanel }: DevAppProps): ReactElement => (
   <SafeAreaProvider>
     <View style={styles.app}>
-      <App services={services}>
-        <AppServicesPublisher />
-      </App>
+      <InstanceGuard>
+        <App services={services}>
+          <AppServicesPublisher />
+        </App>
+      </InstanceGuard>
     </View>
     {hasPanel ? <DockedPanel controls={controls} /> : null}
   </SafeAreaProvider>
