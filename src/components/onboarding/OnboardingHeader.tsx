@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { AppText } from '@/components/common/AppText';
+import { TabHeader } from '@/components/layout/TabHeader';
 import { RADIUS, SPACING, createStylesHook } from '@/theme';
 
 const STEP_NUMBERS = [1, 2];
@@ -9,9 +9,15 @@ const STEP_NUMBERS = [1, 2];
 interface OnboardingHeaderProps {
   stepNumber: number;
   title: string;
+  /** A button, shown after the title. */
+  children?: ReactNode;
 }
 
-export const OnboardingHeader = ({ stepNumber, title }: OnboardingHeaderProps): ReactElement => {
+export const OnboardingHeader = ({
+  stepNumber,
+  title,
+  children,
+}: OnboardingHeaderProps): ReactElement => {
   const styles = useStyles();
 
   return (
@@ -26,15 +32,13 @@ export const OnboardingHeader = ({ stepNumber, title }: OnboardingHeaderProps): 
           <View key={number} style={[styles.step, number <= stepNumber && styles.reachedStep]} />
         ))}
       </View>
-      <AppText role="heading" variant="title">
-        {title}
-      </AppText>
+      <TabHeader title={title}>{children}</TabHeader>
     </View>
   );
 };
 
 const useStyles = createStylesHook(({ colors }) => ({
-  header: { gap: SPACING.lg, paddingTop: SPACING.sm, marginBottom: -SPACING.sm },
+  header: { gap: SPACING.md, paddingTop: SPACING.sm, marginBottom: -SPACING.sm },
   steps: { flexDirection: 'row', gap: 6 },
   step: { flex: 1, height: 5, borderRadius: RADIUS.full, backgroundColor: colors.border },
   reachedStep: { backgroundColor: colors.accent },

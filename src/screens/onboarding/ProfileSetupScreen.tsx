@@ -6,7 +6,6 @@ import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/layout/Screen';
-import { LinkRow } from '@/components/onboarding/LinkRow';
 import { OnboardingHeader } from '@/components/onboarding/OnboardingHeader';
 import { ProfileFields } from '@/components/profiles/ProfileFields';
 import { MEDICAL_NOTICE } from '@/constants/medicalNotice';
@@ -33,7 +32,16 @@ export const ProfileSetupScreen = ({
 
   return (
     <Screen
-      header={<OnboardingHeader stepNumber={1} title="About you" />}
+      header={
+        <OnboardingHeader stepNumber={1} title="About you">
+          <Button
+            label="Sources"
+            variant="tinted"
+            size="compact"
+            onPress={() => navigation.navigate('Sources')}
+          />
+        </OnboardingHeader>
+      }
       footer={
         <Button
           label="Continue"
@@ -46,11 +54,11 @@ export const ProfileSetupScreen = ({
       <AppText color="textSecondary">We use this to work out your body composition.</AppText>
       <ProfileFields control={form.control} />
       <Notice icon={Info} tone="neutral" message={MEDICAL_NOTICE} />
-      <LinkRow
-        links={[
-          { label: 'Sources', onPress: () => navigation.navigate('Sources') },
-          { label: 'Use another email', onPress: () => void sessionManager.signOut() },
-        ]}
+      <Button
+        label="Use another email"
+        variant="text"
+        size="compact"
+        onPress={() => void sessionManager.signOut()}
       />
     </Screen>
   );

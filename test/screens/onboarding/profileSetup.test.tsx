@@ -78,3 +78,9 @@ it('shows the height range beside an invalid height', async () => {
 it('says that the app is not a medical device', async () => {
   expect(await screen.findByText(/not a medical device/)).toBeOnTheScreen();
 });
+
+it('opens Sources in one tap', async () => {
+  await pressButton('Sources');
+
+  expect(await screen.findByRole('heading', { name: 'Sources' })).toBeOnTheScreen();
+});
