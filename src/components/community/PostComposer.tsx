@@ -7,7 +7,7 @@ import { Notice } from '@/components/common/Notice';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { MAX_POST_LENGTH, type PostDraft } from '@/domain/community/contentRules';
-import { useCommunityPermissionPrompt } from '@/hooks/community/useCommunityPermissionPrompt';
+import { usePushPermissionPrompt } from '@/hooks/notifications/usePushPermissionPrompt';
 import { useDraftForm } from '@/hooks/community/useDraftForm';
 import { useIsDraftInFeed } from '@/hooks/community/useIsDraftInFeed';
 import { usePublishPost } from '@/hooks/community/usePublishPost';
@@ -26,7 +26,7 @@ interface PostComposerProps {
 export const PostComposer = ({ initialDraft, isFirstPost }: PostComposerProps): ReactElement => {
   const scrollViewRef = useRef<ScrollView>(null);
   const scrollToTextField = (): void => scrollViewRef.current?.scrollToEnd();
-  const promptForPermission = useCommunityPermissionPrompt();
+  const promptForPermission = usePushPermissionPrompt('communityOn');
   const { isPublishing, error, publishPost, clearError } = usePublishPost(
     isFirstPost ? promptForPermission : undefined,
   );
