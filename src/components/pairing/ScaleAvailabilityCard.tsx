@@ -1,7 +1,7 @@
 import Bluetooth from 'lucide-react-native/icons/bluetooth';
 import BluetoothOff from 'lucide-react-native/icons/bluetooth-off';
 import MapPinOff from 'lucide-react-native/icons/map-pin-off';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 
 import { Button } from '@/components/common/Button';
@@ -58,14 +58,13 @@ export function isBlockedAvailability(
 
 interface ScaleAvailabilityCardProps {
   availability: BlockedAvailability;
-  /** Further buttons. */
-  children?: ReactNode;
+  settingsButtonVariant?: 'primary' | 'secondary';
 }
 
 /** Explains why the phone cannot receive from a scale, and offers the remedy. */
 export const ScaleAvailabilityCard = ({
   availability,
-  children,
+  settingsButtonVariant = 'primary',
 }: ScaleAvailabilityCardProps): ReactElement => {
   const { scaleLink } = useServices();
   const isFirstRequest = availability === 'permissionRequired';
@@ -77,9 +76,12 @@ export const ScaleAvailabilityCard = ({
         <Button label="Continue" onPress={() => void scaleLink.requestPermission()} />
       ) : null}
       {hasSettingsRemedy ? (
-        <Button label="Open Settings" onPress={() => void scaleLink.openSettings()} />
+        <Button
+          label="Open Settings"
+          variant={settingsButtonVariant}
+          onPress={() => void scaleLink.openSettings()}
+        />
       ) : null}
-      {children}
     </StateCard>
   );
 };

@@ -6,6 +6,7 @@ import { Button } from '@/components/common/Button';
 import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
 import { SectionHeader } from '@/components/common/SectionHeader';
+import { StateCard } from '@/components/common/StateCard';
 import { useDiscoveredScales } from '@/hooks/pairing/useDiscoveredScales';
 import { useCountdown } from '@/hooks/useCountdown';
 import type { DiscoveredScale } from '@/types/scale';
@@ -26,19 +27,17 @@ export const ScaleScanner = ({ onSelect, onScanAgain }: ScaleScannerProps): Reac
   const remainingSeconds = useCountdown(SCAN_DURATION_SECONDS);
   const isScanning = remainingSeconds > 0;
   const scales = useDiscoveredScales(isScanning);
-  const scanAgainButton = <Button label="Scan again" variant="secondary" onPress={onScanAgain} />;
 
   if (!isScanning && scales.length === 0) {
     return (
       <>
-        <SectionHeader title="No scale found" />
-        <AppText color="textSecondary">
-          Step on your Mi Smart Scale or Mi Body Composition Scale and scan again. If it still
-          doesn’t appear, check the permission.
-        </AppText>
-        <ScaleAvailabilityCard availability="permissionDenied">
-          {scanAgainButton}
-        </ScaleAvailabilityCard>
+        <StateCard
+          title="No scale found"
+          message="Step on your Mi Smart Scale or Mi Body Composition Scale and scan again. If it still doesn’t appear, check the permission below."
+        >
+          <Button label="Scan again" onPress={onScanAgain} />
+        </StateCard>
+        <ScaleAvailabilityCard availability="permissionDenied" settingsButtonVariant="secondary" />
       </>
     );
   }
@@ -66,7 +65,7 @@ export const ScaleScanner = ({ onSelect, onScanAgain }: ScaleScannerProps): Reac
           <DiscoveredScaleRow key={scale.id} scale={scale} onPress={() => onSelect(scale)} />
         ))}
       </ListGroup>
-      {isScanning ? null : scanAgainButton}
+      {isScanning ? null : <Button label="Scan again" variant="secondary" onPress={onScanAgain} />}
     </>
   );
 };
