@@ -20,7 +20,7 @@ export type RootStackParamList = {
   MeasurementDetail: { measurementId: string; initialSection?: 'detailedIndices' };
   /** Edits `measurementId`, or creates a measurement without it. */
   WeightEntry: { measurementId?: string } | undefined;
-  Goal: undefined;
+  Goal: { profileId: string };
   ComposePost: undefined;
   PostDetail: { postId: string };
   BlockedAuthors: undefined;

@@ -9,6 +9,7 @@ import { useGoalForm } from '@/hooks/goals/useGoalForm';
 import { useScrollToFields } from '@/hooks/goals/useScrollToFields';
 import type { GoalStatus } from '@/services/goals/readGoalStatus';
 import { SPACING } from '@/theme';
+import type { Profile } from '@/types/profile';
 
 import { GoalFields } from './GoalFields';
 import { GoalIntroduction } from './GoalIntroduction';
@@ -16,13 +17,14 @@ import { GoalOverview } from './GoalOverview';
 
 interface GoalEditorProps {
   header: ReactNode;
+  profile: Profile;
   status: GoalStatus;
 }
 
 /** The loaded Goal screen: the progress above the form that sets or changes the goal. */
-export const GoalEditor = ({ header, status }: GoalEditorProps): ReactElement => {
+export const GoalEditor = ({ header, profile, status }: GoalEditorProps): ReactElement => {
   const { goal, latestWeightKg } = status;
-  const form = useGoalForm(status);
+  const form = useGoalForm(profile, status);
   const { scrollViewRef, onFieldsLayout } = useScrollToFields();
 
   return (

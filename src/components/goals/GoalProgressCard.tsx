@@ -11,6 +11,7 @@ import { Skeleton } from '@/components/common/Skeleton';
 import { Touchable } from '@/components/common/Touchable';
 import { calculateGoalPercent, formatRemainingWeight } from '@/domain/goals/goalProgress';
 import { useGoalStatusQuery } from '@/hooks/goals/useGoalStatusQuery';
+import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useUnitFormatter } from '@/hooks/useUnitFormatter';
 import { SPACING, useTheme } from '@/theme';
@@ -22,8 +23,9 @@ export const GoalProgressCard = (): ReactElement => {
   const navigation = useAppNavigation();
   const formatter = useUnitFormatter();
   const { colors } = useTheme();
-  const { data: status, isError } = useGoalStatusQuery();
-  const openGoal = (): void => navigation.navigate('Goal');
+  const profileId = useSelectedProfile().id;
+  const { data: status, isError } = useGoalStatusQuery(profileId);
+  const openGoal = (): void => navigation.navigate('Goal', { profileId });
   const chevron = <ChevronRight size={16} color={colors.textMuted} />;
 
   if (status === undefined && !isError) return <Skeleton height={CARD_HEIGHT} />;

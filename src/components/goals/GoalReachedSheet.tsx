@@ -30,7 +30,7 @@ export const GoalReachedSheet = ({ goal, onClose }: GoalReachedSheetProps): Reac
   function handleSetGoal(): void {
     onClose();
     selectProfile(goal.profileId);
-    navigation.navigate('Goal');
+    navigation.navigate('Goal', { profileId: goal.profileId });
   }
 
   return (

@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { ErrorCard } from '@/components/common/ErrorCard';
 import { Skeleton } from '@/components/common/Skeleton';
 import { useGoalStatusQuery } from '@/hooks/goals/useGoalStatusQuery';
+import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
 import type { Period } from '@/hooks/periods/usePeriod';
 import { useChartSeriesQuery } from '@/hooks/stats/useChartSeriesQuery';
 import { useWeightTrend } from '@/hooks/stats/useWeightTrend';
@@ -24,7 +25,7 @@ interface StatsContentProps {
 export const StatsContent = ({ metricKey, period }: StatsContentProps): ReactElement => {
   const paddingBottom = useBottomInset();
   const { data: series, isError, refetch } = useChartSeriesQuery(metricKey, period);
-  const goalStatus = useGoalStatusQuery().data;
+  const goalStatus = useGoalStatusQuery(useSelectedProfile().id).data;
   const trend = useWeightTrend();
   const [isDraggingChart, setIsDraggingChart] = useState(false);
 

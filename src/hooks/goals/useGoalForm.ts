@@ -12,13 +12,13 @@ import {
 } from '@/domain/goals/goalForm';
 import { usePushPermissionPrompt } from '@/hooks/notifications/usePushPermissionPrompt';
 import { useToday } from '@/hooks/periods/useToday';
-import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useServices } from '@/hooks/useServices';
 import { useUnitFormatter } from '@/hooks/useUnitFormatter';
 import type { GoalStatus } from '@/services/goals/readGoalStatus';
 import { saveGoal } from '@/services/goals/saveGoal';
 import { showToast } from '@/store/toastStore';
+import type { Profile } from '@/types/profile';
 
 export type GoalFormControl = Control<GoalFormValues, unknown, GoalInput>;
 
@@ -33,9 +33,8 @@ interface GoalForm {
   dismissWarning(): void;
 }
 
-/** Validates and saves the goal of the selected profile. */
-export function useGoalForm({ goal, latestWeightKg }: GoalStatus): GoalForm {
-  const profile = useSelectedProfile();
+/** Validates and saves the goal of `profile`. */
+export function useGoalForm(profile: Profile, { goal, latestWeightKg }: GoalStatus): GoalForm {
   const formatter = useUnitFormatter();
   const today = useToday();
   const { createUuid } = useServices();

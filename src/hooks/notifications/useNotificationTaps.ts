@@ -19,7 +19,7 @@ export function useNotificationTaps(): void {
       navigation.dispatch(StackActions.push('PostDetail', { postId: data.postId }));
     } else if (data.type === 'goal' && profiles.some(({ id }) => id === data.profileId)) {
       selectProfile(data.profileId);
-      navigation.navigate('Goal');
+      navigation.navigate('Goal', { profileId: data.profileId });
     } else {
       navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
     }

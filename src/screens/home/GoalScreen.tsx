@@ -1,32 +1,13 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 
-import { ErrorCard } from '@/components/common/ErrorCard';
-import { GoalEditor } from '@/components/goals/GoalEditor';
-import { GoalSkeleton } from '@/components/goals/GoalSkeleton';
-import { RemoveGoalButton } from '@/components/goals/RemoveGoalButton';
-import { Screen } from '@/components/layout/Screen';
-import { ScreenHeader } from '@/components/layout/ScreenHeader';
-import { useGoalStatusQuery } from '@/hooks/goals/useGoalStatusQuery';
-import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
+import { GoalLoader } from '@/components/goals/GoalLoader';
+import { useOwnerProfile, useProfiles } from '@/hooks/profiles/useProfiles';
+import type { StackScreenProps } from '@/types/navigation';
 
-export const GoalScreen = (): ReactElement => {
-  const profile = useSelectedProfile();
-  const { data: status, isStale, isError, refetch } = useGoalStatusQuery();
-  // Home and Stats keep the query cached, so the initial `status` can predate the latest commit.
-  // The flag stays true during later refetches, because unmounting the form would discard its input.
-  const [hasLoaded, setHasLoaded] = useState(!isStale);
-  if (!isStale && !hasLoaded) setHasLoaded(true);
+/** Takes the profile from the route, because a weigh-in can change the selected one at any time. */
+export const GoalScreen = ({ route }: StackScreenProps<'Goal'>): ReactElement => {
+  const owner = useOwnerProfile();
+  const profile = useProfiles().find(({ id }) => id === route.params.profileId) ?? owner;
 
-  const header = (
-    <ScreenHeader title={profile.isOwner ? 'Goal' : `${profile.name}’s goal`}>
-      {status?.goal ? <RemoveGoalButton key={status.goal.id} goalId={status.goal.id} /> : null}
-    </ScreenHeader>
-  );
-
-  if (hasLoaded && status) return <GoalEditor key={profile.id} header={header} status={status} />;
-  return (
-    <Screen header={header}>
-      {isError ? <ErrorCard onRetry={() => void refetch()} /> : <GoalSkeleton />}
-    </Screen>
-  );
+  return <GoalLoader key={profile.id} profile={profile} />;
 };

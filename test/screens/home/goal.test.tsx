@@ -49,6 +49,18 @@ it('shows 50% on Home after a reading halfway to the target', async () => {
   expect(await screen.findByText('50% · goal 70.0 kg')).toBeOnTheScreen();
 });
 
+it('keeps a typed target when another profile weighs in', async () => {
+  addWeight('2026-05-01T07:00', 80);
+  app.addMeasurement(app.addProfile({ name: 'Priya' }), { weightKg: 58 });
+  await openGoal();
+  await enterText('Target weight (kg)', '70');
+
+  await emitWeighIn(app, 58.2);
+  await screen.findByText('Saved to Priya');
+
+  expect(screen.getByLabelText('Target weight (kg)')).toHaveDisplayValue('70');
+});
+
 it('asks for the start weight of a profile without a measurement', async () => {
   await openGoal();
 
