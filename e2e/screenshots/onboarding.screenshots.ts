@@ -50,6 +50,11 @@ test('profile setup', async ({ app, page }) => {
   await page.getByRole('radio', { name: 'ft', exact: true }).click();
   await app.getButton('Add a photo').click();
   await captureScreen(page, 'profile-setup-photo');
+
+  await page.evaluate(() => devControls.cameraPermission.setDenied(true));
+  await app.getButton('Take a photo').click();
+  await expect(app.getButton('Dismiss message')).toBeVisible();
+  await captureScreen(page, 'profile-setup-camera-denied');
 });
 
 test('pair scale', async ({ app, page }) => {
@@ -75,4 +80,19 @@ test('pair scale', async ({ app, page }) => {
 
   await page.evaluate(() => devControls.scaleLink.setSupported(false));
   await captureScreen(page, 'pair-scale-unsupported');
+});
+
+test('no scale found', async ({ app, account, page }) => {
+  await page.clock.install();
+  await app.launch();
+  await page.evaluate(() => devControls.scaleLink.setDiscoverable(false));
+  await app.submitSignIn(account.email);
+  await app.fillProfileForm();
+  await app.getButton('Continue').click();
+  await expect(app.getText('Looking for your scale…')).toBeVisible();
+  await captureScreen(page, 'pair-scale-searching');
+
+  await page.clock.fastForward(30_000);
+  await expect(app.getText('No scale found')).toBeVisible();
+  await captureScreen(page, 'pair-scale-not-found');
 });

@@ -106,6 +106,6 @@ const useStyles = createStylesHook(({ colors }) => ({
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  message: { flexShrink: 1 },
+  message: { flexShrink: 1, paddingVertical: SPACING.xs },
   action: { marginHorizontal: -SPACING.sm },
 }));
