@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 
 import { AppText } from '@/components/common/AppText';
 import { ProgressBar } from '@/components/common/ProgressBar';
@@ -14,6 +14,7 @@ interface ImportProgressProps {
   fileName: string;
   /** From 0 to 1. */
   progress: number;
+  children?: ReactNode;
 }
 
 export const ImportProgress = ({
@@ -21,6 +22,7 @@ export const ImportProgress = ({
   icon,
   fileName,
   progress,
+  children,
 }: ImportProgressProps): ReactElement => {
   useAnnouncement(title);
 
@@ -32,6 +34,7 @@ export const ImportProgress = ({
           {`${Math.round(progress * 100)}%`}
         </AppText>
       </StateCard>
+      {children}
     </ImportLayout>
   );
 };

@@ -1,7 +1,9 @@
 import FileUp from 'lucide-react-native/icons/file-up';
+import Info from 'lucide-react-native/icons/info';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 
+import { Notice } from '@/components/common/Notice';
 import type { PreparedHistory } from '@/domain/importExport/prepareHistory';
 import { useImport } from '@/hooks/importExport/useImport';
 import { useImportPreview } from '@/hooks/importExport/useImportPreview';
@@ -22,13 +24,20 @@ export const PreparedImport = (props: PreparedImportProps): ReactElement => {
   const preview = useImportPreview(history.people);
   const { startImport, startUndo, isImporting, isUndoing, progress, result } = useImport();
 
-  if (isImporting) {
+  if (isImporting || isUndoing) {
+    const heading = isImporting
+      ? { title: 'Importing', icon: FileUp }
+      : { title: 'Undoing', icon: Undo2 };
     return (
-      <ImportProgress title="Importing" icon={FileUp} fileName={fileName} progress={progress} />
+      <ImportProgress {...heading} fileName={fileName} progress={progress}>
+        <Notice
+          icon={Info}
+          tone="neutral"
+          title="Keep Kinscale open"
+          message="If someone steps on the scale now, their weight is saved as soon as this finishes."
+        />
+      </ImportProgress>
     );
-  }
-  if (isUndoing) {
-    return <ImportProgress title="Undoing" icon={Undo2} fileName={fileName} progress={progress} />;
   }
   if (result) {
     return (
