@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { DateRange } from '@/domain/statistics/periods';
@@ -10,6 +9,8 @@ import { useUnitFormatter } from '@/hooks/useUnitFormatter';
 import { createCsvExport, createReportExport } from '@/services/importExport/exportHistory';
 import { showErrorToast, showToast } from '@/store/toastStore';
 import type { Profile } from '@/types/profile';
+
+import { useExclusiveMutation } from './useExclusiveMutation';
 
 const EMPTY_PERIOD_MESSAGE = 'No measurements to share in this period.';
 
@@ -44,7 +45,7 @@ export function useExport(): Exporter {
     else await fileService.sharePdf(file.fileName, file.content);
   }
 
-  const mutation = useMutation({
+  const mutation = useExclusiveMutation({
     mutationFn: shareExport,
     onError: () => showErrorToast('The file couldn’t be shared. Please try again.'),
     onSettled: () => setCsvProgress(null),

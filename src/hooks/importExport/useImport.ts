@@ -1,5 +1,4 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import type { Assignment } from '@/domain/importExport/assignPeople';
@@ -12,6 +11,8 @@ import {
   type ImportResult,
 } from '@/services/importExport/importHistory';
 import { showErrorToast, showToast } from '@/store/toastStore';
+
+import { useExclusiveMutation } from './useExclusiveMutation';
 
 interface Importer {
   startImport(assignments: Assignment[]): void;
@@ -29,14 +30,14 @@ export function useImport(): Importer {
   const { createUuid } = useServices();
   const [progress, setProgress] = useState(0);
 
-  const importMutation = useMutation({
+  const importMutation = useExclusiveMutation({
     mutationFn: (assignments: Assignment[]) =>
       importHistory(database, assignments, createUuid, setProgress),
     onMutate: () => setProgress(0),
     onSuccess: () => playHaptic('success'),
     onError: () => showErrorToast('The import failed, and nothing was added. Please try again.'),
   });
-  const undoMutation = useMutation({
+  const undoMutation = useExclusiveMutation({
     mutationFn: (result: ImportResult) => undoImport(database, result, setProgress),
     onMutate: () => setProgress(0),
     onSuccess: () => {
@@ -46,9 +47,9 @@ export function useImport(): Importer {
     onError: () => showErrorToast('The import couldn’t be undone. Please try again.'),
   });
 
-  // Leaving would skip the result, which is the only place to undo the import.
-  usePreventRemove(importMutation.isPending, () =>
-    showToast('Please wait until the import finishes.'),
+  // Other screens cannot read until the transaction ends, and only the result offers the undo.
+  usePreventRemove(importMutation.isPending || undoMutation.isPending, () =>
+    showToast('Please wait until this finishes.'),
   );
 
   return {

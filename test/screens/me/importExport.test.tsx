@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 import { toReadingTime } from '@/domain/time/localTime';
 import type { Profile } from '@/types/profile';
@@ -6,6 +6,7 @@ import type { Profile } from '@/types/profile';
 import { FAMILY_CSV, WITHINGS_POUNDS_CSV } from '../../support/historyFiles';
 import { TestApp } from '../../support/TestApp';
 import { fillProfileForm, openTab, pressButton, selectOption } from '../../support/userActions';
+import { emitWeighIn } from '../home/homeActions';
 
 let app: TestApp;
 let owner: Profile;
@@ -35,6 +36,22 @@ async function confirmImport() {
   return app.serverAccount.listRows('measurement');
 }
 
+async function pressButtonTwice(name: RegExp) {
+  const button = await screen.findByRole('button', { name, disabled: false });
+  await act(async () => {
+    fireEvent.press(button);
+    fireEvent.press(button);
+  });
+}
+
+/** Holds the database's mutex, like a long transaction. Returns the function that releases it. */
+function lockDatabase() {
+  let unlockDatabase!: () => void;
+  const lock = new Promise<void>((resolve) => (unlockDatabase = resolve));
+  void app.session.database.read(() => lock);
+  return unlockDatabase;
+}
+
 async function waitForSharedFile() {
   const { sharedFiles } = app.services.fileService;
   await waitFor(() => expect(sharedFiles).toHaveLength(1));
@@ -57,7 +74,7 @@ it('imports with the unit and date order that the user chooses', async () => {
 it('imports stone in the notation that the user chooses', async () => {
   await chooseFile('Date,Weight (st)\n2025-03-04,12.9');
 
-  await selectOption(/^Pounds.*12 st 9 lb/);
+  await selectOption(/12 st 9 lb/);
   await pressButton('Continue');
 
   expect(await confirmImport()).toMatchObject([{ weightKg: 80.29 }]);
@@ -127,6 +144,41 @@ it('writes no imported weight to a linked health store', async () => {
   await confirmImport();
 
   expect(app.services.healthSink.store.getState().samples).toEqual([]);
+});
+
+it('keeps the result of an import after a double tap', async () => {
+  await chooseFile(WITHINGS_POUNDS_CSV);
+
+  await pressButtonTwice(/^Import \d/);
+
+  expect(await screen.findByText(/ added$/)).toHaveTextContent('6 measurements added');
+});
+
+describe('a weigh-in during an import', () => {
+  let unlockDatabase: () => void;
+
+  beforeEach(async () => {
+    app.addScale();
+    await chooseFile('Date,Weight (kg)\n2025-02-28,72');
+    await screen.findByText('Duplicates');
+    unlockDatabase = lockDatabase();
+    await pressButton(/^Import \d/);
+    await screen.findByText('Importing');
+    await emitWeighIn(app, 72.4);
+  });
+
+  afterEach(() => act(async () => unlockDatabase()));
+
+  it('is described as pending, and not as saved', () => {
+    expect(screen.getByText(/is saved as soon as this finishes/)).toBeOnTheScreen();
+    expect(screen.queryByText('Saved 72.4 kg')).not.toBeOnTheScreen();
+  });
+
+  it('is saved when the import finishes', async () => {
+    await act(async () => unlockDatabase());
+
+    expect(await screen.findByText('Saved 72.4 kg')).toBeOnTheScreen();
+  });
 });
 
 it('says what to do with a workbook', async () => {

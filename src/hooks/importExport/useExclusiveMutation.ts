@@ -1,0 +1,23 @@
+import {
+  useMutation,
+  useQueryClient,
+  type UseMutationOptions,
+  type UseMutationResult,
+} from '@tanstack/react-query';
+import { useId } from 'react';
+
+/** Ignores `mutate` while a call is pending: a second tap can arrive before the next render. */
+export function useExclusiveMutation<Result, Variables>(
+  options: UseMutationOptions<Result, Error, Variables>,
+): UseMutationResult<Result, Error, Variables> {
+  const queryClient = useQueryClient();
+  const mutationKey = [useId()];
+  const mutation = useMutation({ ...options, mutationKey });
+
+  return {
+    ...mutation,
+    mutate: (...parameters) => {
+      if (queryClient.isMutating({ mutationKey }) === 0) mutation.mutate(...parameters);
+    },
+  };
+}
