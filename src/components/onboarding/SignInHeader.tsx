@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { BrandIcon } from '@/components/brand/BrandIcon';
@@ -8,8 +8,12 @@ import { DialTicks } from '@/components/brand/DialTicks';
 import { AppText } from '@/components/common/AppText';
 import { BRAND_COLORS, RADIUS, SPACING } from '@/theme';
 
+// A shorter window would show only a fragment of the dial.
+const MIN_DIAL_WINDOW_HEIGHT = 720;
+
 export const SignInHeader = (): ReactElement => {
   const topInset = useSafeAreaInsets().top;
+  const hasDial = useWindowDimensions().height >= MIN_DIAL_WINDOW_HEIGHT;
 
   return (
     <LinearGradient
@@ -19,9 +23,11 @@ export const SignInHeader = (): ReactElement => {
       style={[styles.header, { paddingTop: topInset + SPACING.xl }]}
     >
       <View style={styles.brand}>
-        <View style={styles.dial}>
-          <DialTicks position={0.4} />
-        </View>
+        {hasDial ? (
+          <View style={styles.dial}>
+            <DialTicks position={0.4} />
+          </View>
+        ) : null}
         <BrandIcon isOnBrand />
       </View>
       <AppText role="heading" variant="display" color="onBrand">
