@@ -10,7 +10,7 @@ import { describeForecast } from '@/domain/goals/forecastText';
 import { forecastGoal } from '@/domain/goals/goalForecast';
 import { formatCalendarDate } from '@/domain/time/dateFormatting';
 import { MISSING_VALUE_TEXT } from '@/domain/units/createUnitFormatter';
-import { useToday } from '@/hooks/periods/useToday';
+import { useToday } from '@/hooks/useClock';
 import { useWeightTrend } from '@/hooks/stats/useWeightTrend';
 import { SPACING } from '@/theme';
 import type { Goal } from '@/types/goal';

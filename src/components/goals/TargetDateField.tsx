@@ -7,7 +7,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { DateField } from '@/components/form/DateField';
 import { InputFrame } from '@/components/form/InputFrame';
 import { shiftPeriod } from '@/domain/statistics/periods';
-import { useToday } from '@/hooks/periods/useToday';
+import { useToday } from '@/hooks/useClock';
 import { SPACING } from '@/theme';
 
 const INITIAL_MONTHS_AHEAD = 3;

@@ -8,7 +8,7 @@ import { IconButton } from '@/components/common/IconButton';
 import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
 import { ConnectionButton } from '@/components/weighIn/ConnectionButton';
 import { getGreeting } from '@/domain/measurements/timePhrases';
-import { useCurrentTime } from '@/hooks/measurements/useCurrentTime';
+import { useCurrentTime } from '@/hooks/useClock';
 import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { SPACING, useTheme } from '@/theme';

@@ -9,7 +9,7 @@ import { forecastGoal } from '@/domain/goals/goalForecast';
 import { meetsTarget } from '@/domain/goals/goalProgress';
 import { describeWeeklyRate } from '@/domain/statistics/chartText';
 import type { WeightTrend } from '@/domain/statistics/weightTrend';
-import { useToday } from '@/hooks/periods/useToday';
+import { useToday } from '@/hooks/useClock';
 import { useUnitFormatter } from '@/hooks/useUnitFormatter';
 import type { GoalStatus } from '@/services/goals/readGoalStatus';
 import type { IconComponent } from '@/types/icon';

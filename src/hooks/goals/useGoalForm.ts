@@ -11,7 +11,7 @@ import {
   type GoalInput,
 } from '@/domain/goals/goalForm';
 import { usePushPermissionPrompt } from '@/hooks/notifications/usePushPermissionPrompt';
-import { useToday } from '@/hooks/periods/useToday';
+import { useToday } from '@/hooks/useClock';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { useServices } from '@/hooks/useServices';
 import { useUnitFormatter } from '@/hooks/useUnitFormatter';

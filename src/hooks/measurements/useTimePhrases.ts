@@ -1,7 +1,7 @@
 import { createTimePhrases, type TimePhrases } from '@/domain/measurements/timePhrases';
 import { useCalendarSettings } from '@/hooks/useCalendarSettings';
 
-import { useCurrentTime } from './useCurrentTime';
+import { useCurrentTime } from '@/hooks/useClock';
 
 export function useTimePhrases(): TimePhrases {
   return createTimePhrases(useCurrentTime(), useCalendarSettings().uses24HourClock);

@@ -12,7 +12,7 @@ import {
 import { useCalendarSettings } from '@/hooks/useCalendarSettings';
 
 import { useHistoryRange } from './useMeasurementDates';
-import { useToday } from './useToday';
+import { useToday } from '@/hooks/useClock';
 
 type PeriodOption = PeriodUnit | 'all';
 

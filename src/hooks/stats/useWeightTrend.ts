@@ -1,5 +1,5 @@
 import type { WeightTrend } from '@/domain/statistics/weightTrend';
-import { useToday } from '@/hooks/periods/useToday';
+import { useToday } from '@/hooks/useClock';
 import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
 import { useFocusedDatabaseQuery } from '@/hooks/useFocusedDatabaseQuery';
 import { MEASUREMENTS_TABLE } from '@/services/database/tableNames';
