@@ -56,17 +56,18 @@ export const GoalProgressCard = (): ReactElement => {
       onPress={openGoal}
     >
       <Card hasPadding={false} style={[styles.card, styles.progressCard]}>
-        <View style={styles.labels}>
-          <View style={styles.label}>
-            <Flag size={16} color={colors.accent} />
-            <AppText variant="bodyStrong">{remainingText}</AppText>
+        <View style={styles.row}>
+          <View style={styles.labels}>
+            <View style={styles.row}>
+              <Flag size={16} color={colors.accent} />
+              <AppText variant="bodyStrong">{remainingText}</AppText>
+            </View>
+            <AppText
+              variant="caption"
+              color="textMuted"
+            >{`${percent}% · goal ${targetText}`}</AppText>
           </View>
-          <View style={styles.label}>
-            <AppText variant="caption" color="textMuted">
-              {`${percent}% · goal ${targetText}`}
-            </AppText>
-            {chevron}
-          </View>
+          {chevron}
         </View>
         <ProgressBar label="Goal progress" progress={percent / 100} />
       </Card>
@@ -78,10 +79,12 @@ const styles = StyleSheet.create({
   card: { minHeight: CARD_HEIGHT, justifyContent: 'center', paddingHorizontal: SPACING.lg },
   progressCard: { gap: SPACING.sm, paddingVertical: SPACING.md },
   labels: {
+    flex: 1,
+    alignItems: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  label: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
 });
