@@ -33,7 +33,7 @@ const PROBLEM_TEXTS: Record<FileProblem, { title: string; message: string }> = {
   no_header: {
     title: 'No date and weight columns found',
     message:
-      'In a spreadsheet app, head one column “Date” and one just “Weight”, with or without a unit. For several people, add a “Name” column.',
+      'In a spreadsheet app, give one column the heading “Date” and one “Weight”. For several people, add a “Name” column.',
   },
   ambiguous_columns: {
     title: 'This file has two weight columns',

@@ -20,10 +20,20 @@ it.each(['12st 9½lb', '12 stone 9 1/2'])('reads the half pound in %s', (text) =
   expect(parseRow(HEADER, `2025-05-17,${text}`).weightKg).toBe(80.51);
 });
 
+it('reads a lone half in the pounds column', () => {
+  expect(parseRow('Date,St,Lb', '2025-05-17,12,½').weightKg).toBe(76.43);
+});
+
 it('does not add a column of total pounds to stone and pounds', () => {
   expect(parseRow(`${HEADER},Weight (lb)`, '2025-05-17,12st 10lb,178').weightKg).toBe(
     KG_OF_12_ST_10_LB,
   );
+});
+
+it('does not read the pounds beside an unknown stone column as the weight', () => {
+  expect(parseHistoryCsv('Date,Mum (st),lb\n2025-05-17,12,10')).toMatchObject({
+    reason: 'no_header',
+  });
 });
 
 it('skips a row with more pounds than a stone has', () => {

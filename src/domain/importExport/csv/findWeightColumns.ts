@@ -12,6 +12,8 @@ function listWeightColumns(columns: Column[]): Column[] {
   const massColumns = columns.filter(({ unit }) => unit !== '%');
   const namedColumns = findColumns(massColumns, 'weight');
   if (namedColumns.length > 0) return namedColumns;
+  // Beside an unknown header in stone, "lb" holds only the remainder.
+  if (massColumns.some(({ name, unit }) => name !== '' && unit === 'st')) return [];
   return massColumns.filter(({ name, unit }) => name === '' && unit !== null);
 }
 

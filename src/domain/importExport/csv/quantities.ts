@@ -43,7 +43,7 @@ function parseDecimal(text: string): number {
 
 /** Parses "72.4", "72,4 kg", "22.4%" or "11 st 5½ lb". Returns null for any other text. */
 export function parseQuantity(cellText: string): Quantity | null {
-  const text = cellText.replace(HALF_FRACTION, '.5');
+  const text = cellText.replace(HALF_FRACTION, '.5').replace(/^\./, '0.');
   const [, numberText, unitText] = NUMBER_WITH_UNIT.exec(text) ?? [];
   if (numberText !== undefined) {
     if (!unitText) return { value: parseDecimal(numberText), unit: null };
