@@ -27,7 +27,7 @@ export interface DemoReading {
 }
 
 /** Returns a generator of numbers between 0 and 1. `seed` is a positive integer. */
-function createRandomGenerator(seed: number): () => number {
+export function createRandomGenerator(seed: number): () => number {
   let state = seed;
   return () => {
     state = (state * RANDOM_MULTIPLIER) % RANDOM_MODULUS;

@@ -16,17 +16,21 @@ async function uploadBatch(httpClient: HttpClient, measurements: Measurement[]):
   if (error) throw new Error(`The server rejected a demo measurement: ${error.message}`);
 }
 
-/** Creates the demo family in the empty account that `httpClient` is signed in to. */
-export async function seedDemoFamily(
-  httpClient: HttpClient,
-  createUuid: () => string,
-): Promise<DemoFamily> {
-  const family = generateDemoFamily(createUuid);
+/** Creates `family` in the empty account that `httpClient` is signed in to. */
+export async function uploadFamily(httpClient: HttpClient, family: DemoFamily): Promise<void> {
   for (const profile of family.profiles) await putProfile(httpClient, profile.id, profile);
   await putScale(httpClient, family.scale);
   for (const goal of family.goals) await putGoal(httpClient, goal.id, goal);
   for (let offset = 0; offset < family.measurements.length; offset += MAX_BATCH_SIZE) {
     await uploadBatch(httpClient, family.measurements.slice(offset, offset + MAX_BATCH_SIZE));
   }
+}
+
+export async function seedDemoFamily(
+  httpClient: HttpClient,
+  createUuid: () => string,
+): Promise<DemoFamily> {
+  const family = generateDemoFamily(createUuid);
+  await uploadFamily(httpClient, family);
   return family;
 }

@@ -1,12 +1,14 @@
-import { mkdir, readdir, readFile, stat } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import path from 'node:path';
+import { readFile, stat } from 'node:fs/promises';
 
-import { PROJECT_DIRECTORY, runExpo } from './expoCli';
+import {
+  exportProductionBundles,
+  findBundlePath,
+  MAX_BUNDLE_BYTES,
+  PLATFORMS,
+  type Platform,
+} from './productionBundles';
 import { runScript } from './runScript';
 
-const PLATFORMS = ['android', 'ios'] as const;
-const MAX_BUNDLE_BYTES = 5_000_000;
 const FORBIDDEN_SOURCE_PATTERN = /^\/?(dev|test|e2e|bench)\//;
 const APP_SOURCE_PATTERN = /^\/?src\/App\.tsx$/;
 /** Importing the other platform's health library could crash the app at launch. */
@@ -15,12 +17,8 @@ const FORBIDDEN_PACKAGES = {
   ios: 'react-native-health-connect',
 };
 
-async function checkBundle(platform: (typeof PLATFORMS)[number]): Promise<void> {
-  const bundleDirectory = path.join(PROJECT_DIRECTORY, 'dist/_expo/static/js', platform);
-  const bundleName = (await readdir(bundleDirectory)).find((name) => name.endsWith('.hbc'));
-  if (bundleName === undefined) throw new Error(`${bundleDirectory} contains no Hermes bundle`);
-
-  const bundlePath = path.join(bundleDirectory, bundleName);
+async function checkBundle(platform: Platform): Promise<void> {
+  const bundlePath = await findBundlePath(platform);
   const { sources } = JSON.parse(await readFile(`${bundlePath}.map`, 'utf8')) as {
     sources: string[];
   };
@@ -45,15 +43,6 @@ async function checkBundle(platform: (typeof PLATFORMS)[number]): Promise<void> 
 }
 
 runScript(async () => {
-  // Metro caches inlined variables in TMPDIR, where a later release build could reuse the examples.
-  const cacheDirectory = path.join(tmpdir(), 'kinscale-bundle-check');
-  await mkdir(cacheDirectory, { recursive: true });
-
-  const platformArgs = PLATFORMS.flatMap((platform) => ['--platform', platform]);
-  await runExpo(PROJECT_DIRECTORY, ['export', ...platformArgs, '--source-maps'], {
-    TMPDIR: cacheDirectory,
-    EXPO_PUBLIC_API_URL: 'https://api.kinscale.example',
-    EXPO_PUBLIC_SUPPORT_EMAIL: 'support@kinscale.example',
-  });
+  await exportProductionBundles();
   for (const platform of PLATFORMS) await checkBundle(platform);
 });
