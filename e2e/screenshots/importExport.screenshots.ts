@@ -4,6 +4,9 @@ import { subDays } from 'date-fns/subDays';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { chooseFile, openImportExport } from '../support/importSteps';
+import { interceptQueries } from '../support/interceptQueries';
+
+const STORED_WEIGHTS_SQL = 'SELECT taken_at AS takenAt, utc_offset_minutes';
 
 /** Returns one `time,weight` line every other day, ending yesterday at about `lastWeightKg`. */
 function buildLines(lineCount: number, lastWeightKg: number) {
@@ -88,7 +91,7 @@ test('import questions and problems', async ({ app, page }) => {
   await captureScreen(page, 'import-date-question');
 });
 
-test('import progress', async ({ app, page }) => {
+test('reading a file', async ({ app, page }) => {
   await page.evaluate(() => {
     devAppServices.fileService.pickFile = async () => ({
       name: 'BODY_1712000000000.csv',
@@ -98,5 +101,41 @@ test('import progress', async ({ app, page }) => {
   });
   await app.getButton('Import history').click();
   await app.getButton('Choose a file').click();
+  await captureScreen(page, 'import-reading');
+});
+
+test('stone notation and missing headers', async ({ app, page }) => {
+  await app.getButton('Import history').click();
+  await chooseFile(page, 'weights.csv', 'Date,Anna,Jan\n2025-05-17,61,80');
+  await captureScreen(page, 'import-no-header');
+
+  await chooseFile(page, 'weights.csv', 'Date,Weight (st)\n2025-05-17,12.9');
+  await page.getByRole('radio', { name: /^Pounds/ }).click();
+  await captureScreen(page, 'import-stone-question');
+});
+
+test('failed and pending preview', async ({ app, page }) => {
+  await app.getButton('Import history').click();
+  await interceptQueries(page, STORED_WEIGHTS_SQL, 'fail');
+  await chooseFile(page, 'weight.csv', 'Date,Weight (kg)\n2025-05-17,80');
+  await expect(app.getButton('Try again')).toBeVisible();
+  await captureScreen(page, 'import-preview-error');
+
+  await interceptQueries(page, STORED_WEIGHTS_SQL, 'suspend');
+  await app.getButton('Try again').click();
+  await captureScreen(page, 'import-preview-loading');
+});
+
+test('pending import', async ({ app, page }) => {
+  const lastNote = 'Last row of the file';
+  await app.getButton('Import history').click();
+  await chooseFile(
+    page,
+    'weight.csv',
+    `Date,Weight (kg),Note\n${buildLines(800, 72.4).join('\n')},${lastNote}`,
+  );
+  await interceptQueries(page, lastNote, 'suspend');
+  await app.getButton('Import 800 measurements').click();
+  await expect(app.getText('63%')).toBeVisible();
   await captureScreen(page, 'import-progress');
 });
