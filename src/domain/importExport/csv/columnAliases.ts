@@ -3,7 +3,7 @@ import { parseUnit, type Unit } from './quantities';
 
 /** Header names as `parseHeader` returns them. If a file has several, the earliest alias wins. */
 // prettier-ignore
-export const COLUMN_ALIASES = {
+const COLUMN_ALIASES = {
   date: [
     'datetime', 'dateandtime', 'datumuhrzeit', 'datumunduhrzeit', 'dateheure', 'dateetheure',
     'timeofmeasurement', 'measuredat', 'takenat', 'recordedat', 'date', 'measurementdate',
