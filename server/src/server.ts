@@ -1,8 +1,8 @@
 import { once } from 'node:events';
-import { createServer } from 'node:http';
 import type { AddressInfo } from 'node:net';
 import { createApp } from './app.js';
 import type { AppContext } from './context.js';
+import { createHttpServer } from './http/createHttpServer.js';
 import { scheduleCredentialCleanup } from './jobs/credentialCleanup.js';
 import { routes } from './routes/index.js';
 
@@ -16,7 +16,7 @@ interface RunningServer {
 }
 
 export async function startServer(context: AppContext): Promise<RunningServer> {
-  const server = createServer(createApp(context, routes));
+  const server = createHttpServer(createApp(context, routes));
   await once(server.listen(context.config.PORT, context.config.HOST), 'listening');
   const cleanupTimer = scheduleCredentialCleanup(context.logger);
 
