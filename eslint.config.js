@@ -31,6 +31,8 @@ module.exports = defineConfig([
     rules: {
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
+      // Playwright requires a destructured first parameter, also in a fixture without dependencies.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
       // TypeScript checks these, and the plugin parses every dependency to repeat the check.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
