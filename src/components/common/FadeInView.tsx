@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import type { ViewProps } from 'react-native';
 import Animated, {
   Easing,
@@ -11,13 +11,16 @@ import Animated, {
 const DURATION_MS = 260;
 
 interface FadeInViewProps extends ViewProps {
+  /** A change repeats the animation without mounting the children again. */
+  animationKey?: string;
   delayMs?: number;
   /** The distance that the view rises while it fades in. */
   offsetY?: number;
 }
 
-/** Animates once, on mount. Reanimated skips the animation when the phone reduces motion. */
+/** Animates on mount. Reanimated skips the animation when the phone reduces motion. */
 export const FadeInView = ({
+  animationKey,
   delayMs = 0,
   offsetY = 12,
   style,
@@ -29,14 +32,15 @@ export const FadeInView = ({
     transform: [{ translateY: (1 - progress.get()) * offsetY }],
   }));
 
-  useEffect(() => {
+  useLayoutEffect(() => {
+    progress.set(0);
     progress.set(
       withDelay(
         delayMs,
         withTiming(1, { duration: DURATION_MS, easing: Easing.out(Easing.cubic) }),
       ),
     );
-  }, [delayMs, progress]);
+  }, [animationKey, delayMs, progress]);
 
   return <Animated.View style={[style, animatedStyle]} {...viewProps} />;
 };

@@ -1,6 +1,6 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Flag from 'lucide-react-native/icons/flag';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -19,7 +19,7 @@ import { SPACING, useTheme } from '@/theme';
 const CARD_HEIGHT = 66;
 
 /** The selected profile's goal progress, or an invitation to set a goal. Opens Goal. */
-export const GoalProgressCard = (): ReactElement => {
+export const GoalProgressCard = memo(function GoalProgressCard(): ReactElement {
   const navigation = useAppNavigation();
   const formatter = useUnitFormatter();
   const { colors } = useTheme();
@@ -73,7 +73,7 @@ export const GoalProgressCard = (): ReactElement => {
       </Card>
     </Touchable>
   );
-};
+});
 
 const styles = StyleSheet.create({
   card: { minHeight: CARD_HEIGHT, justifyContent: 'center', paddingHorizontal: SPACING.lg },

@@ -51,10 +51,11 @@ export const CompositionSection = ({
       {isCompositionPending ? null : (
         <NoEstimateNotice measurement={measurement} profile={profile} />
       )}
-      <View key={measurement.id} style={styles.grid}>
+      <View style={styles.grid}>
         {BASE_INDEX_KEYS.map((key, index) => (
           <FadeInView
-            key={`${key}:${measurement[key]}`}
+            key={key}
+            animationKey={`${measurement.id}:${measurement[key]}`}
             delayMs={index * STAGGER_DELAY_MS}
             style={styles.cell}
           >

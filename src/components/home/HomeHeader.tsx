@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -16,7 +16,7 @@ import { SPACING, useTheme } from '@/theme';
 // The header width, at the default text size, below which "Good afternoon" is truncated.
 const MIN_GREETING_WIDTH = 320;
 
-export const HomeHeader = (): ReactElement => {
+export const HomeHeader = memo(function HomeHeader(): ReactElement {
   const navigation = useAppNavigation();
   const { colors } = useTheme();
   const profile = useSelectedProfile();
@@ -54,7 +54,7 @@ export const HomeHeader = (): ReactElement => {
       />
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 6 },

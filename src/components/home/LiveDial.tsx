@@ -1,5 +1,5 @@
 import Check from 'lucide-react-native/icons/check';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { Badge } from '@/components/common/Badge';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -28,15 +28,15 @@ function selectPhase(state: LiveState): keyof typeof PHASES {
 }
 
 /** The only component that subscribes to the live weight. */
-export const LiveDial = (): ReactElement => {
+export const LiveDial = memo(function LiveDial(): ReactElement {
   const formatter = useUnitFormatter();
   const phase = useWeighInStore(selectPhase);
   const liveWeightKg = useWeighInStore((state) => state.liveWeightKg);
-  const easedWeightKg = useEasedNumber(liveWeightKg);
   const isStable = phase !== 'weight';
+  const easedWeightKg = useEasedNumber(liveWeightKg, isStable);
   useAnnouncement(
     isStable && liveWeightKg !== null ? formatter.formatWeight(liveWeightKg) : undefined,
   );
 
   return <DialFace weightKg={easedWeightKg} isCounting={!isStable} {...PHASES[phase]} />;
-};
+});

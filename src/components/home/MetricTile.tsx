@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -21,10 +21,24 @@ interface MetricTileProps {
   onPress: () => void;
 }
 
-export const MetricTile = ({ metricKey, value, band, onPress }: MetricTileProps): ReactElement => {
-  const formatter = useUnitFormatter();
+const TileHeading = memo(function TileHeading({
+  metricKey,
+}: Pick<MetricTileProps, 'metricKey'>): ReactElement {
   const { colors } = useTheme();
   const Icon = METRIC_ICONS[metricKey];
+
+  return (
+    <View style={styles.heading}>
+      <Icon size={15} color={colors.textMuted} />
+      <AppText variant="caption" color="textMuted" style={styles.label}>
+        {METRICS[metricKey].label}
+      </AppText>
+    </View>
+  );
+});
+
+export const MetricTile = ({ metricKey, value, band, onPress }: MetricTileProps): ReactElement => {
+  const formatter = useUnitFormatter();
   const { label } = METRICS[metricKey];
   const valueText = value === null ? 'no value' : formatter.formatMetric(metricKey, value);
   const labelParts = band ? [label, valueText, BAND_LABELS[band.level]] : [label, valueText];
@@ -37,12 +51,7 @@ export const MetricTile = ({ metricKey, value, band, onPress }: MetricTileProps)
       style={styles.button}
     >
       <Card hasPadding={false} style={styles.card}>
-        <View style={styles.heading}>
-          <Icon size={15} color={colors.textMuted} />
-          <AppText variant="caption" color="textMuted" style={styles.label}>
-            {label}
-          </AppText>
-        </View>
+        <TileHeading metricKey={metricKey} />
         <View style={styles.result}>
           <Quantity
             parts={formatter.getQuantityParts(metricKey, value)}

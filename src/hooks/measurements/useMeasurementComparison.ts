@@ -1,4 +1,4 @@
-import type { UseQueryResult } from '@tanstack/react-query';
+import type { QueryClient, UseQueryResult } from '@tanstack/react-query';
 
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { SqlReader } from '@/services/database/Database';
@@ -12,6 +12,7 @@ import type { Measurement } from '@/types/measurement';
 import type { WithSyncState } from '@/types/sync';
 
 const TABLE_NAMES = [MEASUREMENTS_TABLE, PROFILES_TABLE];
+const LATEST_COMPARISON_KEY = 'latestComparison';
 
 export interface MeasurementComparison {
   measurement: WithSyncState<Measurement>;
@@ -43,8 +44,22 @@ export function useLatestComparison(
   profileId: string,
 ): UseQueryResult<MeasurementComparison | null> {
   return useDatabaseQuery({
-    queryKey: ['latestComparison', profileId],
+    queryKey: [LATEST_COMPARISON_KEY, profileId],
     tableNames: TABLE_NAMES,
     read: async (reader) => readComparison(reader, await getLatestMeasurement(reader, profileId)),
   });
+}
+
+/** Shows the committed `measurement` before its refetch ends, if it is the profile's latest. */
+export function updateLatestComparison(queryClient: QueryClient, measurement: Measurement): void {
+  queryClient.setQueryData<MeasurementComparison | null>(
+    [LATEST_COMPARISON_KEY, measurement.profileId],
+    (comparison) => {
+      if (!comparison || comparison.measurement.takenAt >= measurement.takenAt) return undefined;
+      return {
+        measurement: { ...measurement, syncState: 'pending', syncError: null },
+        previousMeasurement: comparison.measurement,
+      };
+    },
+  );
 }

@@ -7,16 +7,20 @@ import { clampNumber } from '@/domain/units/rounding';
 const DURATION_MS = 400;
 const easeOut = Easing.out(Easing.quad);
 
-/** Returns a number that starts at 0 and eases towards `target`. A null `target` keeps the last. */
-export function useEasedNumber(target: number | null): number {
-  const isMotionReduced = useReducedMotion();
+/**
+ * Returns a number that starts at 0 and eases towards `target`, or equals it if `isFinal`. A null
+ * `target` keeps the last.
+ */
+export function useEasedNumber(target: number | null, isFinal: boolean): number {
+  const isImmediate = useReducedMotion() || isFinal;
   const [endValue, setEndValue] = useState(target ?? 0);
   const [value, setValue] = useState(0);
   const getCurrentValue = useEffectEvent(() => value);
   if (target !== null && target !== endValue) setEndValue(target);
+  if (isImmediate && value !== endValue) setValue(endValue);
 
   useEffect(() => {
-    if (isMotionReduced) return undefined;
+    if (isImmediate) return undefined;
     const startValue = getCurrentValue();
     const startMs = Date.now();
     let requestId = requestAnimationFrame(updateValue);
@@ -28,7 +32,7 @@ export function useEasedNumber(target: number | null): number {
     }
 
     return () => cancelAnimationFrame(requestId);
-  }, [endValue, isMotionReduced]);
+  }, [endValue, isImmediate]);
 
-  return isMotionReduced ? endValue : value;
+  return value;
 }

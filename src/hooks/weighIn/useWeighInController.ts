@@ -1,5 +1,7 @@
+import { useQueryClient } from '@tanstack/react-query';
 import { useEffect, useEffectEvent } from 'react';
 
+import { updateLatestComparison } from '@/hooks/measurements/useMeasurementComparison';
 import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
 import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
@@ -17,6 +19,7 @@ export function useWeighInController(
   onMeasurementSaved: (measurement: Measurement, profile: Profile) => void,
 ): void {
   const { database } = useSession();
+  const queryClient = useQueryClient();
   const { scaleLink, createUuid } = useServices();
   const selectedProfile = useSelectedProfile();
   const getSelectedProfileId = useEffectEvent(() => selectedProfile.id);
@@ -31,6 +34,7 @@ export function useWeighInController(
       onStateChange: (state) => useWeighInStore.setState(state),
       onMeasurementSaved: (measurement, profile) => {
         playHaptic('success');
+        updateLatestComparison(queryClient, measurement);
         handleMeasurementSaved(measurement, profile);
       },
       onReadingUnassigned: (readingId) => {
@@ -46,5 +50,5 @@ export function useWeighInController(
       void controller.stop();
       useWeighInStore.setState(useWeighInStore.getInitialState());
     };
-  }, [database, scaleLink, createUuid]);
+  }, [database, queryClient, scaleLink, createUuid]);
 }

@@ -1,9 +1,11 @@
 import { createMeasurement } from '@/domain/bodyComposition/createMeasurement';
 import { findOnlyCandidate, rankProfiles } from '@/domain/profiles/profileMatching';
 import type { Transaction } from '@/services/database/Database';
+import { createSyncedRows } from '@/services/database/localChanges';
 import { isKnownMeasurementId } from '@/services/database/measurementQueries';
-import { addMeasurementImpedance, insertMeasurement } from '@/services/database/measurements';
+import { addMeasurementImpedance } from '@/services/database/measurements';
 import { listProfileSummaries } from '@/services/database/profiles';
+import { MEASUREMENTS_TABLE } from '@/services/database/tableNames';
 import {
   addUnassignedReadingImpedance,
   insertUnassignedReading,
@@ -45,6 +47,6 @@ export async function saveReading(
   }
 
   const measurement = createMeasurement(reading, profile);
-  await insertMeasurement(transaction, measurement);
+  await createSyncedRows(transaction, MEASUREMENTS_TABLE, [measurement]);
   return { type: 'matched', measurement, profile };
 }

@@ -34,6 +34,14 @@ describe('the first weigh-in', () => {
     expect(screen.getAllByTestId('metric-tile')).toHaveLength(10);
   });
 
+  it('shows the stable weight at once, without counting up to it', async () => {
+    await emitLiveWeight(app, 40);
+
+    await app.emitFrame(RESULT_FRAME);
+
+    expect(screen.getByText('72.4 kg')).toBeOnTheScreen();
+  });
+
   it('is saved once when a duplicate reading follows', async () => {
     await emitWeighIn(app, 72.4);
     await emitWeighIn(app, 72.5);
