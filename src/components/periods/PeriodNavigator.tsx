@@ -1,5 +1,5 @@
 import Calendar from 'lucide-react-native/icons/calendar';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -17,7 +17,9 @@ interface PeriodNavigatorProps {
 }
 
 /** The period's name, which opens a calendar, between the previous and next buttons. */
-export const PeriodNavigator = ({ period }: PeriodNavigatorProps): ReactElement => {
+export const PeriodNavigator = memo(function PeriodNavigator({
+  period,
+}: PeriodNavigatorProps): ReactElement {
   const { colors } = useTheme();
   const [isCalendarVisible, setIsCalendarVisible] = useState(false);
   const { unit, range, selectableRange, today } = period;
@@ -65,7 +67,7 @@ export const PeriodNavigator = ({ period }: PeriodNavigatorProps): ReactElement 
       </Sheet>
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   title: {

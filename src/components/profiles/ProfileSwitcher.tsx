@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { memo, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { Touchable } from '@/components/common/Touchable';
@@ -14,7 +14,10 @@ interface ProfileSwitcherProps {
 }
 
 /** The selected profile's avatar as a button that opens the list of profiles. */
-export const ProfileSwitcher = ({ style, children }: ProfileSwitcherProps): ReactElement => {
+export const ProfileSwitcher = memo(function ProfileSwitcher({
+  style,
+  children,
+}: ProfileSwitcherProps): ReactElement {
   const profile = useSelectedProfile();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
 
@@ -31,7 +34,7 @@ export const ProfileSwitcher = ({ style, children }: ProfileSwitcherProps): Reac
       <ProfileSwitcherSheet isVisible={isSheetVisible} onClose={() => setIsSheetVisible(false)} />
     </>
   );
-};
+});
 
 const styles = StyleSheet.create({
   button: { flexDirection: 'row', alignItems: 'center', gap: 10 },

@@ -1,5 +1,5 @@
 import CalendarSearch from 'lucide-react-native/icons/calendar-search';
-import { useEffect, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { Card } from '@/components/common/Card';
@@ -32,10 +32,14 @@ export const ReportContent = ({ period }: ReportContentProps): ReactElement => {
     scrollViewRef.current?.scrollTo({ y: 0, animated: false });
   }, [period.range.firstDate, period.range.lastDate]);
 
-  function handleOpenEntry(entry: ReportEntry): void {
-    if (entry.kind === 'dailyAverage') period.selectDate(entry.date, 'day');
-    else navigation.navigate('MeasurementDetail', { measurementId: entry.measurementId });
-  }
+  const { showPeriod } = period;
+  const handleOpenEntry = useCallback(
+    (entry: ReportEntry) => {
+      if (entry.kind === 'dailyAverage') showPeriod('day', entry.date);
+      else navigation.navigate('MeasurementDetail', { measurementId: entry.measurementId });
+    },
+    [showPeriod, navigation],
+  );
 
   function renderState(): ReactElement {
     if (isError) return <ErrorCard onRetry={retryQuery} />;

@@ -1,9 +1,8 @@
-import type { ReactElement, Ref } from 'react';
-import { ScrollView, View, type StyleProp, type ViewStyle } from 'react-native';
+import { memo, type ReactElement, type Ref } from 'react';
+import { ScrollView, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { Button } from '@/components/common/Button';
-import { Touchable } from '@/components/common/Touchable';
 import type { ReportEntry, ReportRow } from '@/domain/statistics/reportRows';
 import { useColumnScroll } from '@/hooks/report/useColumnScroll';
 import { useTableLayout } from '@/hooks/report/useTableLayout';
@@ -28,21 +27,17 @@ interface ReportTableProps {
  * The header is outside the vertical scroll view and the labels are outside the horizontal one, so
  * neither moves. For screen readers, each label is a button that speaks its whole row.
  */
-export const ReportTable = ({
+export const ReportTable = memo(function ReportTable({
   rows,
   onOpenEntry,
   scrollViewRef,
-}: ReportTableProps): ReactElement => {
+}: ReportTableProps): ReactElement {
   const styles = useStyles();
   const layout = useTableLayout();
   const paddingBottom = useBottomInset();
   const { visibleRows, hasMoreRows, showMoreRows } = useVisibleRows(rows);
   const { scrollX, remainingScrollX, handleScroll } = useColumnScroll();
   const listsMeasurements = rows[0]?.entry.kind === 'measurement';
-
-  function getRowStyle(rowIndex: number): StyleProp<ViewStyle> {
-    return [{ height: layout.rowHeight }, rowIndex > 0 && styles.separator];
-  }
 
   return (
     <View style={styles.table}>
@@ -56,15 +51,13 @@ export const ReportTable = ({
         <View style={styles.body}>
           <View style={[styles.labelColumn, { width: layout.labelColumnWidth }]}>
             {visibleRows.map((row, rowIndex) => (
-              <Touchable
+              <RowLabel
                 key={rowIndex}
-                aria-label={row.spokenText}
-                accessibilityHint={listsMeasurements ? 'Opens the measurement' : 'Opens the day'}
-                onPress={() => onOpenEntry(row.entry)}
-                style={[styles.label, getRowStyle(rowIndex)]}
-              >
-                <RowLabel row={row} />
-              </Touchable>
+                row={row}
+                layout={layout}
+                hasSeparator={rowIndex > 0}
+                onOpenEntry={onOpenEntry}
+              />
             ))}
           </View>
           <View aria-hidden style={styles.valueColumns}>
@@ -76,14 +69,13 @@ export const ReportTable = ({
             >
               <View>
                 {visibleRows.map((row, rowIndex) => (
-                  <Touchable
+                  <RowValues
                     key={rowIndex}
-                    tabIndex={-1}
-                    onPress={() => onOpenEntry(row.entry)}
-                    style={[styles.values, getRowStyle(rowIndex)]}
-                  >
-                    <RowValues row={row} layout={layout} />
-                  </Touchable>
+                    row={row}
+                    layout={layout}
+                    hasSeparator={rowIndex > 0}
+                    onOpenEntry={onOpenEntry}
+                  />
                 ))}
               </View>
             </Animated.ScrollView>
@@ -95,7 +87,7 @@ export const ReportTable = ({
       </ScrollView>
     </View>
   );
-};
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   table: { flex: 1, paddingHorizontal: SPACING.lg },
@@ -111,7 +103,4 @@ const useStyles = createStylesHook(({ colors }) => ({
   },
   labelColumn: { borderRightWidth: 1, borderColor: colors.border },
   valueColumns: { flex: 1 },
-  label: { alignItems: 'flex-start', justifyContent: 'center', paddingLeft: SPACING.md },
-  values: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.lg },
-  separator: { borderTopWidth: 1, borderColor: colors.border },
 }));

@@ -1,42 +1,30 @@
-import { memo, type ReactElement } from 'react';
-import { Text } from 'react-native';
+import { memo, useDeferredValue, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
-import type { BandLevel } from '@/domain/bodyComposition/getBand';
 import type { ReportRow } from '@/domain/statistics/reportRows';
-import { MAX_TABLE_FONT_SCALE, type TableLayout } from '@/hooks/report/useTableLayout';
-import { FONT_FAMILY, createStylesHook } from '@/theme';
+import { SPACING } from '@/theme';
 
-export const LEVEL_PREFIXES: Record<BandLevel, string> = { low: '↓ ', normal: '', high: '↑ ' };
+import { RowButton, type TableRowProps } from './RowButton';
+import { RowCells } from './RowCells';
 
-interface RowValuesProps {
-  row: ReportRow;
-  layout: TableLayout;
-}
+/** Fills the screen of a large phone. */
+const IMMEDIATE_COLUMN_COUNT = 6;
 
-/** A month has about 500 cells, so each is one `Text` with precomputed styles. */
-export const RowValues = memo(function RowValues({ row, layout }: RowValuesProps): ReactElement[] {
-  const styles = useStyles();
+/** Updates the columns to the right of the screen in a later render. */
+export const RowValues = memo(function RowValues(props: TableRowProps): ReactElement {
+  const { row, layout } = props;
+  const deferredRow = useDeferredValue<ReportRow | null>(row, null);
 
-  return row.cells.map(({ metricKey, level, text }) => (
-    <Text
-      key={metricKey}
-      maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE}
-      style={[
-        styles.cell,
-        styles[level],
-        metricKey === 'weightKg' && styles.weight,
-        { width: layout.getColumnWidth(metricKey) },
-      ]}
-    >
-      {LEVEL_PREFIXES[level] + text}
-    </Text>
-  ));
+  return (
+    <RowButton {...props} tabIndex={-1} style={styles.values}>
+      <RowCells row={row} startIndex={0} endIndex={IMMEDIATE_COLUMN_COUNT} layout={layout} />
+      {deferredRow ? (
+        <RowCells row={deferredRow} startIndex={IMMEDIATE_COLUMN_COUNT} layout={layout} />
+      ) : null}
+    </RowButton>
+  );
 });
 
-const useStyles = createStylesHook(({ colors }) => ({
-  cell: { fontSize: 14, lineHeight: 18, fontVariant: ['tabular-nums'], textAlign: 'right' },
-  low: { color: colors.low, fontFamily: FONT_FAMILY.semibold },
-  normal: { color: colors.text, fontFamily: FONT_FAMILY.regular },
-  high: { color: colors.high, fontFamily: FONT_FAMILY.semibold },
-  weight: { fontFamily: FONT_FAMILY.bold },
-}));
+const styles = StyleSheet.create({
+  values: { flexDirection: 'row', alignItems: 'center', paddingRight: SPACING.lg },
+});

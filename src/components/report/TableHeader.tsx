@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 
@@ -19,12 +19,12 @@ interface TableHeaderProps {
 }
 
 /** Hidden from screen readers, because each row speaks its column names. */
-export const TableHeader = ({
+export const TableHeader = memo(function TableHeader({
   labelColumnTitle,
   layout,
   scrollX,
   remainingScrollX,
-}: TableHeaderProps): ReactElement => {
+}: TableHeaderProps): ReactElement {
   const styles = useStyles();
   const formatter = useUnitFormatter();
   const scrollStyle = useAnimatedStyle(() => ({ transform: [{ translateX: -scrollX.get() }] }));
@@ -58,7 +58,7 @@ export const TableHeader = ({
       </View>
     </View>
   );
-};
+});
 
 const useStyles = createStylesHook(({ colors }) => ({
   header: {

@@ -19,16 +19,16 @@ export const ChartAxes = ({
 
   return (
     <G fill={colors.textMuted} fontFamily={FONT_FAMILY.regular} fontSize={11}>
-      {valueTicks.map(({ y, label }) => (
-        <G key={label}>
+      {valueTicks.map(({ y, label }, index) => (
+        <G key={index}>
           <Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={colors.border} />
           <Text x={plot.right + VALUE_LABEL_OFFSET.x} y={y + VALUE_LABEL_OFFSET.y}>
             {label}
           </Text>
         </G>
       ))}
-      {timeTicks.map(({ x, label }) => (
-        <Text key={x} x={x} y={plot.bottom + TIME_LABEL_OFFSET_Y} textAnchor="middle">
+      {timeTicks.map(({ x, label }, index) => (
+        <Text key={index} x={x} y={plot.bottom + TIME_LABEL_OFFSET_Y} textAnchor="middle">
           {label}
         </Text>
       ))}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
@@ -25,13 +25,18 @@ const LegendItem = ({ kind, label }: { kind: LineKind; label: string }): ReactEl
   </View>
 );
 
-export const ChartLegend = ({ series, hasGoal }: ChartLegendProps): ReactElement => (
-  <View aria-hidden style={styles.legend}>
-    <LegendItem kind="average" label={AVERAGE_LABELS[series.bucketSize]} />
-    {series.trendPoints.length > 1 ? <LegendItem kind="trend" label="Trend" /> : null}
-    {hasGoal ? <LegendItem kind="goal" label="Goal" /> : null}
-  </View>
-);
+export const ChartLegend = memo(function ChartLegend({
+  series,
+  hasGoal,
+}: ChartLegendProps): ReactElement {
+  return (
+    <View aria-hidden style={styles.legend}>
+      <LegendItem kind="average" label={AVERAGE_LABELS[series.bucketSize]} />
+      {series.trendPoints.length > 1 ? <LegendItem kind="trend" label="Trend" /> : null}
+      {hasGoal ? <LegendItem kind="goal" label="Goal" /> : null}
+    </View>
+  );
+});
 
 const styles = StyleSheet.create({
   legend: {

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { createChartGeometry, type ChartSeries } from '@/domain/statistics/chartGeometry';
@@ -25,12 +25,12 @@ interface LineChartProps {
 }
 
 /** Labels the last point until the user selects another, by touch or with a screen reader. */
-export const LineChart = ({
+export const LineChart = memo(function LineChart({
   series,
   goalKg,
   width,
   onDraggingChange,
-}: LineChartProps): ReactElement | null => {
+}: LineChartProps): ReactElement | null {
   const formatter = useUnitFormatter();
   const { uses24HourClock } = useCalendarSettings();
   const [selectedDate, setSelectedDate] = useState<string | null>(null);
@@ -90,7 +90,7 @@ export const LineChart = ({
       </View>
     </View>
   );
-};
+});
 
 const styles = StyleSheet.create({
   content: { height: CHART_HEIGHT, pointerEvents: 'none', userSelect: 'none' },

@@ -13,34 +13,51 @@ interface MetricChipsProps {
   onChange: (metricKey: MetricKey) => void;
 }
 
+interface MetricChipProps {
+  metricKey: MetricKey;
+  isSelected: boolean;
+  onSelect: (metricKey: MetricKey) => void;
+}
+
+const MetricChip = memo(function MetricChip({
+  metricKey,
+  isSelected,
+  onSelect,
+}: MetricChipProps): ReactElement {
+  const styles = useStyles();
+
+  function handlePress(): void {
+    playHaptic('selection');
+    onSelect(metricKey);
+  }
+
+  return (
+    <Touchable role="radio" aria-checked={isSelected} onPress={handlePress} style={styles.target}>
+      <View style={[styles.chip, isSelected && styles.selectedChip]}>
+        <AppText variant="label" color={isSelected ? 'background' : 'text'}>
+          {METRICS[metricKey].label}
+        </AppText>
+      </View>
+    </Touchable>
+  );
+});
+
 export const MetricChips = memo(function MetricChips({
   value,
   onChange,
 }: MetricChipsProps): ReactElement {
   const styles = useStyles();
 
-  function handlePress(metricKey: MetricKey): void {
-    playHaptic('selection');
-    onChange(metricKey);
-  }
-
   return (
     <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scrollView}>
       <View role="radiogroup" aria-label="Value to chart" style={styles.chips}>
         {METRIC_KEYS.map((metricKey) => (
-          <Touchable
+          <MetricChip
             key={metricKey}
-            role="radio"
-            aria-checked={metricKey === value}
-            onPress={() => handlePress(metricKey)}
-            style={styles.target}
-          >
-            <View style={[styles.chip, metricKey === value && styles.selectedChip]}>
-              <AppText variant="label" color={metricKey === value ? 'background' : 'text'}>
-                {METRICS[metricKey].label}
-              </AppText>
-            </View>
-          </Touchable>
+            metricKey={metricKey}
+            isSelected={metricKey === value}
+            onSelect={onChange}
+          />
         ))}
       </View>
     </ScrollView>

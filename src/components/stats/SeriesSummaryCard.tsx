@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import type { ChartSeries } from '@/domain/statistics/chartGeometry';
 import { summarizeSeries } from '@/domain/statistics/series';
@@ -11,9 +11,9 @@ interface SeriesSummaryCardProps {
 }
 
 /** The lowest and highest point of the chart, and the change from its first point to its last. */
-export const SeriesSummaryCard = ({
+export const SeriesSummaryCard = memo(function SeriesSummaryCard({
   series: { metricKey, points },
-}: SeriesSummaryCardProps): ReactElement | null => {
+}: SeriesSummaryCardProps): ReactElement | null {
   const formatter = useUnitFormatter();
   const summary = summarizeSeries(points);
   if (summary === null) return null;
@@ -32,4 +32,4 @@ export const SeriesSummaryCard = ({
       ]}
     />
   );
-};
+});

@@ -2,7 +2,7 @@ import MoveRight from 'lucide-react-native/icons/move-right';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import TrendingUp from 'lucide-react-native/icons/trending-up';
 import Hourglass from 'lucide-react-native/icons/hourglass';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 
 import { formatForecastMonth, INSUFFICIENT_DATA_HINT } from '@/domain/goals/forecastText';
 import { forecastGoal } from '@/domain/goals/goalForecast';
@@ -29,10 +29,10 @@ function getRateIcon(displayedRate: number): IconComponent {
 }
 
 /** Today's weekly rate and, with a goal, the month in which it is reached at that rate. */
-export const WeeklyRateCard = ({
+export const WeeklyRateCard = memo(function WeeklyRateCard({
   trend,
   goalStatus: { goal, latestWeightKg },
-}: WeeklyRateCardProps): ReactElement => {
+}: WeeklyRateCardProps): ReactElement {
   const formatter = useUnitFormatter();
   const today = useToday();
 
@@ -57,4 +57,4 @@ export const WeeklyRateCard = ({
       subtitle={getSubtitle()}
     />
   );
-};
+});

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 
 import {
   clampDate,
@@ -25,8 +25,10 @@ export interface Period {
   /** The dates that the user can navigate to. */
   selectableRange: DateRange;
   selectUnit(unit: PeriodOption): void;
-  /** Shows the period that contains `date`. `unit` defaults to the current one. */
-  selectDate(date: string, unit?: PeriodOption): void;
+  /** Shows the period of the current unit that contains `date`. */
+  selectDate(date: string): void;
+  /** Shows the period of `unit` that contains `date`. Keeps its identity when the period changes. */
+  showPeriod(unit: PeriodOption, date: string): void;
   shiftBy(periodCount: number): void;
 }
 
@@ -45,24 +47,28 @@ export function usePeriod(): Period {
     lastDate: historyRange && historyRange.lastDate > today ? historyRange.lastDate : today,
   };
 
-  function getRange(rangeUnit: PeriodOption, date: string): DateRange {
-    if (rangeUnit === 'all') return extendToWholeMonths(selectableRange);
-    return getPeriodRange(rangeUnit, date, weekStartsOn);
-  }
-
-  function showPeriod(nextUnit: PeriodOption, date: string): void {
-    setUnit(nextUnit);
-    setPinnedDate(containsDate(getRange(nextUnit, date), today) ? null : date);
-  }
+  const showPeriod = useCallback(
+    (nextUnit: PeriodOption, date: string) => {
+      const isCurrent =
+        nextUnit === 'all' || containsDate(getPeriodRange(nextUnit, date, weekStartsOn), today);
+      setUnit(nextUnit);
+      setPinnedDate(isCurrent ? null : date);
+    },
+    [today, weekStartsOn],
+  );
 
   return {
     unit,
-    range: getRange(unit, anchorDate),
+    range:
+      unit === 'all'
+        ? extendToWholeMonths(selectableRange)
+        : getPeriodRange(unit, anchorDate, weekStartsOn),
     today,
     historyRange,
     selectableRange,
     selectUnit: (nextUnit) => showPeriod(nextUnit, clampDate(anchorDate, selectableRange)),
-    selectDate: (date, nextUnit = unit) => showPeriod(nextUnit, date),
+    selectDate: (date) => showPeriod(unit, date),
+    showPeriod,
     shiftBy(periodCount) {
       if (unit !== 'all') showPeriod(unit, shiftPeriod(unit, anchorDate, periodCount));
     },
