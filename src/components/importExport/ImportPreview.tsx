@@ -24,10 +24,16 @@ interface ImportPreviewProps {
   onChooseFile: () => void;
 }
 
-function getDisabledReason({ assignments, summaryQuery }: ImportPreviewState): string | null {
+function getDisabledReason({
+  assignments,
+  summaryQuery,
+  summaryProgress,
+}: ImportPreviewState): string | null {
   if (assignments.length === 0) return 'None of the rows in this file can be read.';
   if (assignments.some(({ target }) => target === null))
     return 'Choose a profile for each person first.';
+  if (summaryQuery.isPending && summaryProgress !== null)
+    return `Checking for duplicates… ${Math.round(summaryProgress * 100)}%`;
   return summaryQuery.data?.newCount === 0 ? 'There is nothing new to import.' : null;
 }
 

@@ -1,7 +1,7 @@
 import type { Assignment, ImportTarget } from './assignPeople';
 import { DuplicateIndex, type DuplicateRow, type StoredWeight } from './DuplicateIndex';
 import type { TimedRow } from './prepareHistory';
-import { forEachInSteps, type Steps } from './steps';
+import { chainSteps, forEachInSteps, scaleProgress, type Steps } from './steps';
 
 /** The rows that go to one profile. */
 export interface ProfileRows {
@@ -34,20 +34,23 @@ export function* planImport(
 ): Steps<ImportPlan> {
   const plan: ImportPlan = { groups: [], newCount: 0, duplicateRows: [] };
 
-  for (const [groupKey, { target, rows }] of groupByProfile(assignments)) {
+  yield* chainSteps([...groupByProfile(assignments)], function* ([groupKey, { target, rows }]) {
     const index = new DuplicateIndex();
     const storedWeights = storedWeightsByProfileId.get(groupKey) ?? [];
-    yield* forEachInSteps(storedWeights, (storedWeight) => index.addStoredWeight(storedWeight));
+    const storedShare = storedWeights.length / (storedWeights.length + rows.length);
+    const indexingSteps = forEachInSteps(storedWeights, (weight) => index.addStoredWeight(weight));
+    yield* scaleProgress(indexingSteps, 0, storedShare);
 
     const newRows: TimedRow[] = [];
-    yield* forEachInSteps(rows, (row) => {
+    const checkingSteps = forEachInSteps(rows, (row) => {
       const duplicate = index.addRow(row);
       if (duplicate) plan.duplicateRows.push(duplicate);
       else newRows.push(row);
     });
+    yield* scaleProgress(checkingSteps, storedShare, 1);
     if (newRows.length > 0) plan.groups.push({ target, rows: newRows });
     plan.newCount += newRows.length;
-  }
+  });
 
   plan.duplicateRows.sort((a, b) => a.lineNumber - b.lineNumber);
   return plan;

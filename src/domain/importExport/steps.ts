@@ -32,3 +32,13 @@ export function* forEachInSteps<Item>(
     items.slice(startIndex, startIndex + ROWS_PER_STEP).forEach(visitItem);
   }
 }
+
+/** Runs the steps of each item in turn, each with an equal share of the progress. */
+export function* chainSteps<Item>(
+  items: readonly Item[],
+  createSteps: (item: Item) => Steps<void>,
+): Steps<void> {
+  for (const [index, item] of items.entries()) {
+    yield* scaleProgress(createSteps(item), index / items.length, (index + 1) / items.length);
+  }
+}

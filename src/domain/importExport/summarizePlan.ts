@@ -6,7 +6,7 @@ import { getLocalDate } from '@/domain/time/localTime';
 import { chooseBucketSize } from './dateRanges';
 import type { DuplicateRow } from './DuplicateIndex';
 import type { ImportPlan, ProfileRows } from './planImport';
-import { forEachInSteps, type Steps } from './steps';
+import { chainSteps, forEachInSteps, type Steps } from './steps';
 
 export interface ProfilePreview {
   profileName: string;
@@ -56,9 +56,9 @@ export function* summarizePlan({
 }: ImportPlan): Steps<PlanSummary> {
   const profilePreviews: ProfilePreview[] = [];
   let dateOnlyCount = 0;
-  for (const group of groups) {
+  yield* chainSteps(groups, function* (group) {
     profilePreviews.push(yield* createProfilePreview(group));
     dateOnlyCount += group.rows.filter(({ row }) => 'localDate' in row).length;
-  }
+  });
   return { newCount, dateOnlyCount, duplicateRows, profilePreviews };
 }

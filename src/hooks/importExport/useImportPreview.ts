@@ -18,6 +18,8 @@ export interface ImportPreviewState {
   assignments: Assignment[];
   chooseTarget(personKey: string, targetId: TargetId): void;
   summaryQuery: UseQueryResult<PlanSummary>;
+  /** Of `summaryQuery`, from 0 to 1. Null unless the calculation is long and still running. */
+  summaryProgress: number | null;
 }
 
 /** `people` must not change while the calling component is mounted. */
@@ -28,6 +30,7 @@ export function useImportPreview(people: readonly FilePerson[]): ImportPreviewSt
   // Read once: a weigh-in selects its profile, which must not redirect the import.
   const [selectedProfile] = useState(useSelectedProfile());
   const [targetIdsByPersonKey, setTargetIdsByPersonKey] = useState<Record<string, TargetId>>({});
+  const [summaryProgress, setSummaryProgress] = useState<number | null>(null);
 
   const assignments = assignPeople(people, {
     profiles,
@@ -37,7 +40,10 @@ export function useImportPreview(people: readonly FilePerson[]): ImportPreviewSt
   });
   const summaryQuery = useQuery({
     queryKey: ['importPreview', previewId, assignments.map(({ target }) => getTargetId(target))],
-    queryFn: () => previewImport(database, assignments),
+    queryFn: () =>
+      previewImport(database, assignments, setSummaryProgress).finally(() =>
+        setSummaryProgress(null),
+      ),
     gcTime: 0,
   });
 
@@ -46,5 +52,6 @@ export function useImportPreview(people: readonly FilePerson[]): ImportPreviewSt
     chooseTarget: (personKey, targetId) =>
       setTargetIdsByPersonKey((targetIds) => ({ ...targetIds, [personKey]: targetId })),
     summaryQuery,
+    summaryProgress,
   };
 }

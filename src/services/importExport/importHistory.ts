@@ -2,7 +2,7 @@ import type { Assignment } from '@/domain/importExport/assignPeople';
 import { createImportedMeasurement } from '@/domain/importExport/createImportedMeasurement';
 import type { StoredWeight } from '@/domain/importExport/DuplicateIndex';
 import { planImport, type ProfileRows } from '@/domain/importExport/planImport';
-import { ROWS_PER_STEP, type Steps } from '@/domain/importExport/steps';
+import { ROWS_PER_STEP, scaleProgress, type Steps } from '@/domain/importExport/steps';
 import { summarizePlan, type PlanSummary } from '@/domain/importExport/summarizePlan';
 import type { Database, SqlReader, Transaction } from '@/services/database/Database';
 import { listStoredWeights } from '@/services/database/historyQueries';
@@ -12,6 +12,9 @@ import { createProfile, deleteProfile, getProfile } from '@/services/database/pr
 import type { Profile } from '@/types/profile';
 
 import { runStepsAsync, type ProgressListener } from './runStepsAsync';
+
+const PROGRESS_AFTER_PLAN = 0.05;
+const PROGRESS_AFTER_IDS = 0.1;
 
 /** What an import added, which is also what its undo removes. */
 export interface ImportResult {
@@ -36,10 +39,12 @@ async function readStoredWeights(
 export async function previewImport(
   database: Database,
   assignments: readonly Assignment[],
+  onProgress?: ProgressListener,
 ): Promise<PlanSummary> {
   const storedWeights = await database.read((reader) => readStoredWeights(reader, assignments));
-  const plan = await runStepsAsync(planImport(assignments, storedWeights));
-  return runStepsAsync(summarizePlan(plan));
+  const planningSteps = scaleProgress(planImport(assignments, storedWeights), 0, 0.5);
+  const plan = await runStepsAsync(planningSteps, onProgress);
+  return runStepsAsync(scaleProgress(summarizePlan(plan), 0.5, 1), onProgress);
 }
 
 async function resolveProfile(
@@ -81,8 +86,18 @@ export function importHistory(
 ): Promise<ImportResult> {
   return database.write(async (transaction) => {
     const storedWeights = await readStoredWeights(transaction, assignments);
-    const plan = await runStepsAsync(planImport(assignments, storedWeights));
-    const unusedIds = await runStepsAsync(createSortedIds(plan.newCount, createUuid));
+    const planningSteps = scaleProgress(
+      planImport(assignments, storedWeights),
+      0,
+      PROGRESS_AFTER_PLAN,
+    );
+    const plan = await runStepsAsync(planningSteps, onProgress);
+    const idSteps = scaleProgress(
+      createSortedIds(plan.newCount, createUuid),
+      PROGRESS_AFTER_PLAN,
+      PROGRESS_AFTER_IDS,
+    );
+    const unusedIds = await runStepsAsync(idSteps, onProgress);
     const result: ImportResult = {
       measurementIds: [],
       createdProfileIds: [],
@@ -102,7 +117,8 @@ export function importHistory(
           createImportedMeasurement(row, profile, ids[index] as string),
         );
         result.measurementIds.push(...(await insertMeasurements(transaction, measurements)));
-        onProgress?.(result.measurementIds.length / plan.newCount);
+        const insertedFraction = result.measurementIds.length / plan.newCount;
+        onProgress?.(PROGRESS_AFTER_IDS + insertedFraction * (1 - PROGRESS_AFTER_IDS));
       }
     }
     return result;
