@@ -7,6 +7,7 @@ import { healthDataSql } from './002-health-data.js';
 import { communitySql } from './003-community.js';
 import { pushSql } from './004-push.js';
 import { productsSql } from './005-products.js';
+import { restoreRevisionsSql } from './006-restore-revisions.js';
 
 /** Listed explicitly: with a glob, the recorded names would differ between src/ and dist/. */
 const MIGRATIONS = [
@@ -15,6 +16,7 @@ const MIGRATIONS = [
   { name: '003-community', sql: communitySql },
   { name: '004-push', sql: pushSql },
   { name: '005-products', sql: productsSql },
+  { name: '006-restore-revisions', sql: restoreRevisionsSql },
 ];
 
 /** Unlike umzug's SequelizeStorage, records a migration in the transaction that applies it. */

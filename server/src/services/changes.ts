@@ -3,6 +3,7 @@ import type { AccountContext } from '../context.js';
 import { TombstoneModel } from '../models/tombstone.js';
 import type { Change, ChangePage } from '../schemas/change.js';
 import { loadAccount } from './accounts.js';
+import { isRevisionLost } from './sync/restore.js';
 import { findRows, SYNCED_TABLES, type Entity } from './sync/tables.js';
 
 const PAGE_SIZE = 1000;
@@ -42,9 +43,10 @@ export function listChanges(
 ): Promise<ChangePage> {
   const isolationLevel = Transaction.ISOLATION_LEVELS.REPEATABLE_READ;
   return database.transaction({ isolationLevel }, async (transaction) => {
-    const latestRevision = Number((await loadAccount(accountId, transaction)).revision);
-    // A cursor ahead of the counter predates a database restore, so it identifies no position.
-    const afterRevision = cursor > latestRevision ? 0 : cursor;
+    const account = await loadAccount(accountId, transaction);
+    const latestRevision = Number(account.revision);
+    const isCursorLost = isRevisionLost(account, cursor);
+    const afterRevision = isCursorLost ? 0 : cursor;
     const changes =
       afterRevision < latestRevision
         ? await findChanges(accountId, afterRevision, transaction)
@@ -53,6 +55,6 @@ export function listChanges(
     const items = changes.slice(0, PAGE_SIZE);
     const hasMore = changes.length > PAGE_SIZE;
     const nextCursor = String(hasMore ? items.at(-1)?.revision : latestRevision);
-    return { items, nextCursor, hasMore, latestRevision };
+    return { items, nextCursor, hasMore, latestRevision, isCursorLost };
   });
 }

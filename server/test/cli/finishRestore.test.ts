@@ -25,7 +25,10 @@ it('makes a new write visible to a cursor from after the backup', async () => {
   const client = await restoreBackup(member);
   const measurement = await createMeasurement(client, member.profile.id);
 
-  expect((await getChanges(client, cursor)).items).toMatchObject([{ row: measurement }]);
+  expect((await getChanges(client, cursor)).items).toMatchObject([
+    { row: member.profile },
+    { row: measurement },
+  ]);
 });
 
 it('makes a new write visible to a cursor from an earlier restore of the backup', async () => {
@@ -38,7 +41,10 @@ it('makes a new write visible to a cursor from an earlier restore of the backup'
   const client = await restoreBackup(member);
   const measurement = await createMeasurement(client, member.profile.id);
 
-  expect((await getChanges(client, cursor)).items).toMatchObject([{ row: measurement }]);
+  expect((await getChanges(client, cursor)).items).toMatchObject([
+    { row: member.profile },
+    { row: measurement },
+  ]);
 });
 
 it('revokes the sessions of the backup', async () => {
@@ -47,4 +53,28 @@ it('revokes the sessions of the backup', async () => {
   await runOperator('finish-restore');
 
   await client.get('/account').expect(401);
+});
+
+it('reports a cursor from after the backup as lost', async () => {
+  const member = await createMember();
+  const { revision: cursor } = await createMeasurement(member.client, member.profile.id);
+
+  const client = await restoreBackup(member);
+
+  expect((await getChanges(client, cursor)).isCursorLost).toBe(true);
+});
+
+it('accepts a cursor from before the backup', async () => {
+  const member = await createMember();
+
+  const client = await restoreBackup(member);
+
+  expect((await getChanges(client, member.profile.revision)).isCursorLost).toBe(false);
+});
+
+it('accepts a cursor from after the restore', async () => {
+  const client = await restoreBackup(await createMember());
+  const { nextCursor } = await getChanges(client);
+
+  expect((await getChanges(client, Number(nextCursor))).isCursorLost).toBe(false);
 });

@@ -18,6 +18,7 @@ it('returns no items if the cursor is current', async () => {
     nextCursor: '1',
     hasMore: false,
     latestRevision: 1,
+    isCursorLost: false,
   });
 });
 

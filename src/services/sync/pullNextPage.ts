@@ -14,7 +14,7 @@ export async function pullNextPage(
 ): Promise<{ hasMore: boolean }> {
   const { cursor } = await database.read(getPullState);
   const page = await listChanges(httpClient, String(cursor));
-  if (page.latestRevision < cursor) {
+  if (page.isCursorLost) {
     await database.write(recoverFromServerRollback);
     return { hasMore: true };
   }

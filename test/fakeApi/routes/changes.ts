@@ -7,13 +7,16 @@ export function createChangeRoutes(): FakeRoute[] {
     {
       endpoint: 'GET /changes',
       handle({ account, query: { cursor = '0' } }) {
-        const changes = account.listChanges().filter(({ revision }) => revision > Number(cursor));
+        const isCursorLost = Number(cursor) > account.revision;
+        const afterRevision = isCursorLost ? 0 : Number(cursor);
+        const changes = account.listChanges().filter(({ revision }) => revision > afterRevision);
         const hasMore = changes.length > PAGE_SIZE;
         return {
           items: changes.slice(0, PAGE_SIZE),
           nextCursor: String(hasMore ? changes[PAGE_SIZE - 1].revision : account.revision),
           hasMore,
           latestRevision: account.revision,
+          isCursorLost,
         };
       },
     },

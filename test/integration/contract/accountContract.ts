@@ -62,6 +62,7 @@ export function describeAccountContract(createClient: () => ContractClient) {
         nextCursor: '0',
         hasMore: false,
         latestRevision: 0,
+        isCursorLost: false,
       });
     });
 

@@ -1,5 +1,12 @@
 import type { Sequelize } from 'sequelize';
+import type { AccountModel } from '../../models/account.js';
 import { SessionModel } from '../../models/session.js';
+
+/** Returns true if a restore from a backup has removed `revision` from the account's history. */
+export function isRevisionLost(account: AccountModel, revision: number): boolean {
+  if (revision > Number(account.revision)) return true;
+  return revision > Number(account.backupRevision) && revision < Number(account.restoreRevision);
+}
 
 /**
  * Prepares a database that was restored from a backup. Phones hold cursors from after the backup,
@@ -9,10 +16,14 @@ import { SessionModel } from '../../models/session.js';
  */
 export function finishRestore(database: Sequelize): Promise<void> {
   return database.transaction(async (transaction) => {
-    await database.query('UPDATE accounts SET revision = greatest(revision, $nowMs)', {
-      bind: { nowMs: Date.now() },
-      transaction,
-    });
+    await database.query(
+      `UPDATE accounts SET backup_revision = revision,
+         restore_revision = greatest(revision, $nowMs), revision = greatest(revision, $nowMs)`,
+      {
+        bind: { nowMs: Date.now() },
+        transaction,
+      },
+    );
     await SessionModel.destroy({ where: {}, transaction });
   });
 }
