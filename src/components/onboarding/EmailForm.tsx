@@ -13,6 +13,7 @@ import { startSignIn } from '@/services/api/auth';
 import { SignInFailureNotice } from './SignInFailureNotice';
 
 const EMAIL_ERROR = 'Enter an email address like you@example.com.';
+const REJECTED_EMAIL_ERROR = 'We couldn’t send a code to that address. Check it for typos.';
 const emailFormSchema = z.object({
   email: z.string().trim().toLowerCase().email(EMAIL_ERROR).max(254, EMAIL_ERROR),
 });
@@ -26,6 +27,7 @@ export const EmailForm = ({ onCodeSent }: EmailFormProps): ReactElement => {
   const { isPending, failure, sendRequest } = useSignInRequest();
   const form = useForm({ resolver: zodResolver(emailFormSchema), defaultValues: { email: '' } });
   const { field, fieldState } = useController({ control: form.control, name: 'email' });
+  const rejectionError = failure === 'rejectedEmail' ? REJECTED_EMAIL_ERROR : undefined;
 
   const submitForm = form.handleSubmit(({ email }) =>
     sendRequest(async () => {
@@ -49,7 +51,7 @@ export const EmailForm = ({ onCodeSent }: EmailFormProps): ReactElement => {
         value={field.value}
         onChangeText={field.onChange}
         onSubmitEditing={submitForm}
-        error={fieldState.error?.message}
+        error={fieldState.error?.message ?? rejectionError}
       />
       <Button label="Email me a code" isLoading={isPending} onPress={submitForm} />
     </>

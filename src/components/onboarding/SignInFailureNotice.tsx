@@ -20,7 +20,7 @@ export const SignInFailureNotice = ({
   failure,
   onRetry,
 }: SignInFailureNoticeProps): ReactElement | null => {
-  if (failure === null || failure === 'invalidCode') return null;
+  if (failure === null || failure === 'invalidCode' || failure === 'rejectedEmail') return null;
   if (failure === 'rateLimited') {
     return (
       <Notice

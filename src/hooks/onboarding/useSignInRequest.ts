@@ -2,7 +2,8 @@ import { useState } from 'react';
 
 import { ApiError } from '@/services/api/ApiError';
 
-export type SignInFailure = 'invalidCode' | 'rateLimited' | 'unreachable' | 'unexpected';
+export type SignInFailure =
+  'invalidCode' | 'rejectedEmail' | 'rateLimited' | 'unreachable' | 'unexpected';
 
 interface SignInRequest {
   isPending: boolean;
@@ -15,6 +16,7 @@ interface SignInRequest {
 function classifyError(error: unknown): SignInFailure {
   if (!(error instanceof ApiError)) return 'unexpected';
   if (error.code === 'invalid_code') return 'invalidCode';
+  if (error.code === 'invalid_request') return 'rejectedEmail';
   if (error.code === 'rate_limited') return 'rateLimited';
   return error.status === null ? 'unreachable' : 'unexpected';
 }

@@ -109,6 +109,16 @@ it('repeats the request from the retry card', async () => {
   expect(await screen.findByLabelText('Sign-in code')).toBeOnTheScreen();
 });
 
+it('shows an inline error for an address that the server rejects', async () => {
+  app.api.failNextRequest('POST /auth/start', 400, 'invalid_request');
+  app.launch();
+
+  await enterText('Email', app.email);
+  await pressButton('Email me a code');
+
+  expect(await screen.findByText(/couldn’t send a code to that address/)).toBeOnTheScreen();
+});
+
 it('explains a rate limit', async () => {
   app.api.failNextRequest('POST /auth/start', 429, 'rate_limited');
   app.launch();
