@@ -74,9 +74,9 @@ export function createUnitFormatter({ weightUnit, heightUnit }: UnitSettings): U
 
   function getChangeParts(key: MetricKey, previousValue: number, value: number): QuantityPart[] {
     const change = calculateChange(key, previousValue, value);
-    return [
-      { value: formatSignedNumber(change, METRICS[key].decimals), unit: getDisplayUnit(key) },
-    ];
+    const isOneYear = METRICS[key].unit === 'years' && Math.abs(change) === 1;
+    const unit = isOneYear ? 'year' : getDisplayUnit(key);
+    return [{ value: formatSignedNumber(change, METRICS[key].decimals), unit }];
   }
 
   function formatHeight(heightCm: number): string {

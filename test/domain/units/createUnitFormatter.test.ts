@@ -37,6 +37,10 @@ describe('formatMetric', () => {
 });
 
 describe('formatChange', () => {
+  it('uses the singular for a change of one year', () => {
+    expect(kilograms.formatChange('metabolicAge', 34, 33)).toBe('−1 year');
+  });
+
   it('returns an unsigned zero for two weights that display alike', () => {
     expect(kilograms.formatChange('weightKg', 70.04, 69.96)).toBe('0.0 kg');
   });
