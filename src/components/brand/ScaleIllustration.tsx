@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import Svg, { Circle, Path, Rect } from 'react-native-svg';
 
-import { BRAND_COLORS, useTheme } from '@/theme';
+import { BRAND_COLORS, LIGHT_COLORS, useTheme } from '@/theme';
 
 const ELECTRODE_CENTERS = [
   [52, 68],
@@ -26,8 +26,8 @@ export const ScaleIllustration = ({ size = 148 }: ScaleIllustrationProps): React
         width={84}
         height={84}
         rx={19}
-        fill={colors.selectedSegment}
-        stroke={colors.border}
+        fill={LIGHT_COLORS.surface}
+        stroke={LIGHT_COLORS.border}
       />
       <Rect x={61} y={41} width={26} height={12} rx={4} fill={BRAND_COLORS.dialGradient[0]} />
       <Path
@@ -42,8 +42,8 @@ export const ScaleIllustration = ({ size = 148 }: ScaleIllustrationProps): React
           cx={x}
           cy={y}
           r={8.5}
-          fill={colors.accentTint}
-          stroke={colors.borderStrong}
+          fill={LIGHT_COLORS.accentTint}
+          stroke={LIGHT_COLORS.borderStrong}
           strokeWidth={0.6}
         />
       ))}

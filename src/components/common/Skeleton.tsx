@@ -33,7 +33,7 @@ export const Skeleton = ({
   return (
     <Animated.View
       aria-hidden
-      style={[{ height, width, borderRadius, backgroundColor: colors.inset }, animatedStyle]}
+      style={[{ height, width, borderRadius, backgroundColor: colors.border }, animatedStyle]}
     />
   );
 };
