@@ -15,6 +15,11 @@ import { HEALTH_METRIC_KEYS, type HealthMetricKey, type HealthSample } from '@/t
 
 const HEALTH_APP_URL = 'x-apple-health://';
 
+// The library passes metadata keys to HealthKit unchanged. Its types suggest `HKSyncIdentifier` and
+// `HKSyncVersion`, with which HealthKit adds a second sample instead of replacing the first.
+const SYNC_IDENTIFIER_KEY = 'HKMetadataKeySyncIdentifier';
+const SYNC_VERSION_KEY = 'HKMetadataKeySyncVersion';
+
 // HealthKit's percent unit takes a fraction from 0 to 1.
 const QUANTITY_TYPES = {
   weightKg: { identifier: 'HKQuantityTypeIdentifierBodyMass', unit: 'kg', divisor: 1 },
@@ -56,8 +61,8 @@ export class HealthKitSink implements HealthSink {
     const { identifier, unit, divisor } = QUANTITY_TYPES[sample.metricKey];
     const date = new Date(sample.takenAt);
     const saved = await saveQuantitySample(identifier, unit, sample.value / divisor, date, date, {
-      HKSyncIdentifier: getSampleId(sample),
-      HKSyncVersion: sample.version,
+      [SYNC_IDENTIFIER_KEY]: getSampleId(sample),
+      [SYNC_VERSION_KEY]: sample.version,
       HKWasUserEntered: sample.source === 'manual',
     });
     if (!saved) throw new Error(`HealthKit did not save sample ${getSampleId(sample)}`);
@@ -65,7 +70,7 @@ export class HealthKitSink implements HealthSink {
 
   async deleteSample(sample: HealthSample): Promise<void> {
     await deleteObjects(QUANTITY_TYPES[sample.metricKey].identifier, {
-      metadata: { withMetadataKey: 'HKSyncIdentifier', value: getSampleId(sample) },
+      metadata: { withMetadataKey: SYNC_IDENTIFIER_KEY, value: getSampleId(sample) },
     });
   }
 }

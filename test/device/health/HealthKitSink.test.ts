@@ -72,8 +72,8 @@ it('writes the weight in kg with a sync identifier and version', async () => {
 
   const date = new Date(TAKEN_AT);
   expect(healthKit.saveQuantitySample).toHaveBeenLastCalledWith(BODY_MASS, 'kg', 72.4, date, date, {
-    HKSyncIdentifier: 'measurement-1:weightKg',
-    HKSyncVersion: 7,
+    HKMetadataKeySyncIdentifier: 'measurement-1:weightKg',
+    HKMetadataKeySyncVersion: 7,
     HKWasUserEntered: false,
   });
 });
@@ -102,7 +102,7 @@ it('deletes by the value of the sync identifier', async () => {
   await sink.deleteSample(buildSample({ metricKey: 'fatPct' }));
 
   expect(healthKit.deleteObjects).toHaveBeenLastCalledWith(BODY_FAT, {
-    metadata: { withMetadataKey: 'HKSyncIdentifier', value: 'measurement-1:fatPct' },
+    metadata: { withMetadataKey: 'HKMetadataKeySyncIdentifier', value: 'measurement-1:fatPct' },
   });
 });
 
