@@ -42,7 +42,8 @@ async function sharePdf(fileName: string, html: string): Promise<void> {
   const { width, height, margin } = PAGE_LAYOUT;
   // iOS applies `margins`; Android applies the @page rule in `html`.
   const margins = { top: margin, right: margin, bottom: margin, left: margin };
-  const { uri } = await printToFileAsync({ html, width, height, margins });
+  // Without `textZoom`, Android's WebView scales the text by the phone's font size setting.
+  const { uri } = await printToFileAsync({ html, width, height, margins, textZoom: 100 });
   const file = prepareExportFile(fileName);
   await new File(uri).move(file);
   await shareAsync(file.uri, { mimeType: 'application/pdf', UTI: 'com.adobe.pdf' });
