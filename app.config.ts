@@ -48,8 +48,15 @@ const config: ExpoConfig = {
   },
   extra: { eas: { projectId: settings.EXPO_PROJECT_ID } },
   plugins: [
-    // Health Connect's client library requires API level 26.
-    ['expo-build-properties', { android: { minSdkVersion: 26 } }],
+    [
+      'expo-build-properties',
+      {
+        // Health Connect's client library requires API level 26.
+        android: { minSdkVersion: 26 },
+        // An app built with the iOS 27 SDK terminates at launch without the scene lifecycle.
+        ios: { enableSceneSupport: true },
+      },
+    ],
     [
       'expo-splash-screen',
       { image: './assets/splash-icon.png', imageWidth: 180, backgroundColor: BRAND_COLOR },

@@ -169,6 +169,12 @@ describe('iOS', () => {
     ]);
   });
 
+  it('adopts the scene lifecycle', () => {
+    expect(ios.infoPlist.UIApplicationSceneManifest.UISceneConfigurations).toMatchObject({
+      UIWindowSceneSessionRoleApplication: [{ UISceneDelegateClassName: 'EXExpoAppSceneDelegate' }],
+    });
+  });
+
   it('has no background mode', () => {
     expect(ios.infoPlist.UIBackgroundModes).toBeUndefined();
   });
