@@ -21,7 +21,7 @@ export const SwitchRow = ({
   return (
     <RowContent {...contentProps}>
       <Switch
-        aria-label={contentProps.title}
+        accessibilityLabel={contentProps.title}
         disabled={isDisabled}
         hitSlop={12}
         value={isOn}

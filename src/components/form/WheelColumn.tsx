@@ -65,7 +65,7 @@ export const WheelColumn = ({
     <ScrollView
       ref={scrollViewRef}
       role="radiogroup"
-      aria-label={label}
+      accessibilityLabel={label}
       contentContainerStyle={styles.content}
       decelerationRate="fast"
       nestedScrollEnabled

@@ -30,6 +30,7 @@ export const WeightChangeBadge = ({
 
   return (
     <View
+      accessible
       role="img"
       aria-label={`Change ${formatter.formatChange('weightKg', previousWeightKg, weightKg)}`}
     >

@@ -26,7 +26,8 @@ interface ExportActionsProps {
 
 const ShareIndicator = ({ isPending }: { isPending: boolean }): ReactElement => {
   const { colors } = useTheme();
-  if (isPending) return <ActivityIndicator aria-label="Preparing the file" color={colors.accent} />;
+  if (isPending)
+    return <ActivityIndicator accessibilityLabel="Preparing the file" color={colors.accent} />;
   return <Share size={18} color={colors.accent} />;
 };
 

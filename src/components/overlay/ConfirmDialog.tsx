@@ -4,6 +4,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { RADIUS, SPACING } from '@/theme';
 
 import { Overlay } from './Overlay';
@@ -34,6 +35,8 @@ export const ConfirmDialog = ({
   onConfirm,
   onCancel,
 }: ConfirmDialogProps): ReactElement => {
+  useAnnouncement(error);
+
   function handleClose(): void {
     if (!isLoading) onCancel();
   }

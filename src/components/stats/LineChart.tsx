@@ -67,7 +67,7 @@ export const LineChart = memo(function LineChart({
     <View
       accessible
       tabIndex={0}
-      role="slider"
+      accessibilityRole="adjustable"
       aria-label={describeChart(series, goalKg, formatter)}
       aria-valuemin={0}
       aria-valuemax={points.length}

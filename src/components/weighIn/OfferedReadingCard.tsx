@@ -6,6 +6,7 @@ import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { RowContent } from '@/components/common/RowContent';
 import { useTimePhrases } from '@/hooks/measurements/useTimePhrases';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useUnitFormatter } from '@/hooks/useUnitFormatter';
 import { acceptOfferedReading, dismissOfferedReading, useWeighInStore } from '@/store/weighInStore';
 import { SPACING } from '@/theme';
@@ -15,10 +16,11 @@ export const OfferedReadingCard = (): ReactElement | null => {
   const formatter = useUnitFormatter();
   const timePhrases = useTimePhrases();
   const reading = useWeighInStore((state) => state.offeredReading);
+  useAnnouncement(reading ? 'Your scale has a new reading' : undefined);
   if (reading === null) return null;
 
   return (
-    <Card aria-live="polite" style={styles.card}>
+    <Card style={styles.card}>
       <RowContent
         icon={Weight}
         title={`Your scale has a reading of ${formatter.formatWeight(reading.weightKg)}`}
