@@ -30,7 +30,7 @@ function calculateMassKg(weightKg: number, percentage: number | null): number | 
 }
 
 /** Converts rounded percentages to masses. A null percentage gives a null mass. */
-export function calculateDetailedIndices(
+function calculateDetailedIndices(
   weightKg: number,
   percentages: Pick<BodyIndices, 'fatPct' | 'musclePct' | 'waterPct' | 'proteinPct'>,
 ): Pick<BodyIndices, DetailedIndexKey> {

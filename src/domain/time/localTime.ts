@@ -8,7 +8,7 @@ const MS_PER_MINUTE = 60_000;
 export type ReadingTime = Pick<Reading, 'takenAt' | 'utcOffsetMinutes'>;
 
 /** Returns the phone's local time minus UTC at `date`. */
-export function getUtcOffsetMinutes(date: Date): number {
+function getUtcOffsetMinutes(date: Date): number {
   // Subtraction, unlike negation, does not produce -0 in UTC.
   return 0 - date.getTimezoneOffset();
 }

@@ -15,7 +15,7 @@ import { buildMeasurement, buildProfile, buildScale } from '../../support/builde
 import { openTestDatabase } from '../../support/openTestDatabase';
 
 export const START_TIME = '2026-05-04T07:10:00.000Z';
-export const SCALE = buildScale();
+const SCALE = buildScale();
 
 type FamilyMember = Profile & { lastWeightKg?: number };
 
