@@ -4,18 +4,16 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { Card } from '@/components/common/Card';
 import { ErrorCard } from '@/components/common/ErrorCard';
-import { Skeleton } from '@/components/common/Skeleton';
 import { EmptyPeriod } from '@/components/periods/EmptyPeriod';
 import type { ReportEntry } from '@/domain/statistics/reportRows';
 import type { Period } from '@/hooks/periods/usePeriod';
 import { useReportRows } from '@/hooks/report/useReportRows';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useBottomInset } from '@/hooks/useBottomInset';
-import { RADIUS, SPACING } from '@/theme';
+import { SPACING } from '@/theme';
 
+import { ReportSkeleton } from './ReportSkeleton';
 import { ReportTable } from './ReportTable';
-
-const SKELETON_HEIGHT = 360;
 
 interface ReportContentProps {
   period: Period;
@@ -43,7 +41,7 @@ export const ReportContent = ({ period }: ReportContentProps): ReactElement => {
 
   function renderState(): ReactElement {
     if (isError) return <ErrorCard onRetry={retryQuery} />;
-    if (rows === undefined) return <Skeleton height={SKELETON_HEIGHT} borderRadius={RADIUS.card} />;
+    if (rows === undefined) return <ReportSkeleton />;
     return (
       <Card hasPadding={false}>
         <EmptyPeriod icon={CalendarSearch} period={period} />

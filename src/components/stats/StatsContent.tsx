@@ -2,18 +2,18 @@ import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { ErrorCard } from '@/components/common/ErrorCard';
-import { Skeleton } from '@/components/common/Skeleton';
 import { useGoalStatusQuery } from '@/hooks/goals/useGoalStatusQuery';
 import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
 import type { Period } from '@/hooks/periods/usePeriod';
 import { useChartSeriesQuery } from '@/hooks/stats/useChartSeriesQuery';
 import { useWeightTrend } from '@/hooks/stats/useWeightTrend';
 import { useBottomInset } from '@/hooks/useBottomInset';
-import { RADIUS, SPACING } from '@/theme';
+import { SPACING } from '@/theme';
 import type { MetricKey } from '@/types/measurement';
 
 import { ChartCard } from './ChartCard';
 import { SeriesSummaryCard } from './SeriesSummaryCard';
+import { StatsSkeleton } from './StatsSkeleton';
 import { WeeklyRateCard } from './WeeklyRateCard';
 
 interface StatsContentProps {
@@ -31,14 +31,7 @@ export const StatsContent = ({ metricKey, period }: StatsContentProps): ReactEle
 
   function renderCards(): ReactElement {
     if (isError) return <ErrorCard onRetry={() => void refetch()} />;
-    if (series === undefined) {
-      return (
-        <>
-          <Skeleton height={348} borderRadius={RADIUS.card} />
-          <Skeleton height={70} borderRadius={RADIUS.card} />
-        </>
-      );
-    }
+    if (series === undefined) return <StatsSkeleton />;
     const isWeight = series.metricKey === 'weightKg';
     const goalKg = isWeight ? (goalStatus?.goal?.targetKg ?? null) : null;
     return (
