@@ -15,8 +15,6 @@ interface DialFaceProps {
   weightKg: number | null;
   caption: string;
   chips: ReactNode;
-  /** Shown above the caption. */
-  badge?: ReactNode;
   /** Gives every digit the same width. */
   isCounting?: boolean;
 }
@@ -25,7 +23,6 @@ export const DialFace = ({
   weightKg,
   caption,
   chips,
-  badge,
   isCounting = false,
 }: DialFaceProps): ReactElement => {
   const parts = useUnitFormatter().getQuantityParts('weightKg', weightKg ?? 0);
@@ -33,7 +30,6 @@ export const DialFace = ({
 
   return (
     <DialCard position={position} chips={chips}>
-      {badge}
       <AppText variant="caption" color="onBrandMuted" style={styles.caption}>
         {caption}
       </AppText>

@@ -50,7 +50,6 @@ export const WeightDial = ({ comparison, hasReadFailed }: WeightDialProps): Reac
       <DialFace
         weightKg={measurement.weightKg}
         caption={timePhrases.formatRelativeTime(measurement)}
-        badge={<SyncBadge syncState={measurement.syncState} />}
         chips={
           <>
             {previousMeasurement ? (
@@ -60,6 +59,7 @@ export const WeightDial = ({ comparison, hasReadFailed }: WeightDialProps): Reac
               />
             ) : null}
             <TrendBadge />
+            <SyncBadge syncState={measurement.syncState} />
           </>
         }
       />
