@@ -1,4 +1,5 @@
 import type { ChartSeries } from '@/domain/statistics/chartGeometry';
+import type { SeriesPoint } from '@/domain/statistics/series';
 import { calculateTrendLine, getTrendInputRange } from '@/domain/statistics/trend';
 import type { SqlReader } from '@/services/database/Database';
 import { listAverages } from '@/services/database/measurementAverages';
@@ -12,11 +13,16 @@ export async function readChartSeries(
   selection: ChartSelection,
 ): Promise<ChartSeries> {
   const { metricKey, range, bucketSize } = selection;
-  const points = await listAverages(reader, profileId, metricKey, range, bucketSize);
-  if (metricKey !== 'weightKg' || points.length === 0) {
-    return { ...selection, points, trendPoints: [] };
-  }
+  const readPoints = (): Promise<SeriesPoint[]> =>
+    listAverages(reader, profileId, metricKey, range, bucketSize);
+  if (metricKey !== 'weightKg')
+    return { ...selection, points: await readPoints(), trendPoints: [] };
+
   const trendRange = getTrendInputRange(range);
   const dailyWeights = await listAverages(reader, profileId, metricKey, trendRange, 'day');
+  const points =
+    bucketSize === 'day'
+      ? dailyWeights.filter(({ date }) => date >= range.firstDate)
+      : await readPoints();
   return { ...selection, points, trendPoints: calculateTrendLine(dailyWeights, range, bucketSize) };
 }
