@@ -136,6 +136,6 @@ test('pending import', async ({ app, page }) => {
   );
   await interceptQueries(page, lastNote, 'suspend');
   await app.getButton('Import 800 measurements').click();
-  await expect(app.getText('63%')).toBeVisible();
+  await expect(app.getText('66%')).toBeVisible();
   await captureScreen(page, 'import-progress');
 });

@@ -59,6 +59,7 @@ test('linked apps connected', async ({ app, page }) => {
   await app.getButton('Connect').click();
   await app.stepOn();
   await expect(app.getText('1 weigh-in is waiting')).toBeVisible();
+  await expect(app.getText('Saved 72.4 kg')).toBeHidden();
   await captureScreen(page, 'linked-apps-warnings');
 
   await setHealthState(page, { isFailing: false, isBodyFatDenied: false });
