@@ -1,9 +1,10 @@
 import ArrowUp from 'lucide-react-native/icons/arrow-up';
-import type { ReactElement, Ref } from 'react';
+import { useState, type ReactElement, type Ref } from 'react';
 import { ActivityIndicator, TextInput, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
+import { InputFrame } from '@/components/form/InputFrame';
 import { DiscardChangesDialog } from '@/components/overlay/DiscardChangesDialog';
 import { MAX_COMMENT_LENGTH, getContentLength } from '@/domain/community/contentRules';
 import { useCommentDraft } from '@/hooks/community/useCommentDraft';
@@ -13,6 +14,7 @@ import { FONT_FAMILY, RADIUS, SPACING, createStylesHook, useTheme } from '@/them
 import { CharacterCounter } from './CharacterCounter';
 
 const CONTROL_HEIGHT = 48;
+const SINGLE_LINE_HEIGHT = 25;
 const MIN_COUNTED_LENGTH = 400;
 
 interface CommentBoxProps {
@@ -34,6 +36,7 @@ export const CommentBox = ({
     postId,
     onSent,
   );
+  const [isFocused, setIsFocused] = useState(false);
   const length = getContentLength(text);
   useAnnouncement(errorMessage);
 
@@ -48,20 +51,25 @@ export const CommentBox = ({
         <CharacterCounter text={text} maxLength={MAX_COMMENT_LENGTH} />
       ) : null}
       <View style={styles.row}>
-        <TextInput
-          ref={inputRef}
-          aria-label="Comment"
-          placeholder={isOffline ? 'Go online to comment' : 'Add a comment'}
-          value={text}
-          onChangeText={changeText}
-          multiline
-          readOnly={isOffline && text === ''}
-          keyboardAppearance={isDark ? 'dark' : 'light'}
-          maxFontSizeMultiplier={1.3}
-          placeholderTextColor={colors.textMuted}
-          cursorColor={colors.accent}
-          style={[styles.input, text === '' && styles.emptyInput]}
-        />
+        <InputFrame isFocused={isFocused} hasError={Boolean(errorMessage)} style={styles.frame}>
+          <TextInput
+            ref={inputRef}
+            aria-label="Comment"
+            placeholder={isOffline ? 'Go online to comment' : 'Add a comment'}
+            value={text}
+            onChangeText={changeText}
+            onFocus={() => setIsFocused(true)}
+            onBlur={() => setIsFocused(false)}
+            hitSlop={SPACING.md}
+            multiline
+            readOnly={isOffline && text === ''}
+            keyboardAppearance={isDark ? 'dark' : 'light'}
+            maxFontSizeMultiplier={1.3}
+            placeholderTextColor={colors.textMuted}
+            cursorColor={colors.accent}
+            style={[styles.input, text === '' && styles.emptyInput]}
+          />
+        </InputFrame>
         <Touchable
           aria-label="Send comment"
           aria-busy={isSending}
@@ -83,25 +91,28 @@ export const CommentBox = ({
 
 const useStyles = createStylesHook(({ colors }) => ({
   row: { flexDirection: 'row', alignItems: 'flex-end', gap: SPACING.sm },
-  input: {
+  frame: {
     flex: 1,
     minHeight: CONTROL_HEIGHT,
-    maxHeight: 120,
-    paddingHorizontal: SPACING.lg,
     paddingTop: SPACING.md,
     paddingBottom: SPACING.sm,
     borderRadius: RADIUS.sheet,
-    borderWidth: 1.5,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
+  },
+  input: {
+    flex: 1,
+    minHeight: SINGLE_LINE_HEIGHT,
+    maxHeight: 100,
+    padding: 0,
     color: colors.text,
     fontFamily: FONT_FAMILY.regular,
     fontSize: 16,
     textAlignVertical: 'top',
-    outlineColor: colors.accent,
+    // InputFrame draws the focus indicator.
+    outlineStyle: 'solid',
+    outlineWidth: 0,
   },
   // A multiline input does not always shrink when its value is cleared from code.
-  emptyInput: { height: CONTROL_HEIGHT },
+  emptyInput: { height: SINGLE_LINE_HEIGHT },
   sendButton: {
     width: CONTROL_HEIGHT,
     height: CONTROL_HEIGHT,

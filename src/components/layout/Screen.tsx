@@ -40,7 +40,7 @@ export const Screen = ({
     <KeyboardAvoidingView
       behavior="padding"
       // The keyboard covers the padding that the footer reserves for the home indicator.
-      keyboardVerticalOffset={footer ? SPACING.sm - bottomInset : 0}
+      keyboardVerticalOffset={footer ? SPACING.md - bottomInset : 0}
       style={[styles.screen, { paddingTop: topInset + SPACING.md }]}
     >
       {header ? <View style={styles.header}>{header}</View> : null}
@@ -71,5 +71,11 @@ const useStyles = createStylesHook(({ colors }) => ({
   header: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.md },
   scrollContent: { flexGrow: 1, gap: SPACING.md, paddingHorizontal: SPACING.lg },
   fixedContent: { flex: 1 },
-  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.sm },
+  footer: {
+    gap: SPACING.sm,
+    paddingHorizontal: SPACING.lg,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));
