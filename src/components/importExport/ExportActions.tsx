@@ -6,14 +6,14 @@ import { ActivityIndicator } from 'react-native';
 import { ErrorCard } from '@/components/common/ErrorCard';
 import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
+import { ListSkeleton } from '@/components/common/ListSkeleton';
 import { Notice } from '@/components/common/Notice';
-import { Skeleton } from '@/components/common/Skeleton';
 import { formatDateRange } from '@/domain/importExport/dateRanges';
 import type { DateRange } from '@/domain/statistics/periods';
 import { formatCount } from '@/domain/units/numberFormatting';
 import { useExport } from '@/hooks/importExport/useExport';
 import { useHistoryExtent } from '@/hooks/importExport/useHistoryExtent';
-import { RADIUS, useTheme } from '@/theme';
+import { useTheme } from '@/theme';
 import type { Profile } from '@/types/profile';
 
 import { EXPORT_FORMATS } from './exportFormats';
@@ -43,7 +43,7 @@ export const ExportActions = ({ profiles, range }: ExportActionsProps): ReactEle
     if (onlyProfile) startExport({ format: 'pdf', profile: onlyProfile, range });
   }
 
-  if (extentQuery.isPending) return <Skeleton height={144} borderRadius={RADIUS.card} />;
+  if (extentQuery.isPending) return <ListSkeleton title="Share as" rowCount={2} />;
   if (extentQuery.isError) return <ErrorCard onRetry={() => void extentQuery.refetch()} />;
   const extent = extentQuery.data;
   if (extent === null) {

@@ -6,11 +6,10 @@ import { Button } from '@/components/common/Button';
 import { ErrorCard } from '@/components/common/ErrorCard';
 import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
-import { Skeleton } from '@/components/common/Skeleton';
+import { ListSkeleton } from '@/components/common/ListSkeleton';
 import type { PreparedHistory } from '@/domain/importExport/prepareHistory';
 import { formatCount } from '@/domain/units/numberFormatting';
 import type { ImportPreviewState } from '@/hooks/importExport/useImportPreview';
-import { RADIUS } from '@/theme';
 
 import { AssignmentList } from './AssignmentList';
 import { ImportLayout } from './ImportLayout';
@@ -73,7 +72,7 @@ export const ImportPreview = ({
         <ListRow icon={FileSpreadsheet} title="File" subtitle={fileName} onPress={onChooseFile} />
       </ListGroup>
       <AssignmentList assignments={assignments} onChoose={chooseTarget} />
-      {summaryQuery.isPending ? <Skeleton height={172} borderRadius={RADIUS.card} /> : null}
+      {summaryQuery.isPending ? <ListSkeleton rowCount={3} /> : null}
       {summaryQuery.isError ? <ErrorCard onRetry={() => void summaryQuery.refetch()} /> : null}
       {summaryQuery.isSuccess ? (
         <PreviewSummary history={history} summary={summaryQuery.data} />

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import { Skeleton } from '@/components/common/Skeleton';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import type { ApiSchemas } from '@/services/api/ApiSchemas';
-import { RADIUS, SPACING } from '@/theme';
+import { SPACING } from '@/theme';
 
 import { ProductCard } from './ProductCard';
+import { ProductSkeleton } from './ProductSkeleton';
 
 const COLUMN_COUNT = 2;
 const CELL_PADDING = SPACING.md / 2;
@@ -22,7 +22,7 @@ const ProductSkeletons = (): ReactElement => (
   <View accessible role="progressbar" aria-label="Loading products" style={styles.skeletons}>
     {Array.from({ length: SKELETON_COUNT }, (_, index) => (
       <View key={index} style={styles.cell}>
-        <Skeleton height={256} borderRadius={RADIUS.card} />
+        <ProductSkeleton />
       </View>
     ))}
   </View>
