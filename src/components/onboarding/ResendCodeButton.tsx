@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
+import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { useCountdown } from '@/hooks/useCountdown';
+import { SPACING } from '@/theme';
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -10,18 +13,20 @@ interface ResendCodeButtonProps {
   onPress: () => void;
 }
 
-/** Disabled for `RESEND_DELAY_SECONDS` after it mounts. */
+/** Shows a countdown instead of the button for `RESEND_DELAY_SECONDS` after it mounts. */
 export const ResendCodeButton = ({ isLoading, onPress }: ResendCodeButtonProps): ReactElement => {
   const remainingSeconds = useCountdown(RESEND_DELAY_SECONDS);
-  const isWaiting = remainingSeconds > 0;
 
-  return (
-    <Button
-      label={isWaiting ? `Send a new code in ${remainingSeconds} s` : 'Send a new code'}
-      variant="text"
-      isDisabled={isWaiting}
-      isLoading={isLoading}
-      onPress={onPress}
-    />
-  );
+  if (remainingSeconds > 0) {
+    return (
+      <AppText color="textMuted" align="center" style={styles.countdown}>
+        {`Send a new code in ${remainingSeconds} s`}
+      </AppText>
+    );
+  }
+  return <Button label="Send a new code" variant="text" isLoading={isLoading} onPress={onPress} />;
 };
+
+const styles = StyleSheet.create({
+  countdown: { paddingVertical: SPACING.lg },
+});

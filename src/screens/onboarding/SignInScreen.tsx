@@ -5,7 +5,7 @@ import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { EmailForm } from '@/components/onboarding/EmailForm';
-import { LinkRow } from '@/components/onboarding/LinkRow';
+import { LegalConsent } from '@/components/onboarding/LegalConsent';
 import { SessionEndNotice } from '@/components/onboarding/SessionEndNotice';
 import { SignInHeader } from '@/components/onboarding/SignInHeader';
 import { useBottomInset } from '@/hooks/useBottomInset';
@@ -44,17 +44,7 @@ export const SignInScreen = ({ navigation }: StackScreenProps<'SignIn'>): ReactE
           </AppText>
           <SessionEndNotice />
           <EmailForm onCodeSent={(email) => navigation.navigate('VerifyCode', { email })} />
-          <View>
-            <AppText variant="caption" color="textMuted" align="center">
-              No password needed. By continuing you accept our
-            </AppText>
-            <LinkRow
-              links={[
-                { label: 'Terms', onPress: () => openDocument('terms') },
-                { label: 'Privacy Policy', onPress: () => openDocument('privacy') },
-              ]}
-            />
-          </View>
+          <LegalConsent onOpenDocument={openDocument} />
         </View>
       </ScrollView>
     </KeyboardAvoidingView>

@@ -86,7 +86,7 @@ describe('About', () => {
 it('shows the privacy policy while signed out', async () => {
   app.launch();
 
-  await pressButton('Privacy Policy');
+  await pressButton('Privacy policy');
 
   expect(await screen.findByText('What your account holds')).toBeOnTheScreen();
 });
