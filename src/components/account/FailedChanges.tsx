@@ -1,3 +1,5 @@
+import UserPen from 'lucide-react-native/icons/user-pen';
+import Weight from 'lucide-react-native/icons/weight';
 import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/common/ListGroup';
@@ -27,6 +29,7 @@ export const FailedChanges = (): ReactElement => {
           {profiles.map(({ id, name }) => (
             <ListRow
               key={id}
+              icon={UserPen}
               title={`${name}’s profile`}
               onPress={() => navigate('ProfileEdit', { profileId: id })}
             />
@@ -34,6 +37,7 @@ export const FailedChanges = (): ReactElement => {
           {measurements.map((measurement) => (
             <ListRow
               key={measurement.id}
+              icon={Weight}
               title={formatWeight(measurement.weightKg)}
               value={formatRelativeDay(toWallClockDate(measurement), new Date())}
               onPress={() => navigate('MeasurementDetail', { measurementId: measurement.id })}

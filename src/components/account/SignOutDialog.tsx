@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
 import { useServices } from '@/hooks/useServices';
-import { useSession } from '@/hooks/useSession';
 import { useSyncStore } from '@/store/syncStore';
 import { showErrorToast } from '@/store/toastStore';
 import { useWeighInStore } from '@/store/weighInStore';
@@ -16,7 +15,6 @@ interface SignOutDialogProps {
 
 export const SignOutDialog = ({ isVisible, onClose }: SignOutDialogProps): ReactElement => {
   const { sessionManager } = useServices();
-  const { email } = useSession();
   const unsyncedCount = useSyncStore((state) => state.pendingCount + state.failedCount);
   const unassignedCount = useWeighInStore((state) => state.pendingAssignments.length);
 
@@ -30,7 +28,7 @@ export const SignOutDialog = ({ isVisible, onClose }: SignOutDialogProps): React
   return (
     <ConfirmDialog
       title="Sign out?"
-      message={describeSignOut(email, unsyncedCount, unassignedCount)}
+      message={describeSignOut(unsyncedCount, unassignedCount)}
       confirmLabel="Yes, sign out"
       isDestructive={unsyncedCount + unassignedCount > 0}
       isVisible={isVisible}

@@ -1,16 +1,14 @@
 import { formatCount } from '@/domain/units/numberFormatting';
 
-export function describeSignOut(
-  email: string,
-  unsyncedCount: number,
-  unassignedCount: number,
-): string {
-  const retentionText = `Your data stays here, hidden from other accounts, until you sign in on this phone as ${email}.`;
+const RETENTION_TEXT =
+  'Your data stays here, hidden from other accounts, until you sign in on this phone with the same email.';
+
+export function describeSignOut(unsyncedCount: number, unassignedCount: number): string {
   if (unsyncedCount > 0) {
-    return `This phone has ${formatCount(unsyncedCount, 'change')} still to upload. ${retentionText}`;
+    return `This phone has ${formatCount(unsyncedCount, 'change')} still to upload. ${RETENTION_TEXT}`;
   }
   if (unassignedCount > 0) {
-    return `This phone has ${formatCount(unassignedCount, 'reading')} that you haven’t given to anyone. ${retentionText} A waiting reading expires after 24 hours.`;
+    return `This phone has ${formatCount(unassignedCount, 'reading')} that you haven’t given to anyone. ${RETENTION_TEXT} A waiting reading expires after 24 hours.`;
   }
   return 'Your family’s history is backed up. It is removed from this phone, and comes back when you sign in again.';
 }

@@ -4,6 +4,7 @@ import { ScaleIllustration } from '@/components/brand/ScaleIllustration';
 import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
 import { StateCard } from '@/components/common/StateCard';
+import { formatScaleModel } from '@/components/pairing/formatScaleModel';
 import {
   isBlockedAvailability,
   ScaleAvailabilityCard,
@@ -36,7 +37,7 @@ export const PairedScaleDetails = ({ scale }: PairedScaleDetailsProps): ReactEle
       ) : (
         <StateCard
           illustration={<ScaleIllustration />}
-          title={scale.model}
+          title={formatScaleModel(scale.model)}
           message={STATUS_HINTS[connectionStatus]}
         />
       )}

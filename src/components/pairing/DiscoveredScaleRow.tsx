@@ -9,6 +9,8 @@ import { formatNumber } from '@/domain/units/numberFormatting';
 import type { IconComponent } from '@/types/icon';
 import type { DiscoveredScale } from '@/types/scale';
 
+import { formatScaleModel } from './formatScaleModel';
+
 const MIN_STRONG_RSSI_DBM = -62;
 const MIN_GOOD_RSSI_DBM = -78;
 
@@ -29,7 +31,7 @@ export const DiscoveredScaleRow = ({ scale, onPress }: DiscoveredScaleRowProps):
   return (
     <ListRow
       icon={signal.icon}
-      title={scale.model}
+      title={formatScaleModel(scale.model)}
       subtitle={`${signal.label} · ${formatNumber(scale.rssiDbm, 0)}\u00A0dBm`}
       hasChevron={false}
       onPress={onPress}

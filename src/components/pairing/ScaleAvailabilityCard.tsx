@@ -67,21 +67,23 @@ export const ScaleAvailabilityCard = ({
   settingsButtonVariant = 'primary',
 }: ScaleAvailabilityCardProps): ReactElement => {
   const { scaleLink } = useServices();
-  const isFirstRequest = availability === 'permissionRequired';
-  const hasSettingsRemedy = !isFirstRequest && availability !== 'unsupported';
+  const content = CARD_CONTENT[availability];
 
-  return (
-    <StateCard {...CARD_CONTENT[availability]} tone={isFirstRequest ? 'accent' : 'high'}>
-      {isFirstRequest ? (
+  if (availability === 'unsupported') return <StateCard {...content} tone="high" />;
+  if (availability === 'permissionRequired') {
+    return (
+      <StateCard {...content}>
         <Button label="Continue" onPress={() => void scaleLink.requestPermission()} />
-      ) : null}
-      {hasSettingsRemedy ? (
-        <Button
-          label="Open Settings"
-          variant={settingsButtonVariant}
-          onPress={() => void scaleLink.openSettings()}
-        />
-      ) : null}
+      </StateCard>
+    );
+  }
+  return (
+    <StateCard {...content} tone="high">
+      <Button
+        label="Open Settings"
+        variant={settingsButtonVariant}
+        onPress={() => void scaleLink.openSettings()}
+      />
     </StateCard>
   );
 };

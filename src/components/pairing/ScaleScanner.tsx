@@ -1,5 +1,6 @@
 import BluetoothSearching from 'lucide-react-native/icons/bluetooth-searching';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
@@ -9,6 +10,7 @@ import { SectionHeader } from '@/components/common/SectionHeader';
 import { StateCard } from '@/components/common/StateCard';
 import { useDiscoveredScales } from '@/hooks/pairing/useDiscoveredScales';
 import { useCountdown } from '@/hooks/useCountdown';
+import { SPACING } from '@/theme';
 import type { DiscoveredScale } from '@/types/scale';
 
 import { DiscoveredScaleRow } from './DiscoveredScaleRow';
@@ -30,7 +32,7 @@ export const ScaleScanner = ({ onSelect, onScanAgain }: ScaleScannerProps): Reac
 
   if (!isScanning && scales.length === 0) {
     return (
-      <>
+      <View style={styles.emptyResult}>
         <StateCard
           title="No scale found"
           message="Step on your Mi Smart Scale or Mi Body Composition Scale and scan again. If it still doesn’t appear, check the permission below."
@@ -38,7 +40,7 @@ export const ScaleScanner = ({ onSelect, onScanAgain }: ScaleScannerProps): Reac
           <Button label="Scan again" onPress={onScanAgain} />
         </StateCard>
         <ScaleAvailabilityCard availability="permissionDenied" settingsButtonVariant="secondary" />
-      </>
+      </View>
     );
   }
 
@@ -69,3 +71,7 @@ export const ScaleScanner = ({ onSelect, onScanAgain }: ScaleScannerProps): Reac
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  emptyResult: { gap: SPACING.md, paddingTop: SPACING.sm },
+});
