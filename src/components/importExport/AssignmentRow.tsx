@@ -55,13 +55,15 @@ export const AssignmentRow = ({
 
   const personLabel = getPersonLabel(person, formatter);
   const middleWeightKg = person.rows[Math.floor(person.rows.length / 2)]?.row.weightKg ?? null;
-  const details = `${formatCount(person.rows.length, 'row')} · around ${formatter.formatMetric('weightKg', middleWeightKg)}`;
+  const weightText = formatter.formatMetric('weightKg', middleWeightKg).replaceAll(' ', '\u00A0');
+  const details = `${formatCount(person.rows.length, 'row')} · around ${weightText}`;
   const targetText =
-    target?.kind === 'existing' ? `To ${target.profile.name}` : selectedOption?.title;
+    target?.kind === 'existing' ? `Import to ${target.profile.name}` : selectedOption?.title;
+  const subtitle = targetText ? `${details}\n${targetText}` : details;
   const content =
     isOnlyPerson && personLabel === null && selectedOption
       ? { title: selectedOption.title, leading: selectedOption.leading }
-      : { title: personLabel ?? 'No name', subtitle: details, value: targetText };
+      : { title: personLabel ?? 'No name', subtitle };
 
   function handleAddProfile(): void {
     setIsSheetVisible(false);
@@ -87,7 +89,7 @@ export const AssignmentRow = ({
         onClose={() => setIsSheetVisible(false)}
         footer={
           <Button
-            label={canAddProfile ? 'Add a profile' : `Maximum ${MAX_PROFILE_COUNT} profiles`}
+            label={canAddProfile ? 'Add profile' : `Maximum ${MAX_PROFILE_COUNT} profiles`}
             variant="secondary"
             icon={UserPlus}
             isDisabled={!canAddProfile}

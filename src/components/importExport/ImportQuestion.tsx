@@ -22,7 +22,7 @@ const QUESTION_HEADINGS = {
 const MASS_UNITS = [
   { massUnit: 'kg', title: 'Kilograms' },
   { massUnit: 'lb', title: 'Pounds' },
-  { massUnit: 'st', title: 'Stone' },
+  { massUnit: 'st', title: 'Stones' },
 ] as const;
 const DATE_ORDER_TITLES: Record<DateOrder, string> = {
   dmy: 'Day first',

@@ -29,8 +29,8 @@ export const NoProductsCard = ({ error, onRetry }: NoProductsCardProps): ReactEl
       <StateCard
         icon={CloudOff}
         tone="high"
-        title="You’re offline"
-        message="The shop needs an internet connection. Check yours and try again."
+        title="Offline"
+        message="We couldn’t load the shop. Check your connection and try again."
       >
         <Button label="Try again" variant="secondary" icon={RotateCw} onPress={onRetry} />
       </StateCard>

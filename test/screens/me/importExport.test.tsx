@@ -113,7 +113,7 @@ it('imports a person into a profile that is added from the preview', async () =>
   await chooseFile(FAMILY_CSV);
 
   await pressButton(/^Mum/);
-  await pressButton('Add a profile');
+  await pressButton('Add profile');
   await fillProfileForm({ name: 'Mum' });
   await pressButton('Save');
   const measurements = await confirmImport();

@@ -73,7 +73,7 @@ it('loads the catalogue on Try again after a server error', async () => {
 it('loads the catalogue when the connection returns', async () => {
   await app.setOffline(true);
   await pressButton('Shop');
-  await screen.findByText('You’re offline');
+  await screen.findByText('Offline');
 
   await app.setOffline(false);
 
