@@ -63,6 +63,7 @@ module.exports = defineConfig([
             { name: 'react-native', importNames: ['Alert'], message: 'Use ConfirmDialog.' },
             { name: 'lucide-react-native', message: 'Import lucide-react-native/icons/<name>.' },
             { name: 'date-fns', message: 'Import date-fns/<function>.' },
+            { name: 'zod', message: 'Import zod/v3: Zod 4 adds every locale to the bundle.' },
           ],
         },
       ],
