@@ -55,12 +55,10 @@ export const changePageSchema = z
     nextCursor: z.string().meta({ description: 'The last revision that this page covers.' }),
     hasMore: z.boolean(),
     latestRevision: z.int().meta({ description: "The account's revision counter." }),
-    isCursorLost: z
-      .boolean()
-      .meta({
-        description:
-          'True if a restore from a backup lost changes that the cursor covers. The page then starts at revision 0, and the client should upload its rows again.',
-      }),
+    isCursorLost: z.boolean().meta({
+      description:
+        'True if a restore from a backup lost changes that the cursor covers. The page then starts at revision 0, and the client should upload its rows again.',
+    }),
   })
   .meta({ id: 'ChangePage' });
 
