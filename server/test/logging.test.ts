@@ -1,7 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
-import { createMeasurement, createProfile, MEASUREMENT } from './support/fixtures.js';
-import { generateEmail, startTestServer } from './support/testServer.js';
+import {
+  createMeasurement,
+  createProfile,
+  generateEmail,
+  MEASUREMENT,
+} from './support/fixtures.js';
+import { startTestServer } from './support/testServer.js';
 
 const { anonymous, database, inbox, logLines, signIn } = await startTestServer();
 

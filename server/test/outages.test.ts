@@ -1,9 +1,9 @@
 import { describe, expect, it } from 'vitest';
 import { countConcurrentStatuses } from './support/concurrency.js';
 import { lockAccounts } from './support/database.js';
-import { createProfile, getStoredRows, SCALE } from './support/fixtures.js';
+import { createProfile, generateEmail, getStoredRows, SCALE } from './support/fixtures.js';
 import { createTcpProxy } from './support/tcpProxy.js';
-import { generateEmail, startTestServer } from './support/testServer.js';
+import { startTestServer } from './support/testServer.js';
 
 const databaseProxy = createTcpProxy(5432);
 const smtpProxy = createTcpProxy(25);

@@ -1,7 +1,8 @@
 import { afterEach, describe, expect, it, vi } from 'vitest';
 import { countConcurrentStatuses } from '../support/concurrency.js';
 import { dumpRows } from '../support/database.js';
-import { generateEmail, startTestServer } from '../support/testServer.js';
+import { generateEmail } from '../support/fixtures.js';
+import { startTestServer } from '../support/testServer.js';
 
 const { anonymous, database, inbox, requestCode, signIn, verifyCode } = await startTestServer();
 

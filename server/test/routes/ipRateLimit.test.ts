@@ -1,5 +1,6 @@
 import { it } from 'vitest';
-import { generateEmail, startTestServer } from '../support/testServer.js';
+import { generateEmail } from '../support/fixtures.js';
+import { startTestServer } from '../support/testServer.js';
 
 const { anonymous } = await startTestServer(() => ({ AUTH_IP_RATE_LIMIT: '1', TRUST_PROXY: '1' }));
 

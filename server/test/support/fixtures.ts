@@ -72,6 +72,14 @@ export const PRODUCT = {
   shopUrl: 'https://shop.example/scale-2',
 };
 
+export function generateEmail() {
+  return `${randomUUID()}@example.com`;
+}
+
+export function generatePushToken() {
+  return `ExponentPushToken[${randomUUID()}]`;
+}
+
 export async function createProfile(client: Client, overrides = {}) {
   const response = await client
     .put(`/profiles/${randomUUID()}`)

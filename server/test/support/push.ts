@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { runOnce } from 'graphile-worker';
 import { QueryTypes } from 'sequelize';
 import type { AppContext } from '../../src/context.js';
@@ -6,15 +5,12 @@ import { createPushTasks } from '../../src/jobs/pushTasks.js';
 import { silentQueueLogger } from '../../src/jobs/silentQueueLogger.js';
 import { PushTokenModel } from '../../src/models/pushToken.js';
 import { fakeExpo } from './fakeExpo.js';
-import { createGoal } from './fixtures.js';
+import { createGoal, generatePushToken } from './fixtures.js';
 import type { Client } from './testServer.js';
 
 export const REACHED_AT = '2026-04-01T07:30:00.000Z';
 
-export async function registerPushToken(
-  client: Client,
-  token = `ExponentPushToken[${randomUUID()}]`,
-) {
+export async function registerPushToken(client: Client, token = generatePushToken()) {
   await client.put('/push-token').send({ token }).expect(204);
   return token;
 }

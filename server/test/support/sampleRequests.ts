@@ -14,6 +14,7 @@ import {
   createGoal,
   createMeasurement,
   createProfile,
+  generateEmail,
   GOAL,
   HEALTH_LINK,
   MEASUREMENT,
@@ -22,7 +23,7 @@ import {
   SCALE,
 } from './fixtures.js';
 import { REACHED_AT, registerPushToken } from './push.js';
-import { generateEmail, type Client } from './testServer.js';
+import type { Client } from './testServer.js';
 
 /** Stored by `populateAccount`; no response to another account may contain it. */
 export const PRIVATE_TEXT = 'private-text';

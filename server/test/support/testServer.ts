@@ -8,16 +8,12 @@ import { runMigrations } from '../../src/migrations/index.js';
 import type { Session } from '../../src/schemas/auth.js';
 import { startServer } from '../../src/server.js';
 import { createTestDatabase } from './database.js';
-import { createProfile } from './fixtures.js';
+import { createProfile, generateEmail } from './fixtures.js';
 import { startInbox } from './inbox.js';
 
 export type Client = ReturnType<typeof supertest.agent>;
 
 type Environment = NodeJS.ProcessEnv & { DATABASE_URL: string; SMTP_URL: string };
-
-export function generateEmail() {
-  return `${randomUUID()}@example.com`;
-}
 
 /**
  * Starts the server with its own database and SMTP server, until the test file ends. Call it once
