@@ -15,6 +15,13 @@ export function enqueueModal(modalId: string): void {
   useModalQueueStore.setState(({ modalIds }) => ({ modalIds: [...modalIds, modalId] }));
 }
 
+/** Inserts `modalId` after the presented modal and before the waiting ones. */
+export function enqueuePriorityModal(modalId: string): void {
+  useModalQueueStore.setState(({ modalIds }) => ({
+    modalIds: [...modalIds.slice(0, 1), modalId, ...modalIds.slice(1)],
+  }));
+}
+
 /** Removes only the first occurrence: a modal that reopens during its dismissal has two. */
 export function dequeueModal(modalId: string): void {
   useModalQueueStore.setState(({ modalIds }) => ({

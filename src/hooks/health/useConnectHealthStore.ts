@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient, type UseMutationResult } from '@tanstack/react-query';
 
+import { presentSystemModal } from '@/hooks/useModalQueue';
 import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
 import { updateHealthLink } from '@/services/database/healthLink';
@@ -16,7 +17,7 @@ export function useConnectHealthStore(): UseMutationResult<void, Error, void> {
 
   return useMutation({
     async mutationFn() {
-      const access = await healthSink.requestAccess();
+      const access = await presentSystemModal(() => healthSink.requestAccess());
       await queryClient.invalidateQueries({ queryKey: HEALTH_ACCESS_QUERY_KEY });
       if (access.status !== 'granted') return;
       await database.write((transaction) => updateHealthLink(transaction, { enabled: true }));

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { DateRange } from '@/domain/statistics/periods';
 import { toCalendarDate } from '@/domain/time/localTime';
 import { useCalendarSettings } from '@/hooks/useCalendarSettings';
+import { presentSystemModal } from '@/hooks/useModalQueue';
 import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
 import { useUnitFormatter } from '@/hooks/useUnitFormatter';
@@ -40,9 +41,12 @@ export function useExport(): Exporter {
         ? await createCsvExport(database, request.profiles, request.range, setCsvProgress)
         : await createReportExport(database, request.profile, request.range, settings);
 
-    if (file === null) showToast(EMPTY_PERIOD_MESSAGE);
-    else if (request.format === 'csv') await fileService.shareCsv(file.fileName, file.content);
-    else await fileService.sharePdf(file.fileName, file.content);
+    if (file === null) return showToast(EMPTY_PERIOD_MESSAGE);
+    await presentSystemModal(() =>
+      request.format === 'csv'
+        ? fileService.shareCsv(file.fileName, file.content)
+        : fileService.sharePdf(file.fileName, file.content),
+    );
   }
 
   const mutation = useExclusiveMutation({

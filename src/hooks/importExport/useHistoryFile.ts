@@ -2,6 +2,7 @@ import { useRef, useState } from 'react';
 
 import type { MissingOption, ParseOptions } from '@/domain/importExport/HistoryRow';
 import type { PreparedHistory } from '@/domain/importExport/prepareHistory';
+import { presentSystemModal } from '@/hooks/useModalQueue';
 import { useServices } from '@/hooks/useServices';
 import {
   loadHistory,
@@ -51,7 +52,7 @@ export function useHistoryFile(): HistoryFile {
   }
 
   async function openFile(): Promise<void> {
-    const file = await fileService.pickFile();
+    const file = await presentSystemModal(() => fileService.pickFile());
     if (file === null) return;
     setState({ status: 'reading', fileName: file.name, progress: 0 });
     const result = await readHistoryFile(file);

@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 
 import { useForegroundListener } from '@/hooks/useForegroundListener';
+import { presentSystemModal } from '@/hooks/useModalQueue';
 import { useServices } from '@/hooks/useServices';
 import type { PhotoOptions, PhotoPicker, PhotoSource } from '@/services/device/PhotoPicker';
 import { showErrorToast } from '@/store/toastStore';
@@ -39,7 +40,8 @@ export function usePhotoPicker(
   useForegroundListener(() => void sourcesQuery.refetch());
 
   const pickMutation = useMutation({
-    mutationFn: (source: PhotoSource) => photoPicker.pickPhotos(source, options),
+    mutationFn: (source: PhotoSource) =>
+      presentSystemModal(() => photoPicker.pickPhotos(source, options)),
     onSuccess: (result, source) => {
       if (result.status === 'picked') onPicked(result.photos);
       if (result.status === 'denied') {
