@@ -8,7 +8,7 @@ import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
 import { useUnitFormatter } from '@/hooks/useUnitFormatter';
 import { createCsvExport, createReportExport } from '@/services/importExport/exportHistory';
-import { showErrorToast, showToast } from '@/store/toastStore';
+import { showErrorToast } from '@/store/toastStore';
 import type { Profile } from '@/types/profile';
 
 import { useExclusiveMutation } from './useExclusiveMutation';
@@ -41,7 +41,7 @@ export function useExport(): Exporter {
         ? await createCsvExport(database, request.profiles, request.range, setCsvProgress)
         : await createReportExport(database, request.profile, request.range, settings);
 
-    if (file === null) return showToast(EMPTY_PERIOD_MESSAGE);
+    if (file === null) return showErrorToast(EMPTY_PERIOD_MESSAGE);
     await presentSystemModal(() =>
       request.format === 'csv'
         ? fileService.shareCsv(file.fileName, file.content)
