@@ -5,6 +5,7 @@ import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
 import { Sheet } from '@/components/overlay/Sheet';
 import { isValidContentText } from '@/domain/community/contentRules';
 import type { CommunityMutation } from '@/hooks/community/useCommunityMutation';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { getFailureMessage } from '@/services/community/communityErrors';
 import type { Content } from '@/services/community/types';
 
@@ -28,28 +29,28 @@ export const EditTextSheet = ({
   onClose,
 }: EditTextSheetProps): ReactElement => {
   const [editedText, setEditedText] = useState<string | null>(null);
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const text = editedText ?? savedText;
   const hasChanges = text.trim() !== savedText.trim();
+  const { isConfirming, requestClose, confirmDiscard, cancelDiscard } = useDiscardConfirmation(
+    hasChanges && !mutation.isPending,
+    closeSheet,
+  );
 
   function closeSheet(): void {
     onClose();
     setEditedText(null);
-    setIsConfirmingDiscard(false);
     mutation.reset();
   }
 
   function handleCloseRequest(): void {
-    if (mutation.isPending) return;
-    if (hasChanges) setIsConfirmingDiscard(true);
-    else closeSheet();
+    if (!mutation.isPending) requestClose();
   }
 
   return (
     <>
       <Sheet
         title={`Edit ${noun}`}
-        isVisible={isVisible && !isConfirmingDiscard}
+        isVisible={isVisible && !isConfirming}
         onClose={handleCloseRequest}
         footer={
           <Button
@@ -75,9 +76,9 @@ export const EditTextSheet = ({
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         isDestructive
-        isVisible={isConfirmingDiscard}
-        onConfirm={closeSheet}
-        onCancel={() => setIsConfirmingDiscard(false)}
+        isVisible={isConfirming}
+        onConfirm={confirmDiscard}
+        onCancel={cancelDiscard}
       />
     </>
   );

@@ -1,5 +1,5 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController, useForm } from 'react-hook-form';
 import { z } from 'zod/v3';
 
@@ -9,6 +9,7 @@ import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
 import { Sheet } from '@/components/overlay/Sheet';
 import { noteSchema } from '@/domain/measurements/noteSchema';
 import { SAVE_FAILED_MESSAGE, useDatabaseMutation } from '@/hooks/useDatabaseMutation';
+import { useDiscardConfirmation } from '@/hooks/useDiscardConfirmation';
 import { setMeasurementNote } from '@/services/database/measurements';
 import type { Measurement } from '@/types/measurement';
 
@@ -22,11 +23,14 @@ interface NoteSheetProps {
 }
 
 export const NoteSheet = ({ measurement, onClose }: NoteSheetProps): ReactElement => {
-  const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const form = useForm({ resolver, defaultValues: { note: measurement.note ?? '' } });
   const { field, fieldState } = useController({ control: form.control, name: 'note' });
   const mutation = useDatabaseMutation((transaction, note: string | null) =>
     setMeasurementNote(transaction, measurement.id, note),
+  );
+  const { isConfirming, requestClose, confirmDiscard, cancelDiscard } = useDiscardConfirmation(
+    fieldState.isDirty,
+    onClose,
   );
   const submitForm = form.handleSubmit(({ note }) => mutation.mutate(note, { onSuccess: onClose }));
 
@@ -34,8 +38,8 @@ export const NoteSheet = ({ measurement, onClose }: NoteSheetProps): ReactElemen
     <>
       <Sheet
         title={measurement.note ? 'Edit note' : 'Add a note'}
-        isVisible={!isConfirmingDiscard}
-        onClose={fieldState.isDirty ? () => setIsConfirmingDiscard(true) : onClose}
+        isVisible={!isConfirming}
+        onClose={requestClose}
         footer={
           <Button label="Save" isLoading={mutation.isPending} onPress={() => void submitForm()} />
         }
@@ -56,9 +60,9 @@ export const NoteSheet = ({ measurement, onClose }: NoteSheetProps): ReactElemen
         confirmLabel="Discard"
         cancelLabel="Keep editing"
         isDestructive
-        isVisible={isConfirmingDiscard}
-        onConfirm={onClose}
-        onCancel={() => setIsConfirmingDiscard(false)}
+        isVisible={isConfirming}
+        onConfirm={confirmDiscard}
+        onCancel={cancelDiscard}
       />
     </>
   );
