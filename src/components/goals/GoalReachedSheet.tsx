@@ -7,8 +7,8 @@ import { Button } from '@/components/common/Button';
 import { Quantity } from '@/components/common/Quantity';
 import { Sheet } from '@/components/overlay/Sheet';
 import { formatCalendarDate } from '@/domain/time/dateFormatting';
-import { useProfiles, useSelectProfile } from '@/hooks/profiles/useProfiles';
-import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useOpenGoal } from '@/hooks/goals/useOpenGoal';
+import { useProfiles } from '@/hooks/profiles/useProfiles';
 import { useUnitFormatter } from '@/hooks/useUnitFormatter';
 import { BRAND_COLORS } from '@/theme';
 import type { Goal } from '@/types/goal';
@@ -19,9 +19,8 @@ interface GoalReachedSheetProps {
 }
 
 export const GoalReachedSheet = ({ goal, onClose }: GoalReachedSheetProps): ReactElement | null => {
-  const navigation = useAppNavigation();
   const formatter = useUnitFormatter();
-  const selectProfile = useSelectProfile();
+  const openGoal = useOpenGoal();
   const profile = useProfiles().find(({ id }) => id === goal.profileId);
   if (profile === undefined) return null;
 
@@ -29,8 +28,7 @@ export const GoalReachedSheet = ({ goal, onClose }: GoalReachedSheetProps): Reac
 
   function handleSetGoal(): void {
     onClose();
-    selectProfile(goal.profileId);
-    navigation.navigate('Goal', { profileId: goal.profileId });
+    openGoal(goal.profileId);
   }
 
   return (

@@ -1,7 +1,8 @@
 import { StackActions } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 
-import { useProfiles, useSelectProfile } from '@/hooks/profiles/useProfiles';
+import { useOpenGoal } from '@/hooks/goals/useOpenGoal';
+import { useProfiles } from '@/hooks/profiles/useProfiles';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useServices } from '@/hooks/useServices';
 import type { NotificationData } from '@/services/device/NotificationService';
@@ -11,15 +12,14 @@ export function useNotificationTaps(): void {
   const { notificationService } = useServices();
   const navigation = useAppNavigation();
   const profiles = useProfiles();
-  const selectProfile = useSelectProfile();
+  const openGoal = useOpenGoal();
 
   const handleTap = useEffectEvent((data: NotificationData) => {
     if (data.type === 'post') {
       // `navigate` would reuse an open Post Detail, together with its comment draft.
       navigation.dispatch(StackActions.push('PostDetail', { postId: data.postId }));
     } else if (data.type === 'goal' && profiles.some(({ id }) => id === data.profileId)) {
-      selectProfile(data.profileId);
-      navigation.navigate('Goal', { profileId: data.profileId });
+      openGoal(data.profileId);
     } else {
       navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Home' }));
     }
