@@ -3,6 +3,7 @@ import { useState } from 'react';
 import type { DateRange } from '@/domain/statistics/periods';
 import { toCalendarDate } from '@/domain/time/localTime';
 import { useCalendarSettings } from '@/hooks/useCalendarSettings';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { presentSystemModal } from '@/hooks/useModalQueue';
 import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
@@ -10,8 +11,6 @@ import { useUnitFormatter } from '@/hooks/useUnitFormatter';
 import { createCsvExport, createReportExport } from '@/services/importExport/exportHistory';
 import { showErrorToast } from '@/store/toastStore';
 import type { Profile } from '@/types/profile';
-
-import { useExclusiveMutation } from './useExclusiveMutation';
 
 const EMPTY_PERIOD_MESSAGE = 'No measurements to share in this period.';
 

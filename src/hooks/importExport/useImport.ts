@@ -2,6 +2,7 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useState } from 'react';
 
 import type { Assignment } from '@/domain/importExport/assignPeople';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { useServices } from '@/hooks/useServices';
 import { useSession } from '@/hooks/useSession';
 import { playHaptic } from '@/services/haptics';
@@ -11,8 +12,6 @@ import {
   type ImportResult,
 } from '@/services/importExport/importHistory';
 import { showErrorToast, showToast } from '@/store/toastStore';
-
-import { useExclusiveMutation } from './useExclusiveMutation';
 
 interface Importer {
   startImport(assignments: Assignment[]): void;
