@@ -3,6 +3,7 @@ import {
   useQueryClient,
   type MutationKey,
   type MutationScope,
+  type UseMutationOptions,
   type UseMutationResult,
 } from '@tanstack/react-query';
 
@@ -32,10 +33,9 @@ interface CommunityMutationOptions<Variables, Result> {
   onError?: (error: Error) => void;
 }
 
-/** Sends a change to the server, then applies the result to the cached posts and comments. */
-export function useCommunityMutation<Variables = void, Result = void>(
+export function useCommunityMutationOptions<Variables, Result>(
   options: CommunityMutationOptions<Variables, Result>,
-): CommunityMutation<Variables, Result> {
+): UseMutationOptions<Result, Error, Variables> {
   const queryClient = useQueryClient();
   const { httpClient, cache } = useCommunityServices();
 
@@ -53,7 +53,7 @@ export function useCommunityMutation<Variables = void, Result = void>(
     });
   }
 
-  return useMutation({
+  return {
     mutationKey: options.mutationKey,
     scope: options.scope,
     mutationFn: (variables: Variables) => options.sendRequest(httpClient, variables),
@@ -69,5 +69,12 @@ export function useCommunityMutation<Variables = void, Result = void>(
       }
       options.onError?.(error);
     },
-  });
+  };
+}
+
+/** Sends a change to the server, then applies the result to the cached posts and comments. */
+export function useCommunityMutation<Variables = void, Result = void>(
+  options: CommunityMutationOptions<Variables, Result>,
+): CommunityMutation<Variables, Result> {
+  return useMutation(useCommunityMutationOptions(options));
 }

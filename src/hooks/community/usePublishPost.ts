@@ -1,13 +1,14 @@
-import { useIsMutating, useQueryClient } from '@tanstack/react-query';
+import { useIsMutating } from '@tanstack/react-query';
 
 import type { PostDraft } from '@/domain/community/contentRules';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useExclusiveMutation } from '@/hooks/useExclusiveMutation';
 import { publishDraft } from '@/services/community/publishDraft';
 import { playHaptic } from '@/services/haptics';
 import { usePublishStore } from '@/store/publishStore';
 import { showErrorToast } from '@/store/toastStore';
 
-import { useCommunityMutation } from './useCommunityMutation';
+import { useCommunityMutationOptions } from './useCommunityMutation';
 import { useCommunityServices } from './useCommunityServices';
 
 const MUTATION_KEY = ['publishPost'];
@@ -27,10 +28,9 @@ function setUploadProgress(uploadProgress: number): void {
 /** Calls `onPublished` even if the calling screen was closed during the upload. */
 export function usePublishPost(onPublished?: () => void): PublishControl {
   const navigation = useAppNavigation();
-  const queryClient = useQueryClient();
   const services = useCommunityServices();
   const isPublishing = useIsMutating({ mutationKey: MUTATION_KEY }) > 0;
-  const { mutate, error, reset } = useCommunityMutation({
+  const options = useCommunityMutationOptions({
     mutationKey: MUTATION_KEY,
     sendRequest: (_, draft: PostDraft) => publishDraft(services, draft, setUploadProgress),
     updateCache: (cache, post) => cache.addPost(post),
@@ -44,18 +44,15 @@ export function usePublishPost(onPublished?: () => void): PublishControl {
       if (!navigation.isFocused()) showErrorToast('Publishing didn’t finish. Your draft is saved.');
     },
   });
-
-  function publishPost(draft: PostDraft): void {
-    // A second tap can arrive before the button is disabled.
-    if (queryClient.isMutating({ mutationKey: MUTATION_KEY }) > 0) return;
-    setUploadProgress(0);
-    mutate(draft);
-  }
+  const { mutate, error, reset } = useExclusiveMutation({
+    ...options,
+    onMutate: () => setUploadProgress(0),
+  });
 
   function clearError(): void {
     // Resetting a pending mutation would also discard its later error.
     if (error) reset();
   }
 
-  return { isPublishing, error, publishPost, clearError };
+  return { isPublishing, error, publishPost: mutate, clearError };
 }
