@@ -11,14 +11,20 @@ import type { Profile } from '@/types/profile';
 
 interface ProfileFieldProps {
   value: Profile;
+  /** True if another phone has deleted `value`. */
+  isDeleted: boolean;
   onChange: (profile: Profile) => void;
 }
 
-/** Renders nothing for an account with one profile. */
-export const ProfileField = ({ value, onChange }: ProfileFieldProps): ReactElement | null => {
+/** Renders nothing if `value` is the account's only profile. */
+export const ProfileField = ({
+  value,
+  isDeleted,
+  onChange,
+}: ProfileFieldProps): ReactElement | null => {
   const profiles = useProfiles();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  if (profiles.length === 1) return null;
+  if (profiles.length === 1 && !isDeleted) return null;
 
   function handleSelect(profile: Profile): void {
     onChange(profile);
@@ -30,7 +36,8 @@ export const ProfileField = ({ value, onChange }: ProfileFieldProps): ReactEleme
       <SelectField
         label="Profile"
         icon={ChevronDown}
-        valueText={value.name}
+        valueText={isDeleted ? null : value.name}
+        error={isDeleted ? `${value.name}’s profile was deleted. Choose another one.` : undefined}
         onPress={() => setIsSheetVisible(true)}
       />
       <Sheet

@@ -21,11 +21,16 @@ interface WeightEntryFormProps {
 
 export const WeightEntryForm = ({ measurement }: WeightEntryFormProps): ReactElement => {
   const navigation = useAppNavigation();
+  const profiles = useProfiles();
   const selectedProfile = useSelectedProfile();
   const selectProfile = useSelectProfile();
   // Held in state because another person's weigh-in changes the selected profile.
-  const [profileId, setProfileId] = useState(measurement?.profileId ?? selectedProfile.id);
-  const profile = useProfiles().find(({ id }) => id === profileId) ?? selectedProfile;
+  const [chosenProfile, setChosenProfile] = useState(
+    profiles.find(({ id }) => id === measurement?.profileId) ?? selectedProfile,
+  );
+  const storedProfile = profiles.find(({ id }) => id === chosenProfile.id);
+  const isProfileDeleted = storedProfile === undefined;
+  const profile = storedProfile ?? chosenProfile;
   const { control, isDirty, isSaving, isSaved, submitForm } = useWeightEntryForm(
     profile,
     measurement,
@@ -47,9 +52,18 @@ export const WeightEntryForm = ({ measurement }: WeightEntryFormProps): ReactEle
   return (
     <Screen
       header={<ScreenHeader title={isNewEntry ? 'Enter a weight' : 'Edit weight'} />}
-      footer={<Button label="Save" isLoading={isSaving || isSaved} onPress={submitForm} />}
+      footer={
+        <Button
+          label="Save"
+          isLoading={isSaving || isSaved}
+          isDisabled={isProfileDeleted}
+          onPress={submitForm}
+        />
+      }
     >
-      {isNewEntry ? <ProfileField value={profile} onChange={({ id }) => setProfileId(id)} /> : null}
+      {isNewEntry ? (
+        <ProfileField value={profile} isDeleted={isProfileDeleted} onChange={setChosenProfile} />
+      ) : null}
       <WeightEntryFields control={control} profile={profile} isNewEntry={isNewEntry} />
       <DiscardChangesDialog hasUnsavedChanges={isDirty && !isSaved} />
     </Screen>
