@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SegmentedControl } from '@/components/common/SegmentedControl';
@@ -28,15 +28,32 @@ interface HeightFieldProps {
 export const HeightField = ({ value, onChange, error }: HeightFieldProps): ReactElement => {
   const heightUnit = useSettingsStore((state) => state.heightUnit);
   const updateSettings = useUpdateSettings();
+  // Restored if the unit changes back without an edit: whole inches do not convert back exactly.
+  const previousUnitInputRef = useRef<QuantityInput | null>(null);
+
+  function handleInputChange(input: QuantityInput): void {
+    previousUnitInputRef.current = null;
+    onChange(input);
+  }
 
   function handleUnitChange(nextUnit: HeightUnit): void {
+    if (nextUnit === heightUnit) return;
     const heightCm = parseHeightInput(value, heightUnit);
+    const convertedInput =
+      heightCm === null ? EMPTY_QUANTITY_INPUT : toHeightInput(heightCm, nextUnit);
     updateSettings({ heightUnit: nextUnit });
-    onChange(heightCm === null ? EMPTY_QUANTITY_INPUT : toHeightInput(heightCm, nextUnit));
+    onChange(previousUnitInputRef.current ?? convertedInput);
+    previousUnitInputRef.current = value;
   }
 
   return (
-    <QuantityField label="Height" unit={heightUnit} value={value} onChange={onChange} error={error}>
+    <QuantityField
+      label="Height"
+      unit={heightUnit}
+      value={value}
+      onChange={handleInputChange}
+      error={error}
+    >
       <View style={styles.unitControl}>
         <SegmentedControl
           label="Unit"
