@@ -5,10 +5,27 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/common/Button';
 import { Notice } from '@/components/common/Notice';
 import type { SignInFailure } from '@/hooks/onboarding/useSignInRequest';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 
-const RETRY_TEXTS = {
-  unreachable: { title: 'Can’t reach Kinscale', message: 'Check your connection and try again.' },
-  unexpected: { title: 'Something went wrong', message: 'Please try again in a moment.' },
+/** Null for a failure that is shown as a field error. */
+const NOTICE_CONTENT = {
+  invalidCode: null,
+  rejectedEmail: null,
+  rateLimited: {
+    icon: Hourglass,
+    title: 'Too many attempts',
+    message: 'To keep your account safe, please try again later.',
+  },
+  unreachable: {
+    icon: CloudOff,
+    title: 'Can’t reach Kinscale',
+    message: 'Check your connection and try again.',
+  },
+  unexpected: {
+    icon: CloudOff,
+    title: 'Something went wrong',
+    message: 'Please try again in a moment.',
+  },
 };
 
 interface SignInFailureNoticeProps {
@@ -20,21 +37,15 @@ export const SignInFailureNotice = ({
   failure,
   onRetry,
 }: SignInFailureNoticeProps): ReactElement | null => {
-  if (failure === null || failure === 'invalidCode' || failure === 'rejectedEmail') return null;
-  if (failure === 'rateLimited') {
-    return (
-      <Notice
-        icon={Hourglass}
-        tone="high"
-        title="Too many attempts"
-        message="To keep your account safe, please try again later."
-      />
-    );
-  }
+  const content = failure && NOTICE_CONTENT[failure];
+  useAnnouncement(content ? `${content.title}. ${content.message}` : undefined);
+  if (content === null) return null;
 
   return (
-    <Notice icon={CloudOff} tone="high" {...RETRY_TEXTS[failure]}>
-      <Button label="Try again" variant="secondary" size="compact" onPress={onRetry} />
+    <Notice tone="high" {...content}>
+      {failure === 'rateLimited' ? null : (
+        <Button label="Try again" variant="secondary" size="compact" onPress={onRetry} />
+      )}
     </Notice>
   );
 };
