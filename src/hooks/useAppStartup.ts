@@ -16,7 +16,12 @@ type StartupState =
   | { status: 'failed'; retry: () => void }
   | { status: 'ready'; appServices: AppServices };
 
+/** Android remounts the app in the same JavaScript runtime when it recreates the activity. */
+let previousShutdown: Promise<void> = Promise.resolve();
+
 async function startAppServices(deviceServices: DeviceServices): Promise<AppServices> {
+  // Opening a file that is still open would share the connection that is about to close.
+  await previousShutdown;
   const { httpClient, tokenStore, databaseProvider } = deviceServices;
   const deviceDatabase = await openDeviceDatabase(databaseProvider);
   const sessionManager = createSessionManager({
@@ -59,7 +64,9 @@ export function useAppStartup(deviceServices: DeviceServices): StartupState {
       },
     );
     return () => {
-      startup.then(stopAppServices, () => undefined);
+      previousShutdown = startup
+        .then(stopAppServices, () => undefined)
+        .catch((error: unknown) => console.error('App shutdown failed', error));
     };
   }, [deviceServices, retryCount]);
 
