@@ -49,7 +49,13 @@ export const PairScaleScreen = ({
           <ScreenHeader title={TITLE} />
         )
       }
-      footer={<Button label="Pair later" variant="secondary" onPress={openHome} />}
+      footer={
+        <Button
+          label={availability === 'unsupported' ? 'Continue' : 'Pair later'}
+          variant="secondary"
+          onPress={openHome}
+        />
+      }
       contentStyle={isBlocked && styles.centered}
     >
       {isBlocked ? (
