@@ -18,6 +18,9 @@ const PERMISSION_EXPLANATION = Platform.select({
     'Android asks for Nearby devices, or Location on older phones, before an app can look for a scale. Kinscale never uses your location.',
 });
 
+const IOS_BLUETOOTH_OFF_MESSAGE =
+  'Turn on Bluetooth in Control Centre, and Kinscale will look for your scale straight away.';
+
 const CARD_CONTENT: Record<
   BlockedAvailability,
   { icon: IconComponent; title: string; message: string }
@@ -70,6 +73,10 @@ export const ScaleAvailabilityCard = ({
   const content = CARD_CONTENT[availability];
 
   if (availability === 'unsupported') return <StateCard {...content} tone="high" />;
+  if (availability === 'bluetoothOff' && Platform.OS === 'ios') {
+    // iOS opens only the app's own settings page, whose Bluetooth switch is the permission.
+    return <StateCard {...content} message={IOS_BLUETOOTH_OFF_MESSAGE} tone="high" />;
+  }
   if (availability === 'permissionRequired') {
     return (
       <StateCard {...content}>
