@@ -32,6 +32,9 @@ const ACTIVITY_PHRASES: Record<ActivityLevel, string> = {
   athlete: 'if you train hard most days',
 };
 
+/** An import calculates these, and copies every other value from the file. */
+const IMPORT_CALCULATED_KEYS: readonly MetricKey[] = ['bmi', 'leanMassKg'];
+
 interface MetricSheetProps {
   metricKey: MetricKey;
   measurement: Measurement;
@@ -51,6 +54,10 @@ export const MetricSheet = ({
   const { label, basis } = METRICS[metricKey];
   const { description, method, bandSource } = METRIC_EXPLANATIONS[metricKey];
   const value = measurement[metricKey];
+  const isImportedValue =
+    measurement.source === 'import' &&
+    value !== null &&
+    !IMPORT_CALCULATED_KEYS.includes(metricKey);
   const band = getBand(metricKey, measurement, getDemographics(profile, measurement));
   const rangeText = band && formatNormalRange(metricKey, band.range, formatter);
   const dailyEnergyKcal =
@@ -89,7 +96,10 @@ export const MetricSheet = ({
         />
       )}
       <ListGroup>
-        <ListRow title="How it’s worked out" subtitle={method} />
+        <ListRow
+          title="How it’s worked out"
+          subtitle={isImportedValue ? 'From the file that you imported.' : method}
+        />
         <ListRow
           title={rangeText ? `Normal range: ${rangeText}` : 'Normal range'}
           subtitle={bandSource}
