@@ -1,7 +1,7 @@
 import { formatCount } from '@/domain/units/numberFormatting';
 
 const RETENTION_TEXT =
-  'Your data stays here, hidden from other accounts, until you sign in on this phone with the same email.';
+  'Your data stays here, hidden from other accounts. Sign in on this phone with the same email to get it back.';
 
 export function describeSignOut(unsyncedCount: number, unassignedCount: number): string {
   if (unsyncedCount > 0) {
