@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
+import { useHasPostDraft } from '@/hooks/community/useHasPostDraft';
 import { useServices } from '@/hooks/useServices';
 import { useSyncStore } from '@/store/syncStore';
 import { showErrorToast } from '@/store/toastStore';
@@ -17,6 +18,7 @@ export const SignOutDialog = ({ isVisible, onClose }: SignOutDialogProps): React
   const { sessionManager } = useServices();
   const unsyncedCount = useSyncStore((state) => state.pendingCount + state.failedCount);
   const unassignedCount = useWeighInStore((state) => state.pendingAssignments.length);
+  const hasPostDraft = useHasPostDraft();
 
   function handleConfirm(): void {
     onClose();
@@ -28,9 +30,9 @@ export const SignOutDialog = ({ isVisible, onClose }: SignOutDialogProps): React
   return (
     <ConfirmDialog
       title="Sign out?"
-      message={describeSignOut(unsyncedCount, unassignedCount)}
+      message={describeSignOut(unsyncedCount, unassignedCount, hasPostDraft)}
       confirmLabel="Yes, sign out"
-      isDestructive={unsyncedCount + unassignedCount > 0}
+      isDestructive={unsyncedCount + unassignedCount > 0 || hasPostDraft}
       isVisible={isVisible}
       onConfirm={handleConfirm}
       onCancel={onClose}

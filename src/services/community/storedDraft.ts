@@ -34,6 +34,12 @@ export function setDraftPhotos(
   return setJsonValue(transaction, PHOTOS_KEY, photos);
 }
 
+export async function hasDraftContent(reader: SqlReader): Promise<boolean> {
+  if ((await getDraftText(reader)).trim() !== '') return true;
+  const photos = await getDraftPhotos(reader);
+  return photos !== null && photos.length > 0;
+}
+
 export function getPublishAttempt(reader: SqlReader): Promise<PublishAttempt | null> {
   return getJsonValue(reader, ATTEMPT_KEY);
 }
