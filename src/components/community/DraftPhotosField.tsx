@@ -21,11 +21,13 @@ interface DraftPhotosFieldProps {
   isDisabled: boolean;
 }
 
-function getHint({ photos, isPicking }: DraftForm): string {
+function getHint({ photos, availableSources, isPicking }: DraftForm): string {
   if (isPicking) return 'Preparing your photos…';
-  if (photos.length === 0)
-    return `Add 1 to ${MAX_POST_PHOTO_COUNT} photos. Location data is removed.`;
-  return `${photos.length} of ${MAX_POST_PHOTO_COUNT} photos`;
+  if (photos.length > 0) return `${photos.length} of ${MAX_POST_PHOTO_COUNT} photos`;
+  const hint = `Add 1 to ${MAX_POST_PHOTO_COUNT} photos. Location data is removed.`;
+  return availableSources.includes('camera')
+    ? hint
+    : `${hint} To take one, allow the camera in Settings.`;
 }
 
 export const DraftPhotosField = ({ form, isDisabled }: DraftPhotosFieldProps): ReactElement => {

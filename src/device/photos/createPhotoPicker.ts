@@ -48,8 +48,8 @@ export function createPhotoPicker(): PhotoPicker {
     async isSourceDenied(source) {
       // The system gallery picker needs no permission.
       if (source === 'gallery') return false;
-      const { granted, canAskAgain } = await ImagePicker.getCameraPermissionsAsync();
-      return !granted && !canAskAgain;
+      const { status } = await ImagePicker.getCameraPermissionsAsync();
+      return status === ImagePicker.PermissionStatus.DENIED;
     },
 
     async pickPhotos(source, options) {
