@@ -46,7 +46,7 @@ export function usePhotoPicker(
       if (result.status === 'picked') onPicked(result.photos);
       if (result.status === 'denied') {
         showErrorToast(DENIED_MESSAGES[source], {
-          label: 'Settings',
+          label: 'Open Settings',
           onPress: () => void linkOpener.openAppSettings(),
         });
         void sourcesQuery.refetch();
