@@ -18,7 +18,7 @@ const MESSAGES: Record<NoEstimateReason, string> = {
   bmiOutOfRange:
     'The body composition formulas don’t hold at this BMI. Check the height in this profile.',
   noImpedance:
-    'The scale didn’t detect bare feet. If it measures body composition, step on without socks and stay until it finishes.',
+    'The scale sent only your weight. If it measures body composition, step on without socks and stay until it finishes.',
   impedanceOutOfRange:
     'The scale had poor contact with your feet. Try again with bare, dry feet on all four pads.',
   implausibleResult:
