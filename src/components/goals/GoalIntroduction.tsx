@@ -1,11 +1,15 @@
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { DialCard } from '@/components/brand/DialCard';
 import { AppText } from '@/components/common/AppText';
 import { Quantity } from '@/components/common/Quantity';
 import { InsightCard } from '@/components/stats/InsightCard';
 import { useUnitFormatter } from '@/hooks/useUnitFormatter';
+
+/** In a shorter window, the dial would move the target field under the footer. */
+const MIN_DIAL_WINDOW_HEIGHT = 640;
 
 interface GoalIntroductionProps {
   latestWeightKg: number | null;
@@ -14,10 +18,15 @@ interface GoalIntroductionProps {
 /** Shown above the form while the profile has no goal. */
 export const GoalIntroduction = ({ latestWeightKg }: GoalIntroductionProps): ReactElement => {
   const formatter = useUnitFormatter();
+  const hasDial = useWindowDimensions().height >= MIN_DIAL_WINDOW_HEIGHT;
+  const prompt =
+    hasDial || latestWeightKg === null
+      ? 'Aim lower or higher.'
+      : `Aim below or above ${formatter.formatWeight(latestWeightKg)}.`;
 
   return (
     <>
-      {latestWeightKg === null ? null : (
+      {!hasDial || latestWeightKg === null ? null : (
         <DialCard position={0}>
           <AppText variant="caption" color="onBrandMuted">
             Starting from
@@ -33,7 +42,7 @@ export const GoalIntroduction = ({ latestWeightKg }: GoalIntroductionProps): Rea
       <InsightCard
         icon={Flag}
         title="Where do you want to be?"
-        subtitle="Aim lower or higher. Kinscale tracks your progress and forecasts when you’ll arrive."
+        subtitle={`${prompt} Kinscale tracks your progress and forecasts when you’ll arrive.`}
       />
     </>
   );
