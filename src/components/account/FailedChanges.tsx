@@ -25,7 +25,7 @@ export const FailedChanges = (): ReactElement => {
   return (
     <>
       {profiles.length + measurements.length > 0 ? (
-        <ListGroup>
+        <ListGroup title="Not synced">
           {profiles.map(({ id, name }) => (
             <ListRow
               key={id}
