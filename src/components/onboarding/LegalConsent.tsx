@@ -21,7 +21,7 @@ const DocumentLink = ({ label, onPress }: { label: string; onPress: () => void }
 export const LegalConsent = ({ onOpenDocument }: LegalConsentProps): ReactElement => (
   <View>
     <AppText variant="caption" color="textMuted" align="center">
-      No password needed. By continuing you accept our
+      {'No password needed.\nBy continuing you accept our'}
     </AppText>
     <View style={styles.links}>
       <DocumentLink label="Terms of use" onPress={() => onOpenDocument('terms')} />
