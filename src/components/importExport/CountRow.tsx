@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { IconTile } from '@/components/common/IconTile';
@@ -25,5 +26,10 @@ export const CountRow = ({ title, icon, tone, count, onPress }: CountRowProps): 
     <AppText variant="button" color={count > 0 ? 'text' : 'textMuted'}>
       {formatNumber(count, 0)}
     </AppText>
+    {onPress ? null : <View style={styles.chevronSpacer} />}
   </ListRow>
 );
+
+const styles = StyleSheet.create({
+  chevronSpacer: { width: 18 },
+});
