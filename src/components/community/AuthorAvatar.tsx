@@ -7,8 +7,14 @@ interface AuthorAvatarProps {
   name: string;
   photoPath: string | null;
   size?: number;
+  colorIndex?: number;
 }
 
-export const AuthorAvatar = ({ name, photoPath, size = 40 }: AuthorAvatarProps): ReactElement => (
-  <Avatar name={name} photo={useServerPhotoSource(photoPath)} size={size} />
+export const AuthorAvatar = ({
+  name,
+  photoPath,
+  size = 40,
+  colorIndex,
+}: AuthorAvatarProps): ReactElement => (
+  <Avatar name={name} photo={useServerPhotoSource(photoPath)} size={size} colorIndex={colorIndex} />
 );

@@ -5,12 +5,16 @@ import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { useElapsedTime } from '@/hooks/community/useElapsedTime';
+import { useSession } from '@/hooks/useSession';
 import type { Content } from '@/services/community/types';
 import { SPACING } from '@/theme';
 
 import { AuthorAvatar } from './AuthorAvatar';
 
 export const AVATAR_GAP = 10;
+
+/** `ProfileAvatar` colours by profile index, and the owner is the first profile. */
+const OWNER_COLOR_INDEX = 0;
 
 interface ContentHeaderProps {
   content: Content;
@@ -29,10 +33,16 @@ export const ContentHeader = ({
   onOpenMenu,
 }: ContentHeaderProps): ReactElement => {
   const elapsedTime = useElapsedTime(content.createdAt);
+  const isAuthor = useSession().accountId === content.authorAccountId;
 
   return (
     <View style={styles.header}>
-      <AuthorAvatar name={content.authorName} photoPath={content.authorThumb} size={avatarSize} />
+      <AuthorAvatar
+        name={content.authorName}
+        photoPath={content.authorThumb}
+        size={avatarSize}
+        colorIndex={isAuthor ? OWNER_COLOR_INDEX : undefined}
+      />
       <View style={styles.text}>
         <AppText variant="bodyStrong" numberOfLines={1} style={styles.name}>
           {content.authorName}
