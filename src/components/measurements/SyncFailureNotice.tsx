@@ -9,8 +9,8 @@ const DEFAULT_REASON = 'Kinscale couldn’t save this to your account.';
 
 const REASONS: Partial<Record<string, string>> = {
   invalid_request:
-    'Kinscale didn’t accept one of its values. Check them, and your phone’s date and time.',
-  invalid_image: 'Its photo couldn’t be read. Choose another photo.',
+    'A value wasn’t accepted. Check what you entered, and your phone’s date and time.',
+  invalid_image: 'The photo couldn’t be read. Choose another one.',
   payload_too_large: 'It is too large to upload. If it has a photo, choose another one.',
   profile_not_found: 'Its profile hasn’t reached your account yet. Check that profile in Family.',
   profile_limit_reached: 'Your account already has 16 profiles. Delete one, then retry.',
