@@ -1,5 +1,6 @@
 import { z } from 'zod/v3';
 
+import { WEIGHT_ERRORS } from '@/domain/measurements/weightEntryForm';
 import { MAX_WEIGHT_KG, MIN_WEIGHT_KG } from '@/domain/scale/frameRules';
 import type { UnitFormatter } from '@/domain/units/createUnitFormatter';
 import {
@@ -13,6 +14,12 @@ import type { Goal } from '@/types/goal';
 import type { WeightUnit } from '@/types/preferences';
 
 export const MIN_TARGET_KG = 30;
+
+const TARGET_ERRORS: Record<WeightUnit, string> = {
+  kg: 'Enter a weight between 30 and 250 kg.',
+  lb: 'Enter a weight between 66.2 and 551.1 lb.',
+  st: 'Enter a weight between 4 st 10.2 lb and 39 st 5.1 lb.',
+};
 
 export interface GoalFormValues {
   /** Used only while the profile has no measurement. */
@@ -52,8 +59,10 @@ export function createGoalFormSchema({
     return formatter.calculateChange('weightKg', firstKg, secondKg) === 0;
   }
 
-  function createWeightSchema(minimumKg: number): z.ZodType<number, z.ZodTypeDef, QuantityInput> {
-    const message = `Enter a weight between ${formatter.formatWeight(minimumKg)} and ${formatter.formatWeight(MAX_WEIGHT_KG)}.`;
+  function createWeightSchema(
+    minimumKg: number,
+    message: string,
+  ): z.ZodType<number, z.ZodTypeDef, QuantityInput> {
     const clampWeight = (weightKg: number): number =>
       clampNumber(weightKg, minimumKg, MAX_WEIGHT_KG);
     return z
@@ -78,9 +87,9 @@ export function createGoalFormSchema({
     .object({
       start:
         latestWeightKg === null
-          ? createWeightSchema(MIN_WEIGHT_KG)
+          ? createWeightSchema(MIN_WEIGHT_KG, WEIGHT_ERRORS[formatter.weightUnit])
           : z.custom<QuantityInput>().transform(() => latestWeightKg),
-      target: createWeightSchema(MIN_TARGET_KG),
+      target: createWeightSchema(MIN_TARGET_KG, TARGET_ERRORS[formatter.weightUnit]),
       targetDate: z
         .string()
         .refine((date) => date > today, 'Choose a date after today.')

@@ -21,7 +21,7 @@ import type { WeightUnit } from '@/types/preferences';
 
 import { noteSchema } from './noteSchema';
 
-const WEIGHT_ERRORS: Record<WeightUnit, string> = {
+export const WEIGHT_ERRORS: Record<WeightUnit, string> = {
   kg: 'Enter a weight between 3 and 250 kg.',
   lb: 'Enter a weight between 6.7 and 551.1 lb.',
   st: 'Enter a weight between 0 st 6.7 lb and 39 st 5.1 lb.',
