@@ -93,7 +93,7 @@ test('home during a weigh-in', async ({ app, account, page }) => {
 test('readings without a profile', async ({ app, account, page }) => {
   await launchWithFamily(app, account);
   await app.stepOn({ weightKg: 72.1 });
-  await expect(app.getText('Whose 72.1 kg is this?')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Whose 72.1 kg is this?' })).toBeVisible();
   await captureScreen(page, 'profile-chooser');
 
   await app.getButton('Discard').click();

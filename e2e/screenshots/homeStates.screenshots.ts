@@ -49,6 +49,6 @@ test('chooser at the profile limit', async ({ app, account, page }) => {
   await app.launchSignedIn(account);
   await expect(app.getButton('Details')).toBeVisible();
   await app.stepOn({ weightKg: 54.2 });
-  await expect(app.getText('Whose 54.2 kg is this?')).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Whose 54.2 kg is this?' })).toBeVisible();
   await captureScreen(page, 'profile-chooser-full');
 });

@@ -27,7 +27,7 @@ export const UnassignedReadingsCard = (): ReactElement | null => {
         <ListRow
           key={reading.id}
           leading={<IconTile icon={UserSearch} tone="high" />}
-          title={`Who weighed ${formatter.formatWeight(reading.weightKg)}?`}
+          title={`Whose ${formatter.formatWeight(reading.weightKg)} is this?`}
           subtitle={formatTimes(reading)}
           onPress={() => openChooser(reading.id)}
         />
