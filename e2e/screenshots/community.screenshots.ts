@@ -132,7 +132,7 @@ test('post detail without comments', async ({ app, account, page }) => {
   await page.route('**/api/posts/*/comments', (route) => route.abort());
   await app.openTab('Community');
   await app.getButton(post.text).click();
-  await expect(app.getButton('Load comments')).toBeVisible();
+  await expect(app.getButton('Try again')).toBeVisible();
   await captureScreen(page, 'post-detail-comments-error');
 
   await page.unroute('**/api/posts/*/comments');

@@ -101,7 +101,7 @@ export const PostThread = ({
           <View style={styles.error}>
             <AppText color="textSecondary">We couldn’t load the comments.</AppText>
             <Button
-              label="Load comments"
+              label="Try again"
               variant="secondary"
               icon={RotateCw}
               isLoading={comments.isFetching}

@@ -18,7 +18,7 @@ const CARD_TEXTS = {
       'It sleeps between weigh-ins. Step on to wake it, with Kinscale open and your phone close by.',
   },
   offline: {
-    title: 'No scale is paired',
+    title: 'No scale paired',
     message: 'Pair your scale once, and every weigh-in arrives by itself.',
   },
 };
