@@ -8,6 +8,7 @@ import { Button } from '@/components/common/Button';
 import { ListRow } from '@/components/common/ListRow';
 import { getTargetId, type Assignment, type TargetId } from '@/domain/importExport/assignPeople';
 import type { FilePerson } from '@/domain/importExport/prepareHistory';
+import { toNonBreakingText } from '@/domain/text/toNonBreakingText';
 import type { UnitFormatter } from '@/domain/units/createUnitFormatter';
 import { formatCount } from '@/domain/units/numberFormatting';
 import { useProfiles } from '@/hooks/profiles/useProfiles';
@@ -55,7 +56,7 @@ export const AssignmentRow = ({
 
   const personLabel = getPersonLabel(person, formatter);
   const middleWeightKg = person.rows[Math.floor(person.rows.length / 2)]?.row.weightKg ?? null;
-  const weightText = formatter.formatMetric('weightKg', middleWeightKg).replaceAll(' ', '\u00A0');
+  const weightText = toNonBreakingText(formatter.formatMetric('weightKg', middleWeightKg));
   const details = `${formatCount(person.rows.length, 'row')} · around ${weightText}`;
   const targetText =
     target?.kind === 'existing' ? `Import to ${target.profile.name}` : selectedOption?.title;

@@ -1,4 +1,5 @@
 import { MAX_WEIGHT_KG, MIN_WEIGHT_KG } from '@/domain/scale/frameRules';
+import { toNonBreakingText } from '@/domain/text/toNonBreakingText';
 import type { UnitFormatter } from '@/domain/units/createUnitFormatter';
 
 import type { DuplicateRow } from './DuplicateIndex';
@@ -21,6 +22,8 @@ export function describeOmittedRow(row: OmittedRow, formatter: UnitFormatter): s
   }
 
   const { header = '', text = '' } = row.cell ?? {};
+  const formatLimit = (limitKg: number): string =>
+    toNonBreakingText(formatter.formatWeight(limitKg));
   switch (row.reason) {
     case 'extra_cells':
       return 'More cells than headings. Put quotes around any value with a comma.';
@@ -41,7 +44,7 @@ export function describeOmittedRow(row: OmittedRow, formatter: UnitFormatter): s
     case 'ambiguous_pounds':
       return `${quoteText(text)} could end in 1 lb or 10 lb. Write it out, as in “12 st 10 lb”.`;
     case 'weight_out_of_range':
-      return `${quoteText(text)} isn’t a weight from ${formatter.formatWeight(MIN_WEIGHT_KG)} to ${formatter.formatWeight(MAX_WEIGHT_KG)}.`;
+      return `${quoteText(text)} isn’t a weight from ${formatLimit(MIN_WEIGHT_KG)} to ${formatLimit(MAX_WEIGHT_KG)}.`;
     case 'invalid_value':
       return `${quoteText(text)} isn’t a valid value for ${header || 'its column'}.`;
     case 'text_too_long':
