@@ -6,6 +6,8 @@ import { shareAsync } from 'expo-sharing';
 import { PAGE_LAYOUT } from '@/domain/importExport/pdf/pageLayout';
 import type { FileService, PickedFile } from '@/services/device/FileService';
 
+export const EXPORT_DIRECTORY_NAME = 'exports';
+
 async function pickFile(): Promise<PickedFile | null> {
   // No type filter: Android providers report CSV files under many MIME types.
   const { assets } = await getDocumentAsync({ type: '*/*', copyToCacheDirectory: true });
@@ -25,7 +27,7 @@ async function pickFile(): Promise<PickedFile | null> {
  * receiving app on Android may read it later.
  */
 function prepareExportFile(fileName: string): File {
-  const exportDirectory = new Directory(Paths.cache, 'exports');
+  const exportDirectory = new Directory(Paths.cache, EXPORT_DIRECTORY_NAME);
   if (exportDirectory.exists) exportDirectory.delete();
   exportDirectory.create();
   return new File(exportDirectory, fileName);

@@ -1,11 +1,13 @@
 import { Directory, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 
-// `createFileService` writes to the first. Expo's modules keep their copies in the others.
-const DIRECTORY_NAMES = ['exports', 'DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'];
+import { EXPORT_DIRECTORY_NAME } from '@/device/files/createFileService';
+
+/** The cache directories in which Expo's modules keep their copies. */
+const EXPO_DIRECTORY_NAMES = ['DocumentPicker', 'ImageManipulator', 'ImagePicker', 'Print'];
 
 export async function clearCaches(): Promise<void> {
-  for (const name of DIRECTORY_NAMES) {
+  for (const name of [EXPORT_DIRECTORY_NAME, ...EXPO_DIRECTORY_NAMES]) {
     const directory = new Directory(Paths.cache, name);
     if (directory.exists) directory.delete();
   }
