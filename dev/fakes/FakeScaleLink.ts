@@ -51,9 +51,8 @@ export class FakeScaleLink implements ScaleLink {
     return () => void this.availabilityListeners.delete(listener);
   }
 
-  async requestPermission(): Promise<ScaleAvailability> {
+  async requestPermission(): Promise<void> {
     this.setPermissionRequired(false);
-    return this.getAvailability();
   }
 
   /** Has no effect: the setters below take the role of the system settings. */

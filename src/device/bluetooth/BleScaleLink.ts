@@ -54,10 +54,9 @@ export class BleScaleLink implements ScaleLink {
     return () => void this.availabilityListeners.delete(listener);
   }
 
-  async requestPermission(): Promise<ScaleAvailability> {
+  async requestPermission(): Promise<void> {
     if (await requestBluetoothAccess()) this.handleAccessGranted();
     else this.updateStatus({ access: 'denied' });
-    return this.waitUntilInitialized();
   }
 
   openSettings(): Promise<void> {
@@ -86,17 +85,6 @@ export class BleScaleLink implements ScaleLink {
       this.isStopDeferred = true;
       this.stopTimer.start(STOP_DEBOUNCE_MS);
     };
-  }
-
-  /** On iOS the adapter state is `Unknown` until the user answers the prompt. */
-  private async waitUntilInitialized(): Promise<ScaleAvailability> {
-    if (this.getAvailability() !== 'initializing') return this.getAvailability();
-    return new Promise((resolve) => {
-      const unsubscribe = this.subscribeToAvailability((availability) => {
-        unsubscribe();
-        resolve(availability);
-      });
-    });
   }
 
   private async refreshAccess(): Promise<void> {

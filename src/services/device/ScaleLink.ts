@@ -23,8 +23,8 @@ export interface ScaleLink {
   getAvailability(): ScaleAvailability;
   /** Calls `listener` on each change, not with the current value. */
   subscribeToAvailability(listener: (availability: ScaleAvailability) => void): Unsubscribe;
-  /** Resolves with the availability that follows the user's answer. */
-  requestPermission(): Promise<ScaleAvailability>;
+  /** The user's answer arrives as a change of the availability. */
+  requestPermission(): Promise<void>;
   /** Opens the system settings page that can resolve the current availability. */
   openSettings(): Promise<void>;
   /** Calls `listener` for every advertisement of every scale in range, so scales repeat. */
