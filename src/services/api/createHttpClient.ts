@@ -15,7 +15,10 @@ const DEFAULT_TIMEOUT_MS = 10_000;
 /** For bodies of several hundred kilobytes, which exceed the default on a slow connection. */
 export const BULK_TIMEOUT_MS = 30_000;
 
-/** Rejects with `ApiError`. A request's `timeout` option is the deadline of the whole call. */
+/**
+ * Rejects with `ApiError`. A request's `timeout` option is the deadline of the whole call, and its
+ * `signal` option is overwritten.
+ */
 export type HttpClient = AxiosInstance;
 
 type ErrorBody = Partial<ApiSchemas['ErrorResponse']> | null;
@@ -24,10 +27,9 @@ const deadlineTimers = new WeakMap<GenericAbortSignal, ReturnType<typeof setTime
 
 /** On iOS, `timeout` alone limits the idle time between packets, not the whole call. */
 function startDeadline(config: InternalAxiosRequestConfig): InternalAxiosRequestConfig {
-  if (!config.timeout || config.signal?.aborted) return config;
+  if (!config.timeout) return config;
   const controller = new AbortController();
   const abortRequest = (): void => controller.abort();
-  config.signal?.addEventListener?.('abort', abortRequest);
   deadlineTimers.set(controller.signal, setTimeout(abortRequest, config.timeout));
   config.signal = controller.signal;
   return config;
