@@ -7,22 +7,15 @@ import { BRAND_COLORS, useTheme } from '@/theme';
 interface SwitchRowProps extends Omit<RowContentProps, 'children'> {
   isOn: boolean;
   onChange: (isOn: boolean) => void;
-  isDisabled?: boolean;
 }
 
-export const SwitchRow = ({
-  isOn,
-  onChange,
-  isDisabled = false,
-  ...contentProps
-}: SwitchRowProps): ReactElement => {
+export const SwitchRow = ({ isOn, onChange, ...contentProps }: SwitchRowProps): ReactElement => {
   const { colors } = useTheme();
 
   return (
     <RowContent {...contentProps}>
       <Switch
         accessibilityLabel={contentProps.title}
-        disabled={isDisabled}
         hitSlop={12}
         value={isOn}
         onValueChange={onChange}
