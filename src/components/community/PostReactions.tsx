@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
-import { formatReactionCount } from '@/domain/community/formatting';
+import { formatCount } from '@/domain/units/numberFormatting';
 import { useLike } from '@/hooks/community/useLike';
 import type { Post } from '@/services/community/types';
 import { playHaptic } from '@/services/haptics';
@@ -36,7 +36,7 @@ export const PostReactions = ({
   return (
     <View style={styles.row}>
       <Touchable
-        aria-label={`${isLiked ? 'Unlike' : 'Like'}, ${formatReactionCount(likeCount, 'like')}`}
+        aria-label={`${isLiked ? 'Unlike' : 'Like'}, ${formatCount(likeCount, 'like')}`}
         disabled={isReadOnly}
         onPress={handleLike}
         style={styles.button}
@@ -47,7 +47,7 @@ export const PostReactions = ({
         </AppText>
       </Touchable>
       <Touchable
-        aria-label={formatReactionCount(post.commentCount, 'comment')}
+        aria-label={formatCount(post.commentCount, 'comment')}
         onPress={onOpenComments}
         style={[styles.button, styles.commentsButton]}
       >

@@ -14,7 +14,3 @@ export function formatElapsedTime(date: Date, now: Date): string {
   if (elapsedHours < HOURS_PER_DAY) return `${elapsedHours} h ago`;
   return formatRelativeDay(date, now);
 }
-
-export function formatReactionCount(count: number, noun: 'like' | 'comment'): string {
-  return count === 1 ? `1 ${noun}` : `${count} ${noun}s`;
-}
