@@ -1,22 +1,12 @@
 import { BASE_INDEX_KEYS, METRIC_BASIS_LABELS, METRICS } from '@/constants/metrics';
-import type { NormalRange } from '@/domain/bodyComposition/getNormalRange';
-import { MISSING_VALUE_TEXT, type UnitFormatter } from '@/domain/units/createUnitFormatter';
+import { formatNormalRange } from '@/domain/measurements/formatNormalRange';
+import { MISSING_VALUE_TEXT } from '@/domain/units/createUnitFormatter';
 import type { MetricKey } from '@/types/measurement';
 
 import { getMeasurementBand } from './bands';
 import type { ReportData } from './ReportData';
 
 const SUMMARY_KEYS: readonly MetricKey[] = ['weightKg', ...BASE_INDEX_KEYS];
-
-function formatLimits(
-  key: MetricKey,
-  { minimum, maximum }: NormalRange,
-  formatter: UnitFormatter,
-): string {
-  if (minimum === null) return `up to ${formatter.formatMetric(key, maximum)}`;
-  if (maximum === null) return `from ${formatter.formatMetric(key, minimum)}`;
-  return `${formatter.formatMetric(key, minimum)} – ${formatter.formatMetric(key, maximum)}`;
-}
 
 function renderRow(key: MetricKey, { measurements, profile, formatter }: ReportData): string {
   const samples = measurements.flatMap((measurement) => {
@@ -34,7 +24,7 @@ function renderRow(key: MetricKey, { measurements, profile, formatter }: ReportD
     <th>${METRICS[key].label} <small>${METRIC_BASIS_LABELS[METRICS[key].basis]}</small></th>
     <td><b>${formatter.formatMetric(key, latest.value)}</b></td>
     <td>${band ? `<span class="badge ${band.level}">${band.level}</span>` : MISSING_VALUE_TEXT}</td>
-    <td>${band ? formatLimits(key, band.range, formatter) : MISSING_VALUE_TEXT}</td>
+    <td>${band ? formatNormalRange(key, band.range, formatter) : MISSING_VALUE_TEXT}</td>
     <td>${formatter.formatMetric(key, Math.min(...values))}</td>
     <td>${formatter.formatMetric(key, Math.max(...values))}</td>
     <td>${samples.length > 1 ? change : MISSING_VALUE_TEXT}</td>
