@@ -8,7 +8,7 @@ import { StateCard } from '@/components/common/StateCard';
 interface LoadErrorCardProps {
   /** Completes the sentence "We couldn’t load …". */
   subject: string;
-  isRetrying: boolean;
+  isRetrying?: boolean;
   onRetry: () => void;
 }
 

@@ -1,11 +1,9 @@
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/common/Button';
 import { ErrorCard } from '@/components/common/ErrorCard';
 import { StateCard } from '@/components/common/StateCard';
+import { LoadErrorCard } from '@/components/community/LoadErrorCard';
 import { hasErrorCode } from '@/services/api/hasErrorCode';
 
 interface NoProductsCardProps {
@@ -25,16 +23,7 @@ export const NoProductsCard = ({ error, onRetry }: NoProductsCardProps): ReactEl
     );
   }
   if (hasErrorCode(error, 'network_error')) {
-    return (
-      <StateCard
-        icon={CloudOff}
-        tone="high"
-        title="Offline"
-        message="We couldn’t load the shop. Check your connection and try again."
-      >
-        <Button label="Try again" variant="secondary" icon={RotateCw} onPress={onRetry} />
-      </StateCard>
-    );
+    return <LoadErrorCard subject="the shop" onRetry={onRetry} />;
   }
   return (
     <ErrorCard
