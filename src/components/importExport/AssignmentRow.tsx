@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/common/Badge';
 import { Button } from '@/components/common/Button';
 import { ListRow } from '@/components/common/ListRow';
+import { PROFILE_LIMIT_TEXT } from '@/components/profiles/profileLimitText';
 import { getTargetId, type Assignment, type TargetId } from '@/domain/importExport/assignPeople';
 import type { FilePerson } from '@/domain/importExport/prepareHistory';
 import { toNonBreakingText } from '@/domain/text/toNonBreakingText';
@@ -14,7 +15,6 @@ import { formatCount } from '@/domain/units/numberFormatting';
 import { useProfiles } from '@/hooks/profiles/useProfiles';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useUnitFormatter } from '@/hooks/useUnitFormatter';
-import { MAX_PROFILE_COUNT } from '@/services/database/profiles';
 
 import { OptionSheet, toProfileOption, type SheetOption } from './OptionSheet';
 
@@ -90,7 +90,7 @@ export const AssignmentRow = ({
         onClose={() => setIsSheetVisible(false)}
         footer={
           <Button
-            label={canAddProfile ? 'Add profile' : `Maximum ${MAX_PROFILE_COUNT} profiles`}
+            label={canAddProfile ? 'Add profile' : PROFILE_LIMIT_TEXT}
             variant="secondary"
             icon={UserPlus}
             isDisabled={!canAddProfile}

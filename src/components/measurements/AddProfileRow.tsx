@@ -3,6 +3,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/common/ListRow';
+import { PROFILE_LIMIT_TEXT } from '@/components/profiles/profileLimitText';
 import { useProfiles } from '@/hooks/profiles/useProfiles';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { MAX_PROFILE_COUNT } from '@/services/database/profiles';
@@ -32,7 +33,7 @@ export const AddProfileRow = ({
     <ListRow
       icon={UserPlus}
       title="Add a family member"
-      subtitle={isAtLimit ? `Maximum ${MAX_PROFILE_COUNT} profiles.` : undefined}
+      subtitle={isAtLimit ? `${PROFILE_LIMIT_TEXT}.` : undefined}
       isDisabled={isAtLimit}
       onPress={openProfileForm}
     />
