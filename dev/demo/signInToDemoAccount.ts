@@ -1,9 +1,9 @@
 import type { AppServices } from '@/hooks/useServices';
-import { revokeSession, startSignIn, verifySignIn } from '@/services/api/auth';
+import { revokeSession, verifySignIn } from '@/services/api/auth';
 import { createHttpClient } from '@/services/api/createHttpClient';
 
-import { fetchLatestCode } from '../fetchLatestCode';
 import { seedDemoCommunity } from './community/seedDemoCommunity';
+import { requestSignInCode } from './requestSignInCode';
 import { seedDemoFamily } from './seedDemoFamily';
 
 /**
@@ -17,17 +17,11 @@ export async function signInToDemoAccount(
   const email = `daniel.${createUuid().slice(0, 8)}@example.com`;
   const seedingClient = createHttpClient(`${gatewayUrl}/api`);
 
-  async function requestCode(): Promise<string> {
-    await startSignIn(seedingClient, email);
-    const signInCode = await fetchLatestCode(gatewayUrl, email);
-    if (signInCode === null) throw new Error(`The inbox has no sign-in code for email ${email}`);
-    return signInCode.code;
-  }
-
-  const { token } = await verifySignIn(seedingClient, email, await requestCode());
+  const seedingCode = await requestSignInCode(gatewayUrl, email);
+  const { token } = await verifySignIn(seedingClient, email, seedingCode);
   seedingClient.defaults.headers.common.Authorization = `Bearer ${token}`;
   await Promise.all([seedDemoFamily(seedingClient, createUuid), seedDemoCommunity(gatewayUrl)]);
   await revokeSession(seedingClient);
 
-  await sessionManager.signIn(email, await requestCode());
+  await sessionManager.signIn(email, await requestSignInCode(gatewayUrl, email));
 }
