@@ -2,6 +2,7 @@ import { mkdir, readdir } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
+import { DEV_SUPPORT_EMAIL } from '../supportEmail';
 import { PROJECT_DIRECTORY, runExpo } from './expoCli';
 
 export const PLATFORMS = ['android', 'ios'] as const;
@@ -19,7 +20,7 @@ export async function exportProductionBundles(): Promise<void> {
   await runExpo(PROJECT_DIRECTORY, ['export', ...platformArgs, '--source-maps'], {
     TMPDIR: cacheDirectory,
     EXPO_PUBLIC_API_URL: 'https://api.kinscale.example',
-    EXPO_PUBLIC_SUPPORT_EMAIL: 'support@kinscale.example',
+    EXPO_PUBLIC_SUPPORT_EMAIL: DEV_SUPPORT_EMAIL,
   });
 }
 
