@@ -4,8 +4,7 @@ import { v5 as createNameBasedUuid } from 'uuid';
 import { deleteAccount } from '@/services/api/account';
 import { createComment } from '@/services/api/comments';
 import type { HttpClient } from '@/services/api/createHttpClient';
-import { hasErrorCode } from '@/services/api/hasErrorCode';
-import { createPost, likePost } from '@/services/api/posts';
+import { createPost, likePost, listPosts } from '@/services/api/posts';
 
 import { createDemoMember } from './createDemoMember';
 import { DEMO_POSTS, type DemoPost, type MemberName } from './demoPosts';
@@ -15,11 +14,28 @@ async function fetchDemoPhoto(gatewayUrl: string, name: string): Promise<string>
     .base64;
 }
 
+/** Reads every page with a temporary account, because the feed requires a session. */
+async function fetchFeedPostIds(gatewayUrl: string): Promise<string[]> {
+  const client = await createDemoMember(gatewayUrl, 'Maya');
+  const postIds: string[] = [];
+  let cursor: string | null = null;
+  do {
+    const page = await listPosts(client, cursor);
+    postIds.push(...page.items.map(({ id }) => id));
+    cursor = page.nextCursor;
+  } while (cursor !== null);
+  await deleteAccount(client);
+  return postIds;
+}
+
 /** Creates `posts` with their authors, likes and comments, unless an earlier call created them. */
 export async function seedDemoCommunity(
   gatewayUrl: string,
   posts: DemoPost[] = DEMO_POSTS,
 ): Promise<void> {
+  const feedPostIds = await fetchFeedPostIds(gatewayUrl);
+  if (posts.some(({ id }) => feedPostIds.includes(id))) return;
+
   const clientsByName = new Map<MemberName, HttpClient>();
 
   async function getMemberClient(name: MemberName): Promise<HttpClient> {
@@ -40,12 +56,5 @@ export async function seedDemoCommunity(
     }
   }
 
-  try {
-    for (const post of posts) await seedPost(post);
-  } catch (error) {
-    for (const client of clientsByName.values()) await deleteAccount(client);
-    // The server rejects the first post if an earlier call used its id.
-    const isSeeded = hasErrorCode(error, 'forbidden') || hasErrorCode(error, 'row_deleted');
-    if (!isSeeded) throw error;
-  }
+  for (const post of posts) await seedPost(post);
 }
