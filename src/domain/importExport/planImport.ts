@@ -37,9 +37,9 @@ export function* planImport(
   yield* chainSteps([...groupByProfile(assignments)], function* ([groupKey, { target, rows }]) {
     const index = new DuplicateIndex();
     const storedWeights = storedWeightsByProfileId.get(groupKey) ?? [];
-    const storedShare = storedWeights.length / (storedWeights.length + rows.length);
+    const storedFraction = storedWeights.length / (storedWeights.length + rows.length);
     const indexingSteps = forEachInSteps(storedWeights, (weight) => index.addStoredWeight(weight));
-    yield* scaleProgress(indexingSteps, 0, storedShare);
+    yield* scaleProgress(indexingSteps, 0, storedFraction);
 
     const newRows: TimedRow[] = [];
     const checkingSteps = forEachInSteps(rows, (row) => {
@@ -47,7 +47,7 @@ export function* planImport(
       if (duplicate) plan.duplicateRows.push(duplicate);
       else newRows.push(row);
     });
-    yield* scaleProgress(checkingSteps, storedShare, 1);
+    yield* scaleProgress(checkingSteps, storedFraction, 1);
     if (newRows.length > 0) plan.groups.push({ target, rows: newRows });
     plan.newCount += newRows.length;
   });

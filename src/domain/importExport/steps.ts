@@ -33,7 +33,7 @@ export function* forEachInSteps<Item>(
   }
 }
 
-/** Runs the steps of each item in turn, each with an equal share of the progress. */
+/** Runs the steps of each item in turn, each with an equal fraction of the progress. */
 export function* chainSteps<Item>(
   items: readonly Item[],
   createSteps: (item: Item) => Steps<void>,

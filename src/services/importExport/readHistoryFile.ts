@@ -13,7 +13,7 @@ import { runStepsAsync, type ProgressListener } from './runStepsAsync';
 const MAX_FILE_BYTES = 20 * 1024 * 1024;
 /** More distinct names than this mean that the name column holds something else. */
 const MAX_PERSON_COUNT = 100;
-const PARSING_SHARE = 0.85;
+const PARSING_FRACTION = 0.85;
 
 const WORKBOOK_EXTENSION = /\.(xls[xmb]?|ods|numbers)$/i;
 const ARCHIVE_EXTENSION = /\.(zip|gz|7z|rar)$/i;
@@ -50,11 +50,11 @@ export async function loadHistory(
   options: ParseOptions,
   onProgress?: ProgressListener,
 ): Promise<PreparedHistory | MissingOption | FileRejection> {
-  const parsingSteps = scaleProgress(parseHistoryCsvInSteps(text, options), 0, PARSING_SHARE);
+  const parsingSteps = scaleProgress(parseHistoryCsvInSteps(text, options), 0, PARSING_FRACTION);
   const result = await runStepsAsync(parsingSteps, onProgress);
   if (result.status !== 'parsed') return result;
 
-  const groupingSteps = scaleProgress(prepareHistory(result, new Date()), PARSING_SHARE, 1);
+  const groupingSteps = scaleProgress(prepareHistory(result, new Date()), PARSING_FRACTION, 1);
   const history = await runStepsAsync(groupingSteps, onProgress);
   if (history.people.length > MAX_PERSON_COUNT)
     return { status: 'rejected', reason: 'too_many_people' };

@@ -37,7 +37,7 @@ export function parseUnit(text: string): Unit | null {
   return UNIT_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0] ?? null;
 }
 
-function parseDecimal(text: string): number {
+function toNumber(text: string): number {
   return Number(text.replace(',', '.'));
 }
 
@@ -46,14 +46,14 @@ export function parseQuantity(cellText: string): Quantity | null {
   const text = cellText.replace(HALF_FRACTION, '.5').replace(/^\./, '0.');
   const [, numberText, unitText] = NUMBER_WITH_UNIT.exec(text) ?? [];
   if (numberText !== undefined) {
-    if (!unitText) return { value: parseDecimal(numberText), unit: null };
+    if (!unitText) return { value: toNumber(numberText), unit: null };
     const unit = parseUnit(unitText);
-    return unit && { value: parseDecimal(numberText), unit };
+    return unit && { value: toNumber(numberText), unit };
   }
 
   const [, stonesText, poundsText] = STONES_AND_POUNDS.exec(text) ?? [];
-  if (poundsText === undefined || parseDecimal(poundsText) > POUNDS_PER_STONE) return null;
-  return { value: Number(stonesText) * POUNDS_PER_STONE + parseDecimal(poundsText), unit: 'lb' };
+  if (poundsText === undefined || toNumber(poundsText) > POUNDS_PER_STONE) return null;
+  return { value: Number(stonesText) * POUNDS_PER_STONE + toNumber(poundsText), unit: 'lb' };
 }
 
 /** Turns "1,673" and "1.673" into "1673". Only for quantities that never have three decimals. */

@@ -8,7 +8,7 @@ import { KG_PER_UNIT, STORED_DECIMALS, type Unit } from './quantities';
 import type { CsvRecord } from './readRecords';
 import type { Weight } from './readWeight';
 
-/** No component is a smaller share of a body; 0.22 is a fraction or a typing error. */
+/** No component is a smaller percentage of a body; 0.22 is a fraction or a typing error. */
 const MIN_COMPONENT_PCT = 1;
 
 interface Component {

@@ -3,7 +3,7 @@ import Papa from 'papaparse';
 import type { Steps } from '../steps';
 
 /** The characters that one step parses. Far longer than any record that could be imported. */
-const WINDOW_LENGTH = 16_384;
+const CHUNK_LENGTH = 16_384;
 
 export interface CsvRecord {
   /** The line on which the record starts. */
@@ -24,21 +24,21 @@ function removeSpacesBeforeQuotes(text: string, delimiter: string): string {
   return /[ \u00A0]"/.test(text) ? text.replace(quotedCell, '$1$2') : text;
 }
 
-/** Returns the leading records of `window` that are complete and correctly quoted. */
-function parseWindow(window: string, delimiter: string, isLastWindow: boolean): RawRecord[] {
+/** Returns the leading records of `chunk` that are complete and correctly quoted. */
+function parseChunk(chunk: string, delimiter: string, isLastChunk: boolean): RawRecord[] {
   const records: RawRecord[] = [];
   let startOffset = 0;
-  Papa.parse<string[]>(window, {
+  Papa.parse<string[]>(chunk, {
     delimiter,
     newline: '\n',
     fastMode: false,
     step: ({ data, errors, meta }, parser) => {
-      const isTruncated = !isLastWindow && meta.cursor >= window.length;
+      const isTruncated = !isLastChunk && meta.cursor >= chunk.length;
       if (errors.length > 0 || isTruncated) {
         parser.abort();
         return;
       }
-      records.push({ cells: data, sourceText: window.slice(startOffset, meta.cursor) });
+      records.push({ cells: data, sourceText: chunk.slice(startOffset, meta.cursor) });
       startOffset = meta.cursor;
     },
   });
@@ -66,12 +66,8 @@ export function* readRecords(
 
   while (offset < text.length) {
     yield offset / text.length;
-    const windowEnd = offset + WINDOW_LENGTH;
-    const rawRecords = parseWindow(
-      text.slice(offset, windowEnd),
-      delimiter,
-      windowEnd >= text.length,
-    );
+    const chunkEnd = offset + CHUNK_LENGTH;
+    const rawRecords = parseChunk(text.slice(offset, chunkEnd), delimiter, chunkEnd >= text.length);
     if (rawRecords.length === 0) rawRecords.push(splitLine(text, offset, delimiter));
 
     for (const rawRecord of rawRecords) {
