@@ -10,7 +10,7 @@ import { useServices } from '@/hooks/useServices';
 import type { ScaleAvailability } from '@/services/device/ScaleLink';
 import type { IconComponent } from '@/types/icon';
 
-export type BlockedAvailability = Exclude<ScaleAvailability, 'ready' | 'initializing'>;
+type BlockedAvailability = Exclude<ScaleAvailability, 'ready' | 'initializing'>;
 
 const PERMISSION_EXPLANATION = Platform.select({
   ios: 'Kinscale needs Bluetooth to find your scale and receive its readings. It never uses your location.',

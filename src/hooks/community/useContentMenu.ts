@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-export type MenuStep = 'options' | 'edit' | 'delete' | 'report' | 'block' | 'closed';
+type MenuStep = 'options' | 'edit' | 'delete' | 'report' | 'block' | 'closed';
 
 export interface MenuState<Item> {
   item: Item;

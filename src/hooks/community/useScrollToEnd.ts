@@ -13,14 +13,14 @@ interface ScrollToEnd {
  * rows, so this repeats the scroll until the height has been stable for `LAYOUT_TIMEOUT_MS`.
  */
 export function useScrollToEnd<Item>(listRef: RefObject<FlatList<Item> | null>): ScrollToEnd {
-  const deadlineRef = useRef(0);
+  const deadlineMsRef = useRef(0);
 
   function requestScroll(): void {
-    deadlineRef.current = Date.now() + LAYOUT_TIMEOUT_MS;
+    deadlineMsRef.current = Date.now() + LAYOUT_TIMEOUT_MS;
   }
 
   function handleContentSizeChange(_width: number, height: number): void {
-    if (Date.now() > deadlineRef.current) return;
+    if (Date.now() > deadlineMsRef.current) return;
     listRef.current?.scrollToOffset({ offset: height, animated: false });
     requestScroll();
   }

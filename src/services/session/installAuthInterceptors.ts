@@ -31,7 +31,7 @@ export function installAuthInterceptors(
       throw new ApiError({ status: null, code: 'session_ended', message });
     },
     (error: unknown) => {
-      // A proxy's 401 lacks this code, and says nothing about `token`.
+      // A proxy's 401 lacks this code, and is not specific to `token`.
       if (isInstalled && hasErrorCode(error, 'unauthorized')) onUnauthorized();
       throw error;
     },

@@ -11,7 +11,7 @@ import type { Upload, UploadItem, UploadOutcome } from './Upload';
 
 type MeasurementUpload = Upload<typeof MEASUREMENTS_TABLE>;
 
-/** Rethrows `error` if it says nothing about the row, which then stays pending. */
+/** Rethrows `error` if it is not specific to the row, which then stays pending. */
 function toErrorOutcome(tableName: SyncedTableName, rowId: string, error: unknown): UploadOutcome {
   if (!(error instanceof ApiError) || error.isTransient || error.status === 401) throw error;
   if (error.code === 'row_deleted') return { rowId, kind: 'deleted' };
@@ -74,7 +74,7 @@ export async function sendUpload(httpClient: HttpClient, upload: Upload): Promis
     if (isBatch(upload)) return await sendBatch(httpClient, upload);
     return await Promise.all(items.map((item) => sendItem(httpClient, tableName, item)));
   } catch (error) {
-    // A proxy that refuses every request says nothing about these rows, which then stay pending.
+    // A proxy's refusal of every request is not specific to these rows, which then stay pending.
     if (isProxyRefusal(error)) await checkServerHealth(httpClient);
     return items.map(({ rowId }) => toErrorOutcome(tableName, rowId, error));
   }
