@@ -21,7 +21,7 @@ const NOISE_SPREAD_FRACTION = 0.012;
 const IMPEDANCE_SPREAD_OHM = 14;
 const NO_IMPEDANCE_PROBABILITY = 0.04;
 
-export interface DemoReading {
+interface DemoReading {
   daysAgo: number;
   reading: Omit<Reading, 'id'>;
 }

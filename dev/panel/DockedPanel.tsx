@@ -10,7 +10,7 @@ import { LIGHT_COLORS } from '@/theme';
 import { ControlPanel } from './ControlPanel';
 import type { SectionProps } from './SectionProps';
 
-/** Sits below the app and takes its height from it, so it covers nothing. */
+/** Is laid out below the app and reduces its height, so it covers nothing. */
 export const DockedPanel = ({ controls }: SectionProps): ReactElement => {
   const [isExpanded, setIsExpanded] = useState(false);
 

@@ -17,7 +17,7 @@ interface ApiServerOptions {
   port?: number;
 }
 
-export interface ApiServer {
+interface ApiServer {
   url: string;
   stop(): Promise<void>;
 }
@@ -55,8 +55,8 @@ function isRunning(child: ChildProcess): boolean {
 }
 
 async function waitUntilHealthy(url: string, child: ChildProcess): Promise<void> {
-  const deadline = Date.now() + STARTUP_TIMEOUT_MS;
-  while (isRunning(child) && Date.now() < deadline) {
+  const deadlineMs = Date.now() + STARTUP_TIMEOUT_MS;
+  while (isRunning(child) && Date.now() < deadlineMs) {
     const response = await fetch(`${url}/health`).catch(() => null);
     if (response?.ok) return;
     await sleep(HEALTH_POLL_INTERVAL_MS);

@@ -5,7 +5,7 @@ import { createHttpClient, type HttpClient } from '@/services/api/createHttpClie
 import { putProfile } from '@/services/api/profiles';
 
 import { requestSignInCode } from '../requestSignInCode';
-import { DEMO_MEMBERS, type MemberName } from './demoPosts';
+import { DEMO_AUTHORS, type MemberName } from './demoPosts';
 
 /** Creates an account with an owner profile, and returns a client that is signed in to it. */
 export async function createDemoMember(gatewayUrl: string, name: MemberName): Promise<HttpClient> {
@@ -17,7 +17,7 @@ export async function createDemoMember(gatewayUrl: string, name: MemberName): Pr
   const { token, account } = await verifySignIn(client, email, code);
   client.defaults.headers.Authorization = `Bearer ${token}`;
   await putProfile(client, createNameBasedUuid('owner', account.id), {
-    ...DEMO_MEMBERS[name],
+    ...DEMO_AUTHORS[name],
     name,
     activity: 'normal',
     photoThumb: null,

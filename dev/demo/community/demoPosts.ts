@@ -1,4 +1,4 @@
-export const DEMO_MEMBERS = {
+export const DEMO_AUTHORS = {
   Maya: { sex: 'female', birthDate: '1991-04-18', heightCm: 167 },
   Tomás: { sex: 'male', birthDate: '1984-09-02', heightCm: 181 },
   Priya: { sex: 'female', birthDate: '1978-12-11', heightCm: 160 },
@@ -6,7 +6,7 @@ export const DEMO_MEMBERS = {
   Layla: { sex: 'female', birthDate: '1995-02-09', heightCm: 171 },
 } as const;
 
-export type MemberName = keyof typeof DEMO_MEMBERS;
+export type MemberName = keyof typeof DEMO_AUTHORS;
 
 export interface DemoPost {
   id: string;
