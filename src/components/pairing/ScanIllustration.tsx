@@ -20,12 +20,12 @@ const RESERVED_HEIGHT = 500;
 export const ScanIllustration = (): ReactElement => {
   const styles = useStyles();
   const size = clampNumber(useWindowDimensions().height - RESERVED_HEIGHT, MIN_SIZE, MAX_SIZE);
-  const scale = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+  const pulseScale = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ transform: [{ scale: pulseScale.get() }] }));
 
   useEffect(() => {
-    scale.set(withRepeat(withTiming(0.9, { duration: PULSE_DURATION_MS }), -1, true));
-  }, [scale]);
+    pulseScale.set(withRepeat(withTiming(0.9, { duration: PULSE_DURATION_MS }), -1, true));
+  }, [pulseScale]);
 
   return (
     <View style={[styles.container, { width: size, height: size }]}>
