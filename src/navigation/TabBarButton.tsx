@@ -4,7 +4,7 @@ import House from 'lucide-react-native/icons/house';
 import Table from 'lucide-react-native/icons/table-2';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
-import { StyleSheet, type LayoutRectangle } from 'react-native';
+import { Platform, StyleSheet, type LayoutRectangle } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
@@ -19,6 +19,9 @@ const TAB_ICONS: Record<keyof TabParamList, IconComponent> = {
   Community: UsersRound,
   Me: CircleUserRound,
 };
+
+/** iOS maps the `tab` role to no accessibility trait, so VoiceOver would read plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 interface TabBarButtonProps {
   name: keyof TabParamList;
@@ -39,7 +42,7 @@ export const TabBarButton = ({
 
   return (
     <Touchable
-      role="tab"
+      role={TAB_ROLE}
       aria-label={name}
       aria-selected={isSelected}
       onPress={onPress}

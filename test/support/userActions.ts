@@ -2,7 +2,7 @@ import { fireEventAsync, screen } from '@testing-library/react-native';
 
 type Name = string | RegExp;
 
-async function pressByRole(role: 'button' | 'radio' | 'tab', name: Name) {
+async function pressByRole(role: 'button' | 'radio', name: Name) {
   await fireEventAsync.press(await screen.findByRole(role, { name, disabled: false }));
 }
 
@@ -10,7 +10,8 @@ export const pressButton = (name: Name) => pressByRole('button', name);
 
 export const selectOption = (name: Name) => pressByRole('radio', name);
 
-export const openTab = (name: Name) => pressByRole('tab', name);
+/** These tests run as iOS, where a tab has the `button` role. */
+export const openTab = (name: Name) => pressByRole('button', name);
 
 export async function enterText(label: Name, text: string) {
   await fireEventAsync.changeText(await screen.findByLabelText(label), text);
