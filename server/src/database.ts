@@ -24,7 +24,7 @@ const UNAVAILABLE_CODE_PATTERN = /^(ECONNRESET|EPIPE|ETIMEDOUT|08...|53...|55P03
 /** The pg driver gives these errors no code. */
 const UNAVAILABLE_MESSAGE_PATTERN = /^(Connection terminated|Query read timeout)|not queryable$/;
 
-/** Connects lazily. The pool discards broken connections, so it survives a PostgreSQL restart. */
+/** Connects lazily. The pool replaces failed connections, such as after a PostgreSQL restart. */
 export function createDatabase(databaseUrl: string): Sequelize {
   const database = new Sequelize(databaseUrl, {
     logging: false,

@@ -8,7 +8,7 @@ interface SerializedError {
 }
 
 /**
- * Keeps only an error's type, code and stack frames. Messages and other properties quote request
+ * Keeps only an error's type, code and stack frames. Messages and other properties contain request
  * data: Sequelize errors hold SQL parameters, and SMTP errors hold the recipient.
  */
 export function serializeError(error: unknown): SerializedError {

@@ -38,7 +38,7 @@ function createDeliveryTask(
       const isCancelled = !(await PushDeliveryModel.findByPk(deliveryId));
       if (isTransientStatus(status) && job.attempts < job.max_attempts && !isCancelled) {
         context.logger.warn(logFields, 'Push job failed and will be retried');
-        // The queue stores the message, and the message of `error` can quote the push token.
+        // The queue stores the message, and the message of `error` can contain the push token.
         throw new Error('Push job failed', { cause: error });
       }
       context.logger.error(logFields, 'Push job failed permanently');

@@ -1,4 +1,4 @@
 import { Logger } from 'graphile-worker';
 
-/** graphile-worker's log lines quote error messages, which this server never logs. */
+/** graphile-worker's log lines contain error messages, which this server never logs. */
 export const silentQueueLogger = new Logger(() => () => undefined);

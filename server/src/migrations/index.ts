@@ -2,6 +2,7 @@ import { runMigrations as runQueueMigrations } from 'graphile-worker';
 import { QueryTypes, Sequelize, type Transaction } from 'sequelize';
 import { Umzug, type UmzugStorage } from 'umzug';
 import { silentQueueLogger } from '../jobs/silentQueueLogger.js';
+import { acquireLock } from '../services/advisoryLocks.js';
 import { accountsSql } from './001-accounts.js';
 import { healthDataSql } from './002-health-data.js';
 import { communitySql } from './003-community.js';
@@ -47,7 +48,7 @@ export async function runMigrations(databaseUrl: string): Promise<string[]> {
   const database = new Sequelize(databaseUrl, { logging: false });
   try {
     return await database.transaction(async (transaction) => {
-      await database.query("SELECT pg_advisory_xact_lock(hashtext('migrations'))", { transaction });
+      await acquireLock(database, 'migrations', transaction);
       // graphile-worker migrates its own schema, on a separate connection.
       await runQueueMigrations({ connectionString: databaseUrl, logger: silentQueueLogger });
       const appliedMigrations = await new Umzug({

@@ -1,6 +1,6 @@
 import { defineRoute } from '../http/route.js';
 import { blockPageSchema, blockParamsSchema } from '../schemas/block.js';
-import { pageQuerySchema } from '../schemas/common.js';
+import { pageQuerySchema } from '../schemas/pagination.js';
 import { blockAccount, listBlocks, unblockAccount } from '../services/community/blocks.js';
 
 export const blockRoutes = [

@@ -5,7 +5,8 @@ import {
   commentPageSchema,
   commentSchema,
 } from '../schemas/comment.js';
-import { idParamsSchema, pageQuerySchema } from '../schemas/common.js';
+import { idParamsSchema } from '../schemas/common.js';
+import { pageQuerySchema } from '../schemas/pagination.js';
 import { listComments } from '../services/community/commentQueries.js';
 import { createComment, deleteComment, editComment } from '../services/community/comments.js';
 

@@ -1,7 +1,8 @@
 import { defineRoute } from '../http/route.js';
 import { idParamsSchema } from '../schemas/common.js';
 import { goalConflictSchema, goalInputSchema, goalSchema } from '../schemas/goal.js';
-import { deleteGoal, putGoal } from '../services/goals.js';
+import { putGoal } from '../services/goals.js';
+import { deleteRow } from '../services/sync/deletion.js';
 
 export const goalRoutes = [
   defineRoute({
@@ -22,6 +23,6 @@ export const goalRoutes = [
     operationId: 'deleteGoal',
     summary: 'Permanently delete a goal',
     params: idParamsSchema,
-    handle: (context, { params }) => deleteGoal(context, params.id),
+    handle: (context, { params }) => deleteRow(context, 'goal', params.id),
   }),
 ];

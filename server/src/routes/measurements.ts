@@ -13,7 +13,8 @@ import {
   batchResponseSchema,
 } from '../schemas/measurementBatch.js';
 import { applyMeasurementBatch } from '../services/measurementBatch.js';
-import { deleteMeasurement, listMeasurements, putMeasurement } from '../services/measurements.js';
+import { listMeasurements, putMeasurement } from '../services/measurements.js';
+import { deleteRow } from '../services/sync/deletion.js';
 
 export const measurementRoutes = [
   defineRoute({
@@ -44,7 +45,7 @@ export const measurementRoutes = [
     operationId: 'deleteMeasurement',
     summary: 'Permanently delete a measurement',
     params: idParamsSchema,
-    handle: (context, { params }) => deleteMeasurement(context, params.id),
+    handle: (context, { params }) => deleteRow(context, 'measurement', params.id),
   }),
   defineRoute({
     method: 'post',

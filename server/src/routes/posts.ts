@@ -1,5 +1,6 @@
 import { defineRoute } from '../http/route.js';
-import { idParamsSchema, pageQuerySchema } from '../schemas/common.js';
+import { idParamsSchema } from '../schemas/common.js';
+import { pageQuerySchema } from '../schemas/pagination.js';
 import {
   likeStateSchema,
   postEditSchema,
@@ -8,8 +9,8 @@ import {
   postSchema,
 } from '../schemas/post.js';
 import { reportInputSchema } from '../schemas/report.js';
-import { getPost, listPosts } from '../services/community/feed.js';
 import { likePost, unlikePost } from '../services/community/likes.js';
+import { getPost, listPosts } from '../services/community/postQueries.js';
 import { createPost, deletePost, editPost } from '../services/community/posts.js';
 import { reportPost } from '../services/community/reports.js';
 

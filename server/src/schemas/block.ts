@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { photoPathSchema } from './author.js';
-import { createPageSchema, idSchema, timestampSchema } from './common.js';
+import { idSchema, timestampSchema } from './common.js';
+import { createPageSchema } from './pagination.js';
 
 export const blockParamsSchema = z.object({ accountId: idSchema });
 

@@ -34,32 +34,6 @@ export const timestampSchema = z.iso
 
 export const dateSchema = z.iso.date({ abort: true }).refine(isInYearRange, YEAR_RANGE_MESSAGE);
 
-/** The sort key of a page's last row: its timestamp and id, joined by an underscore. */
-export const cursorSchema = z
-  .string()
-  .transform((cursor) => cursor.split('_'))
-  .pipe(z.tuple([timestampSchema, idSchema]))
-  .optional()
-  .meta({ description: 'The previous nextCursor.' });
-
-export const pageQuerySchema = z.object({ cursor: cursorSchema });
-
-export type Cursor = z.infer<typeof cursorSchema>;
-
-export interface Page<Item> {
-  items: Item[];
-  nextCursor: string | null;
-}
-
-export function createPageSchema<Item>(
-  componentName: string,
-  itemSchema: z.ZodType<Item>,
-): z.ZodType<Page<Item>> {
-  return z
-    .object({ items: z.array(itemSchema), nextCursor: z.string().nullable() })
-    .meta({ id: componentName });
-}
-
 export const revisionSchema = z
   .int()
   .min(0)

@@ -1,14 +1,13 @@
 import { z } from 'zod';
 import {
   baseRevisionSchema,
-  createPageSchema,
   createTextSchema,
-  cursorSchema,
   idSchema,
   revisionSchema,
   timestampSchema,
 } from './common.js';
 import { createConflictSchema } from './error.js';
+import { createPageSchema, cursorSchema } from './pagination.js';
 import { scaleIdSchema } from './scale.js';
 
 export const weightKgSchema = z.number().min(3).max(250);

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import { createPageSchema, createTextSchema } from './common.js';
+import { createTextSchema } from './common.js';
+import { createPageSchema } from './pagination.js';
 
 const MAX_URL_LENGTH = 2000;
 const MAX_DATA_URL_LENGTH = 100 * 1024;

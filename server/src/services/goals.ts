@@ -4,7 +4,7 @@ import { GoalModel } from '../models/goal.js';
 import type { Goal, GoalInput } from '../schemas/goal.js';
 import { enqueuePush } from './push/pushQueue.js';
 import { runAccountWrite } from './sync/accountWrite.js';
-import { deleteMatchingRows, deleteRows } from './sync/deletion.js';
+import { deleteMatchingRows } from './sync/deletion.js';
 import { assertProfileExists, loadWritableRow } from './sync/preconditions.js';
 
 /** Notifies once per goal: unlike `reachedAt`, `was_reached` is never cleared. */
@@ -44,10 +44,4 @@ export function putGoal(
     if (goal.reachedAt) await notifyGoalReached(context, goal, transaction);
     return goal;
   });
-}
-
-export function deleteGoal(context: AccountContext, id: string): Promise<void> {
-  return runAccountWrite(context, (write, revision) =>
-    deleteRows(write, 'goal', [{ id, revision }]),
-  );
 }

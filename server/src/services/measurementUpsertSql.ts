@@ -4,7 +4,7 @@ import { MeasurementModel } from '../models/measurement.js';
 /**
  * True if the row `input` has an existing profile, no tombstone and no stale `baseRevision`. These
  * are scalar subqueries, which are always index lookups; with EXISTS the planner can choose a join
- * that reads all of the account's rows.
+ * that reads all of the account's rows. `upsertMeasurements` needs an error for each condition.
  */
 const IS_INPUT_WRITABLE_SQL = `
   (SELECT true FROM profiles WHERE account_id = $accountId AND id = input."profileId")

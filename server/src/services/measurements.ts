@@ -9,7 +9,6 @@ import type {
 import { tryUpsertMeasurement, upsertMeasurements } from './measurementUpsert.js';
 import { buildPage } from './pagination.js';
 import { runAccountWrite } from './sync/accountWrite.js';
-import { deleteRows } from './sync/deletion.js';
 import { assertProfileExists } from './sync/preconditions.js';
 import { findRows } from './sync/tables.js';
 
@@ -32,12 +31,6 @@ export async function putMeasurement(
     if (error) throw error;
     return measurement;
   });
-}
-
-export function deleteMeasurement(context: AccountContext, id: string): Promise<void> {
-  return runAccountWrite(context, (write, revision) =>
-    deleteRows(write, 'measurement', [{ id, revision }]),
-  );
 }
 
 function buildRangeConditions({ from, to, cursor }: MeasurementQuery): WhereOptions[] {

@@ -1,4 +1,4 @@
-import type { Page } from '../schemas/common.js';
+import type { Page } from '../schemas/pagination.js';
 
 /** `rows` is the result of a query with the limit `pageSize + 1`. */
 export function buildPage<Row>(

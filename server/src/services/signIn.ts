@@ -51,7 +51,7 @@ export async function verifySignIn(
 ): Promise<Session> {
   const emailHash = hashEmail(config, email);
   await consumeRateLimit(rateLimiters.signInRequestsPerIp, hashIpAddress(config, ipAddress));
-  // Counted in advance and refunded on success, so that concurrent attempts cannot exceed the limit.
+  // Incremented first and decremented on success, so concurrent attempts cannot exceed the limit.
   await consumeRateLimit(rateLimiters.failedAttemptsPerEmail, emailHash);
 
   const session = await database.transaction(async (transaction) => {

@@ -3,11 +3,11 @@ import type { AccountContext } from '../../context.js';
 import { ApiError } from '../../http/apiError.js';
 import { BlockModel } from '../../models/block.js';
 import type { Block } from '../../schemas/block.js';
-import type { Cursor, Page } from '../../schemas/common.js';
+import type { Cursor, Page } from '../../schemas/pagination.js';
 import { loadAccount } from '../accounts.js';
 import { buildPage } from '../pagination.js';
 import { runCommunityWrite } from './communityWrite.js';
-import { hasOwnerProfile } from './content.js';
+import { hasOwnerProfile } from './permissions.js';
 
 const PAGE_SIZE = 100;
 

@@ -2,10 +2,10 @@ import { QueryTypes, type Transaction } from 'sequelize';
 import type { AccountContext } from '../../context.js';
 import { ApiError } from '../../http/apiError.js';
 import type { Comment } from '../../schemas/comment.js';
-import type { Cursor, Page } from '../../schemas/common.js';
+import type { Cursor, Page } from '../../schemas/pagination.js';
 import { buildPage } from '../pagination.js';
-import { CONTENT_COLUMNS_SQL, serializeTimestamps, type ContentRow } from './contentRows.js';
-import { getPost } from './feed.js';
+import { CONTENT_COLUMNS_SQL, serializeContentRow, type ContentRow } from './contentRows.js';
+import { getPost } from './postQueries.js';
 import { IS_COMMENT_VISIBLE_SQL, IS_POST_VISIBLE_SQL } from './visibility.js';
 
 const PAGE_SIZE = 30;
@@ -31,7 +31,7 @@ export async function listComments(
   // Throws `not_found` if the page is empty because the post is missing or hidden.
   if (rows.length === 0) await getPost(context, postId);
 
-  const comments = rows.map((row) => ({ ...row, ...serializeTimestamps(row) }));
+  const comments = rows.map(serializeContentRow);
   return buildPage(comments, PAGE_SIZE, (comment) => [comment.createdAt, comment.id]);
 }
 
@@ -46,5 +46,5 @@ export async function getComment(
     transaction,
   });
   if (!row) throw new ApiError('not_found', 'id: The comment does not exist or is hidden');
-  return { ...row, ...serializeTimestamps(row) };
+  return serializeContentRow(row);
 }

@@ -6,15 +6,10 @@ import { acquireLock } from '../advisoryLocks.js';
 import { consumeRateLimit } from '../rateLimits.js';
 import { getComment } from './commentQueries.js';
 import { runCommunityWrite } from './communityWrite.js';
-import {
-  assertAuthor,
-  assertCanPublish,
-  assertNotDeleted,
-  isDeleted,
-  replaceWithTombstone,
-} from './content.js';
-import { getPost } from './feed.js';
+import { assertNotDeleted, isDeleted, replaceWithTombstone } from './contentTombstones.js';
 import { notifyPostAuthor } from './notifications.js';
+import { assertAuthor, assertCanPublish } from './permissions.js';
+import { getPost } from './postQueries.js';
 
 export async function createComment(
   context: AccountContext,

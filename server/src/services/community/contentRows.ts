@@ -14,6 +14,12 @@ export const CONTENT_COLUMNS_SQL = `
   id, text, created_at AS "createdAt", edited_at AS "editedAt",
   author_account_id AS "authorAccountId", authors.name AS "authorName", authors.thumb AS "authorThumb"`;
 
-export function serializeTimestamps({ createdAt, editedAt }: ContentRow<Timestamps>): Timestamps {
-  return { createdAt: createdAt.toISOString(), editedAt: editedAt?.toISOString() ?? null };
+export function serializeContentRow<Content>(
+  row: ContentRow<Content>,
+): Omit<Content, keyof Timestamps> & Timestamps {
+  return {
+    ...row,
+    createdAt: row.createdAt.toISOString(),
+    editedAt: row.editedAt?.toISOString() ?? null,
+  };
 }

@@ -3,8 +3,8 @@ import { LikeModel } from '../../models/like.js';
 import type { LikeState } from '../../schemas/post.js';
 import { loadAccount } from '../accounts.js';
 import { runCommunityWrite } from './communityWrite.js';
-import { getPost } from './feed.js';
 import { notifyPostAuthor } from './notifications.js';
+import { getPost } from './postQueries.js';
 
 export function likePost(context: AccountContext, postId: string): Promise<LikeState> {
   return runCommunityWrite(context.database, postId, async (transaction) => {

@@ -5,7 +5,7 @@ import { PostPhotoModel } from '../../models/postPhoto.js';
 import { ReportModel } from '../../models/report.js';
 import type { ReportReason } from '../../schemas/report.js';
 import { runCommunityWrite } from './communityWrite.js';
-import { replaceWithTombstone } from './content.js';
+import { replaceWithTombstone } from './contentTombstones.js';
 
 export interface ReportedPost {
   id: string;

@@ -4,15 +4,10 @@ import { PostPhotoModel } from '../../models/postPhoto.js';
 import type { Post, PostInput } from '../../schemas/post.js';
 import { consumeRateLimit } from '../rateLimits.js';
 import { runCommunityWrite } from './communityWrite.js';
-import {
-  assertAuthor,
-  assertCanPublish,
-  assertNotDeleted,
-  isDeleted,
-  replaceWithTombstone,
-} from './content.js';
-import { getPost } from './feed.js';
+import { assertNotDeleted, isDeleted, replaceWithTombstone } from './contentTombstones.js';
+import { assertAuthor, assertCanPublish } from './permissions.js';
 import { reencodePostPhotos } from './photos.js';
+import { getPost } from './postQueries.js';
 
 export async function createPost(
   context: AccountContext,

@@ -6,9 +6,9 @@ import type { ReportReason } from '../../schemas/report.js';
 import { loadAccount } from '../accounts.js';
 import { consumeRateLimit } from '../rateLimits.js';
 import { runCommunityWrite } from './communityWrite.js';
-import { getPost } from './feed.js';
+import { getPost } from './postQueries.js';
 
-const HIDING_REPORT_COUNT = 3;
+const AUTO_HIDE_REPORT_COUNT = 3;
 
 export async function reportPost(
   context: AccountContext,
@@ -30,7 +30,7 @@ export async function reportPost(
       where: { postId, isDismissed: false },
       transaction,
     });
-    if (reportCount >= HIDING_REPORT_COUNT) {
+    if (reportCount >= AUTO_HIDE_REPORT_COUNT) {
       await PostModel.update({ isHidden: true }, { where: { id: postId }, transaction });
     }
   });

@@ -23,7 +23,7 @@ function findRecipient(database: Sequelize, token: string): Promise<Recipient | 
   );
 }
 
-/** Omits the text of the post and of the comment, which can quote a weight. */
+/** Omits the text of the post and of the comment, which can contain a weight. */
 async function buildCommunityContent(
   database: Sequelize,
   { accountId, communityOn }: Recipient,

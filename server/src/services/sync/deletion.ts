@@ -1,5 +1,6 @@
 import type { WhereAttributeHash } from 'sequelize';
-import { reserveRevisions, type AccountWrite } from './accountWrite.js';
+import type { AccountContext } from '../../context.js';
+import { reserveRevisions, runAccountWrite, type AccountWrite } from './accountWrite.js';
 import { SYNCED_TABLES } from './tables.js';
 
 /** An entity whose rows have a client-generated id, and whose deletion is final. */
@@ -20,6 +21,17 @@ export async function deleteRows(
      SELECT $accountId, $entity, * FROM unnest($ids::uuid[], $revisions::bigint[])
      ON CONFLICT DO NOTHING`,
     { bind: { accountId, entity, ids, revisions }, transaction },
+  );
+}
+
+/** Deletes one row, to which no other row refers, in its own transaction. */
+export function deleteRow(
+  context: AccountContext,
+  entity: 'measurement' | 'goal',
+  id: string,
+): Promise<void> {
+  return runAccountWrite(context, (write, revision) =>
+    deleteRows(write, entity, [{ id, revision }]),
   );
 }
 

@@ -1,10 +1,10 @@
 import { QueryTypes, type Transaction } from 'sequelize';
 import type { AccountContext } from '../../context.js';
 import { ApiError } from '../../http/apiError.js';
-import type { Cursor, Page } from '../../schemas/common.js';
+import type { Cursor, Page } from '../../schemas/pagination.js';
 import type { Post } from '../../schemas/post.js';
 import { buildPage } from '../pagination.js';
-import { CONTENT_COLUMNS_SQL, serializeTimestamps, type ContentRow } from './contentRows.js';
+import { CONTENT_COLUMNS_SQL, serializeContentRow, type ContentRow } from './contentRows.js';
 import { IS_COMMENT_VISIBLE_SQL, IS_POST_VISIBLE_SQL } from './visibility.js';
 
 const PAGE_SIZE = 20;
@@ -33,7 +33,7 @@ export async function listPosts(
      ORDER BY created_at DESC, id DESC LIMIT ${PAGE_SIZE + 1}`,
     { bind: { accountId, createdAt, id }, type: QueryTypes.SELECT },
   );
-  const posts = rows.map((row) => ({ ...row, ...serializeTimestamps(row) }));
+  const posts = rows.map(serializeContentRow);
   return buildPage(posts, PAGE_SIZE, (post) => [post.createdAt, post.id]);
 }
 
@@ -49,5 +49,5 @@ export async function getPost(
     transaction,
   });
   if (!row) throw new ApiError('not_found', 'id: The post does not exist or is hidden');
-  return { ...row, ...serializeTimestamps(row) };
+  return serializeContentRow(row);
 }
