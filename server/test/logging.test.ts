@@ -1,14 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { beforeEach, expect, it } from 'vitest';
-import {
-  createMeasurement,
-  createProfile,
-  generateEmail,
-  MEASUREMENT,
-} from './support/fixtures.js';
+import { generateEmail, MEASUREMENT } from './support/fixtures.js';
+import { createMeasurement, createProfile } from './support/healthData.js';
 import { startTestServer } from './support/testServer.js';
 
-const { anonymous, database, inbox, logLines, signIn } = await startTestServer();
+const { anonymousClient, database, inbox, logLines, signIn } = await startTestServer();
 
 /** Returns the log once it contains `text`. */
 async function waitForLog(text: string) {
@@ -49,13 +45,13 @@ it('logs an SMTP rejection without the recipient', async () => {
   const email = generateEmail();
   inbox.rejectionsByRecipient.set(email, { responseCode: 550, message: `Rejected ${email}` });
 
-  await anonymous.post('/auth/start').send({ email });
+  await anonymousClient.post('/auth/start').send({ email });
 
   expect(await waitForLog('"code":"EENVELOPE"')).not.toContain(email);
 });
 
 it('logs an unknown route without its URL', async () => {
-  await anonymous.get('/secret-path?token=secret-query');
+  await anonymousClient.get('/secret-path?token=secret-query');
 
   expect(await waitForLog('"status":404')).not.toContain('secret');
 });

@@ -1,13 +1,14 @@
 import { describe, expect, it } from 'vitest';
 import { countConcurrentStatuses } from './support/concurrency.js';
 import { lockAccounts } from './support/database.js';
-import { createProfile, generateEmail, getStoredRows, SCALE } from './support/fixtures.js';
+import { generateEmail, SCALE } from './support/fixtures.js';
+import { createProfile, getStoredRows } from './support/healthData.js';
 import { createTcpProxy } from './support/tcpProxy.js';
 import { startTestServer } from './support/testServer.js';
 
 const databaseProxy = createTcpProxy(5432);
 const smtpProxy = createTcpProxy(25);
-const { anonymous, environment, requestCode, signIn, verifyCode } = await startTestServer(
+const { anonymousClient, environment, requestCode, signIn, verifyCode } = await startTestServer(
   async ({ DATABASE_URL, SMTP_URL }) => ({
     DATABASE_URL: await databaseProxy.start(DATABASE_URL),
     SMTP_URL: await smtpProxy.start(SMTP_URL),
@@ -15,13 +16,13 @@ const { anonymous, environment, requestCode, signIn, verifyCode } = await startT
 );
 
 function startSignIn(email = generateEmail()) {
-  return anonymous.post('/auth/start').send({ email });
+  return anonymousClient.post('/auth/start').send({ email });
 }
 
 describe('a PostgreSQL outage', () => {
   it('makes the health check return database_unavailable', async () => {
     await databaseProxy.runDuringOutage(() =>
-      anonymous.get('/health').expect(503, /database_unavailable/),
+      anonymousClient.get('/health').expect(503, /database_unavailable/),
     );
   });
 

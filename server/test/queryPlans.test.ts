@@ -1,10 +1,10 @@
 import { expect, it, vi } from 'vitest';
-import { createLongHistory } from './support/fixtures.js';
+import { createMultiPageHistory } from './support/healthData.js';
 import { startTestServer } from './support/testServer.js';
 
 const { createMember, database } = await startTestServer();
 const { client, profile } = await createMember();
-await createLongHistory(client, profile.id);
+await createMultiPageHistory(client, profile.id);
 
 async function captureMeasurementQuery(path: string) {
   const querySpy = vi.spyOn(database, 'query');
@@ -20,5 +20,6 @@ it.each(['/changes', '/measurements'])('reads a page of %s in index order', asyn
   // With this setting, the plan has a sort only if no index provides the order.
   const [planLines] = await database.query(`SET LOCAL enable_sort = off; EXPLAIN ${sql}`);
 
+  expect(JSON.stringify(planLines)).toContain('Index Scan');
   expect(JSON.stringify(planLines)).not.toContain('Sort');
 });

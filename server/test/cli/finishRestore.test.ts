@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { AccountModel } from '../../src/models/account.js';
 import { MeasurementModel } from '../../src/models/measurement.js';
-import { createMeasurement, getChanges } from '../support/fixtures.js';
+import { createMeasurement, getChanges } from '../support/healthData.js';
 import { setUpOperator } from '../support/operator.js';
 import { startTestServer } from '../support/testServer.js';
 

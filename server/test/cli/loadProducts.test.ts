@@ -1,6 +1,6 @@
 import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { PHOTO } from '../support/community.js';
 import { PRODUCT } from '../support/fixtures.js';
 import { setUpOperator } from '../support/operator.js';
@@ -49,7 +49,7 @@ it('accepts a data URL as imageUrl', async () => {
   await expectCatalogue(products);
 });
 
-it.each([
+describe.each([
   ['invalid JSON', '[{', /Cannot read .*products\.json as JSON/],
   ['an encoding other than UTF-8', Buffer.from('["£"]', 'latin1'), /utf-8/],
   ['an object', '{}', /Must be a JSON array of products/],
@@ -65,14 +65,17 @@ it.each([
     serializeWithSecondProduct({ imageUrl: 'file:///image.jpg' }),
     /Product 2, imageUrl: Must be an https/,
   ],
-])(
-  'names the cause and keeps the catalogue for %s',
-  async (_description, contents, expectedMessage) => {
+])('a file with %s', (_description, contents, expectedMessage) => {
+  it('is rejected with the cause', async () => {
     await expect(loadFile(contents)).rejects.toThrow(expectedMessage);
+  });
+
+  it('leaves the catalogue unchanged', async () => {
+    await expect(loadFile(contents)).rejects.toThrow();
 
     await expectCatalogue([PRODUCT]);
-  },
-);
+  });
+});
 
 it('names a file that does not exist', async () => {
   await expect(runOperator('load-products', 'missing.json')).rejects.toThrow(

@@ -6,14 +6,15 @@ import type { Route } from '../../src/http/route.js';
 import { routes } from '../../src/routes/index.js';
 import { errorResponseSchema } from '../../src/schemas/error.js';
 import { createPost } from '../support/community.js';
+import { listDocumentedFields } from '../support/openApiFields.js';
+import { populateAccount } from '../support/populateAccount.js';
+import { CORRUPTIONS } from '../support/requestCorruptions.js';
 import {
   applyMutation,
-  CORRUPTIONS,
   createMutationArbitrary,
   serializeRequest,
-} from '../support/malformedRequests.js';
-import { listDocumentedFields } from '../support/openApiFields.js';
-import { getSampleRequest, populateAccount } from '../support/sampleRequests.js';
+} from '../support/requestMutations.js';
+import { getSampleRequest } from '../support/sampleRequests.js';
 import { startTestServer } from '../support/testServer.js';
 
 const REQUEST_COUNT = Number(process.env.FUZZ_REQUEST_COUNT ?? 40);

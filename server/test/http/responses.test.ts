@@ -5,10 +5,10 @@ import { createApp } from '../../src/app.js';
 import { generateOpenApiJson } from '../../src/http/openApi.js';
 import { definePublicRoute } from '../../src/http/route.js';
 import { createPost } from '../support/community.js';
-import { populateAccount } from '../support/sampleRequests.js';
+import { populateAccount } from '../support/populateAccount.js';
 import { startTestServer } from '../support/testServer.js';
 
-const { anonymous, context, createMember, signIn } = await startTestServer();
+const { anonymousClient, context, createMember, signIn } = await startTestServer();
 
 const IMAGE_BYTES = Buffer.from([0xff, 0xd8, 0xff]);
 const binaryRoute = definePublicRoute({
@@ -23,11 +23,11 @@ const binaryRoute = definePublicRoute({
 });
 
 it('forbids caching by default', async () => {
-  await anonymous.get('/health').expect('Cache-Control', 'no-store');
+  await anonymousClient.get('/health').expect('Cache-Control', 'no-store');
 });
 
 it('sets security headers', async () => {
-  await anonymous.get('/health').expect('X-Content-Type-Options', 'nosniff');
+  await anonymousClient.get('/health').expect('X-Content-Type-Options', 'nosniff');
 });
 
 it('compresses large responses', async () => {
@@ -38,7 +38,7 @@ it('compresses large responses', async () => {
 });
 
 it('returns not_found in the error format for an unknown route', async () => {
-  const { body } = await anonymous.get('/unknown').expect(404);
+  const { body } = await anonymousClient.get('/unknown').expect(404);
 
   expect(body).toEqual({ error: { code: 'not_found', message: expect.any(String) } });
 });

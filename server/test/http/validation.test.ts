@@ -1,15 +1,11 @@
 import { describe, expect, it } from 'vitest';
 import { routes } from '../../src/routes/index.js';
 import { createPost } from '../support/community.js';
-import {
-  getSampleRequest,
-  populateAccount,
-  sendRequest,
-  type SampleRequest,
-} from '../support/sampleRequests.js';
+import { populateAccount } from '../support/populateAccount.js';
+import { getSampleRequest, sendRequest, type SampleRequest } from '../support/sampleRequests.js';
 import { startTestServer } from '../support/testServer.js';
 
-const { anonymous, createMember, signIn } = await startTestServer();
+const { anonymousClient, createMember, signIn } = await startTestServer();
 const { client } = await signIn();
 const ids = await populateAccount(client, await createPost((await createMember()).client));
 
@@ -70,7 +66,7 @@ describe('malformed requests', () => {
     ['deeply nested JSON', `{"email":${'['.repeat(10_000)}${']'.repeat(10_000)}}`, 400],
     ['an oversized body', JSON.stringify({ email: 'a'.repeat(40_000) }), 413],
   ])('rejects %s', async (_description, body, expectedStatus) => {
-    await anonymous
+    await anonymousClient
       .post('/auth/start')
       .type('json')
       .send(body)
@@ -85,7 +81,7 @@ describe('malformed requests', () => {
   });
 
   it('rejects an unsupported charset', async () => {
-    await anonymous
+    await anonymousClient
       .post('/auth/start')
       .type('application/json; charset=latin1')
       .send('{}')
@@ -93,7 +89,7 @@ describe('malformed requests', () => {
   });
 
   it('rejects a body that does not match its Content-Encoding', async () => {
-    await anonymous.post('/auth/start').set('Content-Encoding', 'gzip').send({}).expect(400);
+    await anonymousClient.post('/auth/start').set('Content-Encoding', 'gzip').send({}).expect(400);
   });
 
   it('rejects invalid percent-encoding in the path', async () => {

@@ -1,5 +1,6 @@
 import { beforeEach, expect, it } from 'vitest';
-import { createGoal, NOTIFICATION_PREFS } from '../support/fixtures.js';
+import { NOTIFICATION_PREFS } from '../support/fixtures.js';
+import { createGoal } from '../support/healthData.js';
 import {
   createReachedGoal,
   deletePushTokens,

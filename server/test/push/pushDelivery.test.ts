@@ -49,16 +49,22 @@ describe('sending', () => {
     expect(await runScheduledJobs(context)).toHaveLength(1);
   });
 
-  it.each([
-    ['status 400', { errorStatuses: [400] }],
-    ['InvalidCredentials', { ticketErrorCodes: ['InvalidCredentials'] }],
-  ])('discards the message but not the token after %s', async (_description, faults) => {
-    Object.assign(fakeExpo, faults);
+  describe.each([
+    ['status 400', () => fakeExpo.errorStatuses.push(400)],
+    ['InvalidCredentials', () => fakeExpo.ticketErrorCodes.push('InvalidCredentials')],
+  ])('after %s', (_description, injectFault) => {
+    beforeEach(async () => {
+      injectFault();
+      await runDueJobs(context);
+    });
 
-    await runDueJobs(context);
+    it('discards the message', async () => {
+      await expectEmptyQueue();
+    });
 
-    await expectEmptyQueue();
-    expect(await PushTokenModel.count()).toBe(1);
+    it('keeps the token', async () => {
+      expect(await PushTokenModel.count()).toBe(1);
+    });
   });
 
   it('discards the message after 10 attempts', async () => {

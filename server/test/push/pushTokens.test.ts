@@ -60,18 +60,20 @@ it('revokes the token at sign-out', async () => {
 });
 
 it('sends a reassigned token only the notifications of its new account', async () => {
-  const [previous, current] = await Promise.all([createMember(), createMember()]);
-  const token = await registerPushToken(previous.client);
-  await createReachedGoal(previous);
+  const [previousMember, currentMember] = await Promise.all([createMember(), createMember()]);
+  const token = await registerPushToken(previousMember.client);
+  await createReachedGoal(previousMember);
 
-  await registerPushToken(current.client, token);
-  await createReachedGoal(previous);
-  await createReachedGoal(current);
+  await registerPushToken(currentMember.client, token);
+  await createReachedGoal(previousMember);
+  await createReachedGoal(currentMember);
 
-  expect(await runDueJobs(context)).toMatchObject([{ data: { profileId: current.profile.id } }]);
+  expect(await runDueJobs(context)).toMatchObject([
+    { data: { profileId: currentMember.profile.id } },
+  ]);
 });
 
-it('stores a token once when several sessions register it at once', async () => {
+it('stores a token once when several sessions register it concurrently', async () => {
   const members = await createMembers(5);
 
   await Promise.all(members.map(({ client }) => registerPushToken(client, "ExpoPushToken[$1']")));

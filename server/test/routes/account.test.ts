@@ -6,8 +6,8 @@ import { replaceProducts } from '../../src/services/products.js';
 import { createPost } from '../support/community.js';
 import { dumpRows } from '../support/database.js';
 import { PRODUCT } from '../support/fixtures.js';
+import { populateAccount } from '../support/populateAccount.js';
 import { registerPushToken } from '../support/push.js';
-import { populateAccount } from '../support/sampleRequests.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { context, createMember, database, requestCode, signIn } = await startTestServer();
@@ -81,11 +81,11 @@ describe('DELETE /account', () => {
   });
 
   it('revokes the sessions of other phones', async () => {
-    const first = await signIn();
-    const second = await signIn(first.email);
+    const firstSession = await signIn();
+    const secondSession = await signIn(firstSession.email);
 
-    await first.client.delete('/account').expect(204);
+    await firstSession.client.delete('/account').expect(204);
 
-    await second.client.get('/changes').expect(401);
+    await secondSession.client.get('/changes').expect(401);
   });
 });

@@ -4,7 +4,8 @@ import { dumpRows } from '../support/database.js';
 import { generateEmail } from '../support/fixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
-const { anonymous, database, inbox, requestCode, signIn, verifyCode } = await startTestServer();
+const { anonymousClient, database, inbox, requestCode, signIn, verifyCode } =
+  await startTestServer();
 
 function getIncorrectCode(code: string) {
   return code === '000000' ? '000001' : '000000';
@@ -14,7 +15,7 @@ afterEach(() => vi.useRealTimers());
 
 describe('POST /auth/start', () => {
   it('trims and lowercases the address', async () => {
-    await anonymous.post('/auth/start').send({ email: ' Priya@Example.COM ' }).expect(204);
+    await anonymousClient.post('/auth/start').send({ email: ' Priya@Example.COM ' }).expect(204);
 
     const response = await verifyCode(
       'PRIYA@example.com',
@@ -27,17 +28,22 @@ describe('POST /auth/start', () => {
   it('responds identically whether or not the account exists', async () => {
     const { email } = await signIn();
 
-    const known = await anonymous.post('/auth/start').send({ email });
-    const unknown = await anonymous.post('/auth/start').send({ email: generateEmail() });
+    const knownEmailResponse = await anonymousClient.post('/auth/start').send({ email });
+    const unknownEmailResponse = await anonymousClient
+      .post('/auth/start')
+      .send({ email: generateEmail() });
 
-    expect([known.status, known.text]).toEqual([unknown.status, unknown.text]);
+    expect([knownEmailResponse.status, knownEmailResponse.text]).toEqual([
+      unknownEmailResponse.status,
+      unknownEmailResponse.text,
+    ]);
   });
 
   it('sends an address 5 codes an hour, also under concurrent requests', async () => {
     const email = generateEmail();
 
     const counts = await countConcurrentStatuses(8, () =>
-      anonymous.post('/auth/start').send({ email }),
+      anonymousClient.post('/auth/start').send({ email }),
     );
 
     expect(counts).toEqual({ 204: 5, 429: 3 });
@@ -50,14 +56,14 @@ describe('POST /auth/start', () => {
     const email = generateEmail();
     inbox.rejectionsByRecipient.set(email, { responseCode, message });
 
-    await anonymous
+    await anonymousClient
       .post('/auth/start')
       .send({ email })
       .expect(400, /"email: /);
   });
 
   it('returns 400 naming email for an address that SMTP cannot express', async () => {
-    await anonymous
+    await anonymousClient
       .post('/auth/start')
       .send({ email: '.@example.com' })
       .expect(400, /"email: /);
@@ -71,7 +77,7 @@ describe('POST /auth/start', () => {
     const email = generateEmail();
     inbox.rejectionsByRecipient.set(email, { responseCode, message });
 
-    await anonymous
+    await anonymousClient
       .post('/auth/start')
       .send({ email })
       .expect(503, /mail_unavailable/);
@@ -87,10 +93,10 @@ describe('POST /auth/start', () => {
 
 describe('POST /auth/verify', () => {
   it('returns the same account at each sign-in', async () => {
-    const first = await signIn("o'neil+$1@example.com");
-    const second = await signIn(first.email);
+    const firstSession = await signIn("o'neil+$1@example.com");
+    const secondSession = await signIn(firstSession.email);
 
-    expect(second.account).toEqual(first.account);
+    expect(secondSession.account).toEqual(firstSession.account);
   });
 
   it('rejects an incorrect code with invalid_code', async () => {
@@ -142,12 +148,20 @@ describe('POST /auth/verify', () => {
     },
   );
 
-  it('allows an address 20 failed attempts a day, not counting a successful one', async () => {
-    const { email } = await signIn();
+  it('allows an address 20 failed attempts a day', async () => {
+    const email = generateEmail();
 
     expect(await countConcurrentStatuses(22, () => verifyCode(email, '000000'))).toEqual({
       400: 20,
       429: 2,
     });
+  });
+
+  it('does not count a successful attempt as failed', async () => {
+    const { email } = await signIn();
+
+    const counts = await countConcurrentStatuses(20, () => verifyCode(email, '000000'));
+
+    expect(counts).toEqual({ 400: 20 });
   });
 });

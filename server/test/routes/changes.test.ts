@@ -1,10 +1,10 @@
 import { expect, it } from 'vitest';
 import {
-  createLongHistory,
+  createMultiPageHistory,
   createMeasurement,
   createProfile,
   getChanges,
-} from '../support/fixtures.js';
+} from '../support/healthData.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { signIn } = await startTestServer();
@@ -32,21 +32,30 @@ it('returns every row if the cursor is ahead of the revision counter', async () 
   });
 });
 
-it('paginates across tables in revision order, 1,000 items per page', async () => {
+it('returns 1,000 items per page', async () => {
   const { client } = await signIn();
-  const owner = await createProfile(client);
-  const measurementIds = await createLongHistory(client, owner.id);
-  const member = await createProfile(client);
+  await createMultiPageHistory(client, (await createProfile(client)).id);
 
   const firstPage = await getChanges(client);
   const lastPage = await getChanges(client, firstPage.nextCursor);
 
-  expect(firstPage).toMatchObject({ nextCursor: '1000', hasMore: true, latestRevision: 1202 });
-  expect(lastPage).toMatchObject({ nextCursor: '1202', hasMore: false });
+  expect(firstPage).toMatchObject({ nextCursor: '1000', hasMore: true, latestRevision: 1201 });
+  expect(lastPage).toMatchObject({ nextCursor: '1201', hasMore: false });
+});
+
+it('keeps the revision order across tables and pages', async () => {
+  const { client } = await signIn();
+  const firstProfile = await createProfile(client);
+  const measurementIds = await createMultiPageHistory(client, firstProfile.id);
+  const secondProfile = await createProfile(client);
+
+  const firstPage = await getChanges(client);
+  const lastPage = await getChanges(client, firstPage.nextCursor);
+
   expect([...firstPage.items, ...lastPage.items].map((item) => item.id)).toEqual([
-    owner.id,
+    firstProfile.id,
     ...measurementIds,
-    member.id,
+    secondProfile.id,
   ]);
 });
 

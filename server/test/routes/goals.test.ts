@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
-import { createGoal, createProfile, getChanges, getStoredRows, GOAL } from '../support/fixtures.js';
+import { GOAL } from '../support/fixtures.js';
+import { createGoal, createProfile, getChanges, getStoredRows } from '../support/healthData.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { signIn } = await startTestServer();

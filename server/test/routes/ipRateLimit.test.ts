@@ -2,10 +2,13 @@ import { it } from 'vitest';
 import { generateEmail } from '../support/fixtures.js';
 import { startTestServer } from '../support/testServer.js';
 
-const { anonymous } = await startTestServer(() => ({ AUTH_IP_RATE_LIMIT: '1', TRUST_PROXY: '1' }));
+const { anonymousClient } = await startTestServer(() => ({
+  AUTH_IP_RATE_LIMIT: '1',
+  TRUST_PROXY: '1',
+}));
 
 function startSignIn(forwardedFor: string) {
-  return anonymous
+  return anonymousClient
     .post('/auth/start')
     .set('X-Forwarded-For', forwardedFor)
     .send({ email: generateEmail() });

@@ -1,12 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { expect, it } from 'vitest';
+import { buildUpsertItem } from '../support/fixtures.js';
 import {
-  buildUpsertItem,
   createMeasurement,
   createProfile,
   getStoredRows,
   sendBatch,
-} from '../support/fixtures.js';
+} from '../support/healthData.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { signIn } = await startTestServer();

@@ -1,11 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { expect, it } from 'vitest';
+import { beforeEach, expect, it } from 'vitest';
+import { AccountModel } from '../../src/models/account.js';
+import type { Profile } from '../../src/schemas/profile.js';
 import { holdLocks } from '../support/database.js';
-import { createMeasurement, getChanges, MEASUREMENT } from '../support/fixtures.js';
-import { startTestServer } from '../support/testServer.js';
+import { MEASUREMENT } from '../support/fixtures.js';
+import { createMeasurement, getChanges } from '../support/healthData.js';
+import { startTestServer, type Client } from '../support/testServer.js';
 
 const { createMember, environment } = await startTestServer();
-const { client, profile } = await createMember();
+let client: Client;
+let profile: Profile;
 
 function putMeasurement(id: string, baseRevision: number) {
   return client
@@ -24,6 +28,12 @@ async function sendDuringWrite<Response>(sql: string, request: PromiseLike<Respo
   await write.commit();
   return pendingResponse;
 }
+
+// The SQL in these tests assumes that the database has one account.
+beforeEach(async () => {
+  await AccountModel.destroy({ where: {} });
+  ({ client, profile } = await createMember());
+});
 
 it('returns 410 if the row is deleted while the PUT waits', async () => {
   const id = randomUUID();
@@ -47,7 +57,19 @@ it('returns 412 if the row changes while the PUT waits', async () => {
   expect(response.status).toBe(412);
 });
 
-it('takes the next revision if another row changes while the PUT waits', async () => {
+it('returns 404 if the profile is deleted while the PUT waits', async () => {
+  const response = await sendDuringWrite('DELETE FROM profiles', putMeasurement(randomUUID(), 0));
+
+  expect(response.status).toBe(404);
+});
+
+it('returns 401 if the account is deleted while the PUT waits', async () => {
+  const response = await sendDuringWrite('DELETE FROM accounts', putMeasurement(randomUUID(), 0));
+
+  expect(response.status).toBe(401);
+});
+
+it('reserves the next revision if another row changes while the PUT waits', async () => {
   const { latestRevision } = await getChanges(client);
 
   const response = await sendDuringWrite(

@@ -1,21 +1,26 @@
 import { randomUUID } from 'node:crypto';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { measurementPageSchema } from '../../src/schemas/measurement.js';
-import {
-  createLongHistory,
-  createMeasurement,
-  createProfile,
-  MEASUREMENT,
-} from '../support/fixtures.js';
+import { MEASUREMENT } from '../support/fixtures.js';
+import { createMultiPageHistory, createMeasurement, createProfile } from '../support/healthData.js';
 import { startTestServer } from '../support/testServer.js';
 
-const { signIn } = await startTestServer();
+const TIMESTAMPS = [1, 2, 3, 4].map((day) => `2026-03-0${day}T00:00:00.000Z`);
+
+const { database, signIn } = await startTestServer();
 const { client } = await signIn();
 const owner = await createProfile(client);
 
 async function listMeasurements(query: object) {
   const response = await client.get('/measurements').query(query).expect(200);
   return measurementPageSchema.parse(response.body);
+}
+
+/** Returns the id of the profile. */
+async function createProfileWithMeasurements(timestamps: string[]) {
+  const { id } = await createProfile(client);
+  for (const takenAt of timestamps) await createMeasurement(client, id, { takenAt });
+  return id;
 }
 
 describe('PUT /measurements/{id}', () => {
@@ -37,6 +42,15 @@ describe('PUT /measurements/{id}', () => {
     await createMeasurement(client, profileId, { takenAt });
 
     expect((await listMeasurements({ profileId })).items).toMatchObject([{ takenAt: expected }]);
+  });
+
+  it('reads the session and writes the row in 2 queries', async () => {
+    const querySpy = vi.spyOn(database, 'query');
+    onTestFinished(() => querySpy.mockRestore());
+
+    await createMeasurement(client, owner.id);
+
+    expect(querySpy).toHaveBeenCalledTimes(2);
   });
 
   it('returns profile_not_found for a deleted profile', async () => {
@@ -72,24 +86,25 @@ describe('GET /measurements', () => {
       .expect(200, { items: [measurement], nextCursor: null });
   });
 
-  it('returns the half-open range [from, to), oldest first', async () => {
-    const { id: profileId } = await createProfile(client);
-    const getTimestamp = (day: number) => `2026-03-0${day}T00:00:00.000Z`;
-    for (const day of [4, 3, 2, 1])
-      await createMeasurement(client, profileId, { takenAt: getTimestamp(day) });
+  it('lists the oldest measurement first', async () => {
+    const profileId = await createProfileWithMeasurements(TIMESTAMPS.toReversed());
 
-    const { items } = await listMeasurements({
-      profileId,
-      from: getTimestamp(2),
-      to: getTimestamp(4),
-    });
+    const { items } = await listMeasurements({ profileId });
 
-    expect(items.map((item) => item.takenAt)).toEqual([getTimestamp(2), getTimestamp(3)]);
+    expect(items.map((item) => item.takenAt)).toEqual(TIMESTAMPS);
+  });
+
+  it('returns the half-open range [from, to)', async () => {
+    const profileId = await createProfileWithMeasurements(TIMESTAMPS);
+
+    const { items } = await listMeasurements({ profileId, from: TIMESTAMPS[1], to: TIMESTAMPS[3] });
+
+    expect(items.map((item) => item.takenAt)).toEqual([TIMESTAMPS[1], TIMESTAMPS[2]]);
   });
 
   it('paginates rows with equal takenAt without omitting or repeating one', async () => {
     const { id: profileId } = await createProfile(client);
-    const expectedIds = await createLongHistory(client, profileId);
+    const expectedIds = await createMultiPageHistory(client, profileId);
 
     const firstPage = await listMeasurements({ profileId });
     const lastPage = await listMeasurements({ profileId, cursor: firstPage.nextCursor });

@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import sharp from 'sharp';
 import { expect, it } from 'vitest';
 import { MAX_PHOTO_THUMB_LENGTH } from '../../src/schemas/profile.js';
-import { createProfile, PROFILE } from '../support/fixtures.js';
+import { PROFILE } from '../support/fixtures.js';
+import { createProfile } from '../support/healthData.js';
 import { createNoiseImage, createSolidImage } from '../support/images.js';
 import { startTestServer } from '../support/testServer.js';
 

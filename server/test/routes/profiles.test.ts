@@ -1,19 +1,19 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { countConcurrentStatuses } from '../support/concurrency.js';
+import { PROFILE } from '../support/fixtures.js';
 import {
   createGoal,
   createMeasurement,
   createProfile,
   getChanges,
   getStoredRows,
-  PROFILE,
-} from '../support/fixtures.js';
+} from '../support/healthData.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { signIn } = await startTestServer();
 
-async function createFullAccount() {
+async function createAccountAtProfileLimit() {
   const { client } = await signIn();
   await Promise.all(Array.from({ length: 15 }, () => createProfile(client)));
   return { client, member: await createProfile(client) };
@@ -62,13 +62,13 @@ describe('PUT /profiles/{id}', () => {
   });
 
   it('allows an update at the profile limit', async () => {
-    const { client, member } = await createFullAccount();
+    const { client, member } = await createAccountAtProfileLimit();
 
     await client.put(`/profiles/${member.id}`).send(PROFILE).expect(200);
   });
 
   it('does not count deleted profiles towards the limit', async () => {
-    const { client, member } = await createFullAccount();
+    const { client, member } = await createAccountAtProfileLimit();
     await client.delete(`/profiles/${member.id}`);
 
     await client.put(`/profiles/${randomUUID()}`).send(PROFILE).expect(200);

@@ -1,14 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { countConcurrentStatuses } from '../support/concurrency.js';
-import {
-  createProfile,
-  getChanges,
-  getStoredRows,
-  GOAL,
-  MEASUREMENT,
-  PROFILE,
-} from '../support/fixtures.js';
+import { GOAL, MEASUREMENT, PROFILE } from '../support/fixtures.js';
+import { createProfile, getChanges, getStoredRows } from '../support/healthData.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { signIn } = await startTestServer();
@@ -90,12 +84,12 @@ describe.each([
   });
 
   it('keeps the rows of two accounts with the same id separate', async () => {
-    const first = await setUpAccount();
-    const second = await setUpAccount(first.id);
-    const { body: original } = await first.putRow();
+    const firstAccount = await setUpAccount();
+    const secondAccount = await setUpAccount(firstAccount.id);
+    const { body: original } = await firstAccount.putRow();
 
-    await second.putRow({ ...edit, baseRevision: 0 }).expect(200);
+    await secondAccount.putRow({ ...edit, baseRevision: 0 }).expect(200);
 
-    expect(await getStoredRows(first.client)).toEqual([first.owner, original]);
+    expect(await getStoredRows(firstAccount.client)).toEqual([firstAccount.owner, original]);
   });
 });

@@ -4,7 +4,7 @@ import { deleteExpiredSessions } from '../../src/services/sessions.js';
 import { dumpRows } from '../support/database.js';
 import { startTestServer } from '../support/testServer.js';
 
-const { anonymous, database, signIn } = await startTestServer();
+const { anonymousClient, database, signIn } = await startTestServer();
 
 function advanceDays(dayCount: number) {
   vi.setSystemTime(Date.now() + dayCount * 86_400_000);
@@ -13,7 +13,7 @@ function advanceDays(dayCount: number) {
 afterEach(() => vi.useRealTimers());
 
 it('rejects an unknown token', async () => {
-  await anonymous.get('/account').auth('unknown', { type: 'bearer' }).expect(401);
+  await anonymousClient.get('/account').auth('unknown', { type: 'bearer' }).expect(401);
 });
 
 it('does not store the token', async () => {
@@ -23,13 +23,13 @@ it('does not store the token', async () => {
 });
 
 it('revokes only the token that signs out', async () => {
-  const first = await signIn();
-  const second = await signIn(first.email);
+  const firstSession = await signIn();
+  const secondSession = await signIn(firstSession.email);
 
-  await first.client.post('/auth/sign-out').expect(204);
+  await firstSession.client.post('/auth/sign-out').expect(204);
 
-  await first.client.get('/account').expect(401);
-  await second.client.get('/account').expect(200);
+  await firstSession.client.get('/account').expect(401);
+  await secondSession.client.get('/account').expect(200);
 });
 
 it('expires a token after 180 days without use', async () => {

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { getChanges, HEALTH_LINK, NOTIFICATION_PREFS, SCALE } from '../support/fixtures.js';
+import { HEALTH_LINK, NOTIFICATION_PREFS, SCALE } from '../support/fixtures.js';
+import { getChanges } from '../support/healthData.js';
 import { startTestServer } from '../support/testServer.js';
 
 const { signIn } = await startTestServer();

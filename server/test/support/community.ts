@@ -6,7 +6,7 @@ import type { Client } from './testServer.js';
 
 export const PHOTO = (await createSolidImage(8, 8).jpeg().toBuffer()).toString('base64');
 
-export const UNUSUAL_TEXTS = [
+export const EDGE_CASE_TEXTS = [
   ['emoji', '👨‍👩‍👧‍👦 🏃🏽‍♀️ 🇮🇳'],
   ['right-to-left text', 'مشيت اليوم ٥ كم \u200fשלום'],
   ['HTML', '<script>alert("x")</script> &amp; <b>bold</b>'],

@@ -1,4 +1,4 @@
-/** Sends `requestCount` requests at once and returns the number of responses by status. */
+/** Sends `requestCount` concurrent requests and returns the number of responses by status. */
 export async function countConcurrentStatuses(
   requestCount: number,
   sendRequest: (requestIndex: number) => Promise<{ status: number }>,

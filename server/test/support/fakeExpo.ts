@@ -33,10 +33,10 @@ export function resetFakeExpo() {
 
 /** Resolves when the next request arrives, with the function that lets it continue. */
 export function pauseNextExpoRequest() {
-  return new Promise<() => void>((onArrival) => {
+  return new Promise<() => void>((resolve) => {
     fakeExpo.beforeResponse = () => {
       fakeExpo.beforeResponse = () => Promise.resolve();
-      return new Promise<void>((resume) => onArrival(resume));
+      return new Promise<void>((resume) => resolve(resume));
     };
   });
 }

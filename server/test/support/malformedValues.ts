@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import type { JsonSchema } from './openApiFields.js';
 
-const UNUSUAL_STRINGS = [
+const EDGE_CASE_STRINGS = [
   '',
   ' ',
   '\0',
@@ -28,7 +28,7 @@ const STRINGS_BY_FORMAT: Record<string, string[]> = {
 };
 
 /** JSON that `JSON.stringify` cannot produce. */
-const UNUSUAL_JSON_TEXTS = [
+const EDGE_CASE_JSON_TEXTS = [
   '1e999',
   '-1e999',
   '-0',
@@ -56,13 +56,13 @@ function listBoundaryValues(schema: JsonSchema) {
 export function createJsonTextArbitrary(schema: JsonSchema): fc.Arbitrary<string | undefined> {
   const valueArbitrary = fc.oneof(
     { weight: 4, arbitrary: fc.constantFrom(...listBoundaryValues(schema)) },
-    { weight: 2, arbitrary: fc.constantFrom(...UNUSUAL_STRINGS) },
+    { weight: 2, arbitrary: fc.constantFrom(...EDGE_CASE_STRINGS) },
     fc.string({ unit: 'binary' }),
     fc.oneof(fc.double(), fc.maxSafeInteger()),
     fc.jsonValue(),
   );
   return fc.oneof(
     { weight: 6, arbitrary: valueArbitrary.map((value) => JSON.stringify(value)) },
-    fc.constantFrom(...UNUSUAL_JSON_TEXTS),
+    fc.constantFrom(...EDGE_CASE_JSON_TEXTS),
   );
 }

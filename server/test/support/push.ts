@@ -5,7 +5,8 @@ import { createPushTasks } from '../../src/jobs/pushTasks.js';
 import { silentQueueLogger } from '../../src/jobs/silentQueueLogger.js';
 import { PushTokenModel } from '../../src/models/pushToken.js';
 import { fakeExpo } from './fakeExpo.js';
-import { createGoal, generatePushToken } from './fixtures.js';
+import { generatePushToken } from './fixtures.js';
+import { createGoal } from './healthData.js';
 import type { Client } from './testServer.js';
 
 export const REACHED_AT = '2026-04-01T07:30:00.000Z';

@@ -1,19 +1,7 @@
 import type { Route } from '../../src/http/route.js';
-import { routes } from '../../src/routes/index.js';
-import type { Post } from '../../src/schemas/post.js';
-import {
-  buildCommentInput,
-  buildPostInput,
-  createComment,
-  createPost,
-  likePost,
-  reportPost,
-} from './community.js';
+import { buildCommentInput, buildPostInput } from './community.js';
 import {
   buildUpsertItem,
-  createGoal,
-  createMeasurement,
-  createProfile,
   generateEmail,
   GOAL,
   HEALTH_LINK,
@@ -22,51 +10,13 @@ import {
   PROFILE,
   SCALE,
 } from './fixtures.js';
-import { REACHED_AT, registerPushToken } from './push.js';
+import type { PopulatedRowIds } from './populateAccount.js';
 import type { Client } from './testServer.js';
-
-/** Stored by `populateAccount`; no response to another account may contain it. */
-export const PRIVATE_TEXT = 'private-text';
-
-export const privateRoutes = routes.filter((route) => !route.isPublic);
 
 export type SampleRequest = Partial<Record<'params' | 'query' | 'body', Record<string, unknown>>>;
 
-async function populateCommunity(client: Client, foreignPost: Post) {
-  const post = await createPost(client);
-  const comment = await createComment(client, post.id);
-  await client.delete(`/posts/${(await createPost(client)).id}`).expect(204);
-  await likePost(client, foreignPost.id);
-  await createComment(client, foreignPost.id);
-  await reportPost(client, foreignPost.id);
-  await client.put(`/blocks/${foreignPost.authorAccountId}`).expect(204);
-  return {
-    postId: post.id,
-    photoId: post.photos[0]?.replace('/photos/', ''),
-    commentId: comment.id,
-    blockedAccountId: foreignPost.authorAccountId,
-  };
-}
-
-/** Gives the account a row in every table. `foreignPost` belongs to another account. */
-export async function populateAccount(client: Client, foreignPost: Post) {
-  await registerPushToken(client);
-  await createProfile(client);
-  const { id: profileId } = await createProfile(client, { name: PRIVATE_TEXT });
-  const { id: measurementId } = await createMeasurement(client, profileId, { note: PRIVATE_TEXT });
-  await createGoal(client, profileId); // Becomes a tombstone.
-  const { id: goalId } = await createGoal(client, profileId, { reachedAt: REACHED_AT });
-  await client
-    .put('/scale')
-    .send({ ...SCALE, id: PRIVATE_TEXT })
-    .expect(200);
-  await client.put('/notification-prefs').send(NOTIFICATION_PREFS).expect(200);
-  await client.put('/health-link').send(HEALTH_LINK).expect(200);
-  return { profileId, measurementId, goalId, ...(await populateCommunity(client, foreignPost)) };
-}
-
 /** Returns a valid request to `route` that refers to the rows from `populateAccount`. */
-export function getSampleRequest(route: Route, ids: Awaited<ReturnType<typeof populateAccount>>) {
+export function getSampleRequest(route: Route, ids: PopulatedRowIds) {
   const { profileId, measurementId, goalId, postId, photoId, commentId, blockedAccountId } = ids;
   const samples: Record<string, SampleRequest> = {
     startSignIn: { body: { email: generateEmail() } },

@@ -8,7 +8,8 @@ import { runMigrations } from '../../src/migrations/index.js';
 import type { Session } from '../../src/schemas/auth.js';
 import { startServer } from '../../src/server.js';
 import { createTestDatabase } from './database.js';
-import { createProfile, generateEmail } from './fixtures.js';
+import { generateEmail } from './fixtures.js';
+import { createProfile } from './healthData.js';
 import { startInbox } from './inbox.js';
 
 export type Client = ReturnType<typeof supertest.agent>;
@@ -50,15 +51,15 @@ export async function startTestServer(
   });
 
   const url = `http://127.0.0.1:${server.port}`;
-  const anonymous = supertest.agent(url);
+  const anonymousClient = supertest.agent(url);
 
   async function requestCode(email: string) {
-    await anonymous.post('/auth/start').send({ email }).expect(204);
+    await anonymousClient.post('/auth/start').send({ email }).expect(204);
     return inbox.getLatestCode(email);
   }
 
   function verifyCode(email: string, code: string) {
-    return anonymous.post('/auth/verify').send({ email, code });
+    return anonymousClient.post('/auth/verify').send({ email, code });
   }
 
   async function signIn(email = generateEmail()) {
@@ -84,7 +85,7 @@ export async function startTestServer(
     inbox,
     logLines,
     url,
-    anonymous,
+    anonymousClient,
     requestCode,
     verifyCode,
     signIn,

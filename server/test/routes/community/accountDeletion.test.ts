@@ -7,7 +7,7 @@ import {
   likePost,
 } from '../../support/community.js';
 import { holdLocks } from '../../support/database.js';
-import { createMeasurement, getStoredRows } from '../../support/fixtures.js';
+import { createMeasurement, getStoredRows } from '../../support/healthData.js';
 import { registerPushToken } from '../../support/push.js';
 import { startTestServer, type Client } from '../../support/testServer.js';
 
@@ -28,7 +28,7 @@ async function createAuthors(authorCount: number) {
   );
 }
 
-it("lowers the counts of another author's post", async () => {
+it("decrements the counts of another author's post", async () => {
   const author = await createMember();
   const { client } = await createMember();
   const { id } = await createPost(author.client);
@@ -40,7 +40,7 @@ it("lowers the counts of another author's post", async () => {
   expect(await getPost(author.client, id)).toMatchObject({ likeCount: 1, commentCount: 1 });
 });
 
-it("concurrently deletes accounts that reacted to each other's posts", async () => {
+it("concurrently deletes accounts that liked and commented on each other's posts", async () => {
   const authors = await createAuthors(8);
   for (const { client } of authors) {
     await Promise.all(authors.map(({ postId }) => likeAndComment(client, postId)));

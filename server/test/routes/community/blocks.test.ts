@@ -10,9 +10,9 @@ import {
 import { startTestServer } from '../../support/testServer.js';
 
 const { createMember } = await startTestServer();
-const blocked = await createMember({ name: 'Omar' });
-const blockedPost = await createPost(blocked.client);
-const blockPath = `/blocks/${blocked.account.id}`;
+const blockedMember = await createMember({ name: 'Omar' });
+const blockedPost = await createPost(blockedMember.client);
+const blockPath = `/blocks/${blockedMember.account.id}`;
 
 async function createBlockingClient() {
   const { client } = await createMember();
@@ -33,13 +33,21 @@ it('does not affect the feed of a third account', async () => {
   expect(await listFeedIds(client)).toContain(blockedPost.id);
 });
 
-it("neither lists nor counts the blocked author's comments", async () => {
+it("does not list the blocked author's comments", async () => {
   const { id } = await createPost((await createMember()).client);
-  await createComment(blocked.client, id);
+  await createComment(blockedMember.client, id);
 
   const client = await createBlockingClient();
 
   expect((await getComments(client, id)).items).toEqual([]);
+});
+
+it("does not count the blocked author's comments", async () => {
+  const { id } = await createPost((await createMember()).client);
+  await createComment(blockedMember.client, id);
+
+  const client = await createBlockingClient();
+
   expect((await getPost(client, id)).commentCount).toBe(0);
 });
 
@@ -51,7 +59,12 @@ it('lists an account once after it is blocked twice', async () => {
 
   expect(body).toEqual({
     items: [
-      { accountId: blocked.account.id, name: 'Omar', thumb: null, createdAt: expect.any(String) },
+      {
+        accountId: blockedMember.account.id,
+        name: 'Omar',
+        thumb: null,
+        createdAt: expect.any(String),
+      },
     ],
     nextCursor: null,
   });
@@ -77,9 +90,9 @@ it('shows the posts again after unblocking', async () => {
 });
 
 it("rejects the account's own id", async () => {
-  await blocked.client.put(blockPath).expect(400, /cannot block itself/);
+  await blockedMember.client.put(blockPath).expect(400, /cannot block itself/);
 });
 
 it('returns 404 for an unknown account', async () => {
-  await blocked.client.put(`/blocks/${randomUUID()}`).expect(404);
+  await blockedMember.client.put(`/blocks/${randomUUID()}`).expect(404);
 });

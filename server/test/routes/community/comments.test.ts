@@ -6,7 +6,7 @@ import {
   createPost,
   getComments,
   getPost,
-  UNUSUAL_TEXTS,
+  EDGE_CASE_TEXTS,
 } from '../../support/community.js';
 import { countConcurrentStatuses } from '../../support/concurrency.js';
 import { startTestServer } from '../../support/testServer.js';
@@ -42,7 +42,7 @@ describe('POST /posts/{id}/comments', () => {
     ]);
   });
 
-  it.each(UNUSUAL_TEXTS)('stores %s unchanged', async (_description, text) => {
+  it.each(EDGE_CASE_TEXTS)('stores %s unchanged', async (_description, text) => {
     await createComment(client, postId, { text });
 
     expect((await getComments(client, postId)).items).toMatchObject([{ text }]);
@@ -90,7 +90,14 @@ describe('POST /posts/{id}/comments', () => {
 });
 
 describe('GET /posts/{id}/comments', () => {
-  it('lists comments oldest first, 30 per page', async () => {
+  it('lists the oldest comment first', async () => {
+    const olderComment = await createComment(client, postId);
+    const newerComment = await createComment(client, postId);
+
+    expect((await getComments(client, postId)).items).toEqual([olderComment, newerComment]);
+  });
+
+  it('returns 30 comments per page', async () => {
     const comments = [];
     while (comments.length < 32) comments.push(await createComment(client, postId));
 
@@ -121,7 +128,7 @@ describe('PATCH /comments/{id}', () => {
 });
 
 describe('DELETE /comments/{id}', () => {
-  it('lowers the count once for concurrent retries', async () => {
+  it('decrements the count once for concurrent retries', async () => {
     await createComment(client, postId);
     const { id } = await createComment(client, postId);
 

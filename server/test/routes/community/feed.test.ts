@@ -1,7 +1,7 @@
 import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import { PostModel } from '../../../src/models/post.js';
 import { createPost, getFeed, listFeedIds, PHOTO } from '../../support/community.js';
-import { createProfile } from '../../support/fixtures.js';
+import { createProfile } from '../../support/healthData.js';
 import { startTestServer } from '../../support/testServer.js';
 
 const { createMember, database } = await startTestServer();
@@ -71,7 +71,7 @@ it('contains no image data', async () => {
   expect(response.text).not.toContain(PHOTO.slice(0, 4));
 });
 
-it("follows the owner's current name", async () => {
+it("returns the owner's current name", async () => {
   const author = await createMember({ name: 'Before' });
   await createProfile(author.client, { name: 'Family member' });
   await createPost(author.client);

@@ -7,13 +7,13 @@ const { createMember, createMembers } = await startTestServer();
 const author = await createMember();
 const { client } = await createMember();
 
-it('raises the count with a like', async () => {
+it('increments the count with a like', async () => {
   const { id } = await createPost(author.client);
 
   await client.post(`/posts/${id}/like`).expect(200, { likeCount: 1, isLiked: true });
 });
 
-it('lowers the count with an unlike', async () => {
+it('decrements the count with an unlike', async () => {
   const { id } = await createPost(author.client);
   await likePost(client, id);
 
@@ -45,7 +45,7 @@ it('counts concurrent likes of one account once', async () => {
   expect((await getPost(client, id)).likeCount).toBe(1);
 });
 
-it('counts 50 when 50 accounts like at once', async () => {
+it('counts the concurrent likes of 50 accounts', async () => {
   const { id } = await createPost(author.client);
   const members = await createMembers(50);
 

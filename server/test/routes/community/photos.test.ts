@@ -5,7 +5,7 @@ import { buildPostInput, createPost, getPost, PHOTO } from '../../support/commun
 import { createNoiseImage, createSolidImage } from '../../support/images.js';
 import { startTestServer } from '../../support/testServer.js';
 
-const { anonymous, createMember } = await startTestServer();
+const { anonymousClient, createMember } = await startTestServer();
 const { client } = await createMember();
 
 async function downloadPhoto(photoPath?: string | null) {
@@ -27,13 +27,13 @@ describe("a post's photo", () => {
       .expect('Cache-Control', 'private, max-age=3600');
   });
 
-  it('requires a token', async () => {
+  it('is not cacheable if the response is an error', async () => {
     const { photos } = await createPost(client);
 
-    await anonymous.get(String(photos[0])).expect(401).expect('Cache-Control', 'no-store');
+    await anonymousClient.get(String(photos[0])).expect(401).expect('Cache-Control', 'no-store');
   });
 
-  it('loses its EXIF metadata', async () => {
+  it('is stored without EXIF metadata', async () => {
     const image = createSolidImage(40, 20).withExif({ IFD3: { GPSLatitude: '51/1 30/1 0/1' } });
 
     const stored = await uploadPhoto(await image.jpeg().toBuffer());
@@ -100,7 +100,7 @@ describe("an author's photo", () => {
     expect((await downloadPhoto(authorThumb)).toString('base64')).toBe(author.profile.photoThumb);
   });
 
-  it('moves to a new URL when the owner changes it', async () => {
+  it('has a new URL after the owner changes it', async () => {
     const author = await createMember({ photoThumb: PHOTO });
     const post = await createPost(author.client);
     const photoThumb = (await createSolidImage(30, 30).jpeg().toBuffer()).toString('base64');

@@ -5,7 +5,7 @@ import {
   createPost,
   getPost,
   listFeedIds,
-  UNUSUAL_TEXTS,
+  EDGE_CASE_TEXTS,
 } from '../../support/community.js';
 import { startTestServer } from '../../support/testServer.js';
 
@@ -32,7 +32,7 @@ describe('POST /posts', () => {
     });
   });
 
-  it.each(UNUSUAL_TEXTS)('stores %s unchanged', async (_description, text) => {
+  it.each(EDGE_CASE_TEXTS)('stores %s unchanged', async (_description, text) => {
     const { id } = await createPost(author.client, { text });
 
     expect((await getPost(reader.client, id)).text).toBe(text);

@@ -36,7 +36,7 @@ it('counts repeated reports of one account once', async () => {
   expect(await listFeedIds(author.client)).toContain(id);
 });
 
-it("removes a post from the reporter's feed at once", async () => {
+it("removes a post from the reporter's feed immediately", async () => {
   const { id } = await createPost(author.client);
 
   await reportPost(reader.client, id);

@@ -9,19 +9,19 @@ import { startTestServer } from '../../support/testServer.js';
 
 const { createMember, createMembers } = await startTestServer();
 
-async function createDiscussion() {
+async function createPostWithComment() {
   const [author, reader] = await Promise.all([createMember(), createMember()]);
   const post = await createPost(author.client);
   return { author, reader, post, comment: await createComment(author.client, post.id) };
 }
 
-const reported = await createDiscussion();
+const reported = await createPostWithComment();
 await reportConcurrently(await createMembers(3), reported.post.id);
 
-const blocked = await createDiscussion();
+const blocked = await createPostWithComment();
 await blocked.reader.client.put(`/blocks/${blocked.author.account.id}`).expect(204);
 
-const blocking = await createDiscussion();
+const blocking = await createPostWithComment();
 await blocking.author.client.put(`/blocks/${blocking.reader.account.id}`).expect(204);
 
 describe.each([
