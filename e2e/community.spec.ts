@@ -1,5 +1,7 @@
+import type { Page } from '@playwright/test';
 import sharp from 'sharp';
 
+import type { AppDriver } from './support/AppDriver';
 import {
   chooseGalleryPhotos,
   createMember,
@@ -27,7 +29,14 @@ async function addReports(postId: string, reporterCount: number) {
   }
 }
 
-test('a like raises the count by one and a second tap lowers it again', async ({ app, page }) => {
+async function composeDraft(app: AppDriver, page: Page, jpeg: Buffer, text = generatePostText()) {
+  await app.getButton('New post').click();
+  await chooseGalleryPhotos(page, [jpeg]);
+  await expect(app.getText('1 of 4 photos')).toBeVisible();
+  await page.getByLabel('Your story').fill(text);
+}
+
+test('a like increments the count and a second tap decrements it', async ({ app, page }) => {
   const author = await createMember('Maya');
   const post = await publishPost(author);
   const fetchLikeCount = async () => (await author.api.get(`/posts/${post.id}`)).data.likeCount;
@@ -79,27 +88,37 @@ test('a report from the app counts towards hiding the post', async ({ app, page 
   await expect(reader.api.get(`/posts/${post.id}`)).rejects.toMatchObject({ status: 404 });
 });
 
-test('a large gallery photo is shrunk, published and shown in the feed', async ({ app, page }) => {
-  const text = generatePostText();
-  await app.launchSignedIn(await createMember('Daniel'));
-  await app.openTab('Community');
-  await app.getButton('New post').click();
-  await chooseGalleryPhotos(page, [await createCameraPhoto()]);
-  await expect(app.getText('1 of 4 photos')).toBeVisible();
-  await page.getByLabel('Your story').fill(text);
+test.describe('a published camera photo', () => {
+  let postText: string;
+  let uploadedPhoto: string;
 
-  const uploadRequest = page.waitForRequest(
-    (request) => request.method() === 'POST' && request.url().endsWith('/api/posts'),
-  );
-  await app.getButton('Publish').click();
+  test.beforeEach(async ({ app, page }) => {
+    postText = generatePostText();
+    await app.launchSignedIn(await createMember('Daniel'));
+    await app.openTab('Community');
+    await composeDraft(app, page, await createCameraPhoto(), postText);
+    const uploadRequest = page.waitForRequest(
+      (request) => request.method() === 'POST' && request.url().endsWith('/api/posts'),
+    );
+    await app.getButton('Publish').click();
+    [uploadedPhoto] = (await uploadRequest).postDataJSON().photos;
+  });
 
-  const [uploadedPhoto] = (await uploadRequest).postDataJSON().photos;
-  expect(uploadedPhoto.length).toBeLessThanOrEqual(300_000);
-  expect((await sharp(Buffer.from(uploadedPhoto, 'base64')).metadata()).exif).toBeUndefined();
-  const photo = (await findPostCard(page, text)).locator('img');
-  await expect
-    .poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth))
-    .toBeGreaterThan(0);
+  test('is compressed to at most 300,000 base64 characters', () => {
+    expect(uploadedPhoto.length).toBeLessThanOrEqual(300_000);
+  });
+
+  test('is uploaded without EXIF data', async () => {
+    expect((await sharp(Buffer.from(uploadedPhoto, 'base64')).metadata()).exif).toBeUndefined();
+  });
+
+  test('is shown in the feed', async ({ page }) => {
+    const photo = (await findPostCard(page, postText)).locator('img');
+
+    await expect
+      .poll(() => photo.evaluate((image: HTMLImageElement) => image.naturalWidth))
+      .toBeGreaterThan(0);
+  });
 });
 
 test('the progress bar advances during a slow upload', async ({ app, page }) => {
@@ -107,10 +126,7 @@ test('the progress bar advances during a slow upload', async ({ app, page }) => 
   const readPercentage = async () => Number(await progressBar.getAttribute('aria-valuenow'));
   await app.launchSignedIn(await createMember('Daniel'));
   await app.openTab('Community');
-  await app.getButton('New post').click();
-  await chooseGalleryPhotos(page, [await createCameraPhoto()]);
-  await expect(app.getText('1 of 4 photos')).toBeVisible();
-  await page.getByLabel('Your story').fill(generatePostText());
+  await composeDraft(app, page, await createCameraPhoto());
   await throttleUploads(page, 3_000);
 
   await app.getButton('Publish').click();
@@ -142,10 +158,7 @@ test('a scrolled feed returns to its top after publishing', async ({ app, page }
   await app.launchSignedIn(member);
   await app.openTab('Community');
   await findPostCard(page, oldestPost.text);
-  await app.getButton('New post').click();
-  await chooseGalleryPhotos(page, [await renderPhoto('lake').toBuffer()]);
-  await expect(app.getText('1 of 4 photos')).toBeVisible();
-  await page.getByLabel('Your story').fill(generatePostText());
+  await composeDraft(app, page, await renderPhoto('lake').toBuffer());
 
   await app.getButton('Publish').click();
 

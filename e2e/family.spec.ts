@@ -1,8 +1,9 @@
 import { expect, test } from './support/fixtures';
 
 test('disables Add profile and shows the limit at 16 profiles', async ({ account, app }) => {
-  for (let number = 1; number <= 15; number += 1)
-    await account.addProfile({ name: `Member ${number}` });
+  for (let memberNumber = 1; memberNumber <= 15; memberNumber += 1) {
+    await account.addProfile({ name: `Member ${memberNumber}` });
+  }
   await app.launchSignedIn(account);
   await app.openTab('Me');
   await app.getButton(/^Family/).click();

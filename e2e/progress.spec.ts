@@ -43,7 +43,10 @@ test.describe('the month report of two readings on one day', () => {
     await expect(app.getButton(/, Weight \d/)).toHaveCount(1);
   });
 
-  test('scrolls the header with the values and keeps the date in place', async ({ app, page }) => {
+  test('scrolls the header with the values and keeps the date column fixed', async ({
+    app,
+    page,
+  }) => {
     await page.getByText('71.0', { exact: true }).hover();
 
     await page.mouse.wheel(2000, 0);
@@ -62,8 +65,8 @@ test('the year chart has three points for readings in three months', async ({
   const profile = await account.addProfile();
   const lastYear = new Date().getFullYear() - 1;
   await account.addMeasurements(
-    ['02-10', '02-20', '05-10', '09-10'].map((day) =>
-      buildMeasurement(profile, { takenAt: `${lastYear}-${day}T07:00:00.000Z` }),
+    ['02-10', '02-20', '05-10', '09-10'].map((monthDay) =>
+      buildMeasurement(profile, { takenAt: `${lastYear}-${monthDay}T07:00:00.000Z` }),
     ),
   );
   await app.launchSignedIn(account);

@@ -11,15 +11,15 @@ export const test = baseTest.extend<{ app: AppDriver; account: TestAccount }>({
 
   /** Fails the test when the app throws or logs a warning. */
   app: async ({ page }, provide) => {
-    const consoleProblems: string[] = [];
-    page.on('pageerror', (error) => consoleProblems.push(error.message));
+    const unexpectedMessages: string[] = [];
+    page.on('pageerror', (error) => unexpectedMessages.push(error.message));
     page.on('console', (message) => {
-      const isProblem = ['warning', 'error'].includes(message.type());
-      if (isProblem && !FAILED_REQUEST_PATTERN.test(message.text()))
-        consoleProblems.push(message.text());
+      const isWarningOrError = ['warning', 'error'].includes(message.type());
+      if (isWarningOrError && !FAILED_REQUEST_PATTERN.test(message.text()))
+        unexpectedMessages.push(message.text());
     });
     await provide(new AppDriver(page));
-    expect(consoleProblems).toEqual([]);
+    expect(unexpectedMessages).toEqual([]);
   },
 
   account: async ({}, provide) => provide(await TestAccount.create()),

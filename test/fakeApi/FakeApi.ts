@@ -129,7 +129,10 @@ export class FakeApi {
     });
   }
 
-  /** Resolves when the next matching request arrives, with the function that lets it run. */
+  /**
+   * Resolves when the next matching request arrives, with the function that resumes it. With real
+   * timers, call that function: otherwise the client's timeout timer outlives the test.
+   */
   pauseNextRequest(endpointPrefix: string) {
     return new Promise<() => void>((onArrival) => {
       this.faults.push({

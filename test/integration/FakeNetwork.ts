@@ -44,7 +44,7 @@ export class FakeNetwork {
     throw new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
   };
 
-  /** Delivers the requests that the client has given up on. */
+  /** Delivers the delayed requests, which have already failed on the client. */
   async deliverDelayedRequests() {
     for (const config of this.delayedRequests.splice(0)) {
       await this.callServer(config).catch(() => undefined);

@@ -3,6 +3,7 @@ import { act, screen } from '@testing-library/react-native';
 import { showErrorToast, showToast } from '@/store/toastStore';
 import type { Profile } from '@/types/profile';
 
+import { advanceClock, installFakeClock } from '../support/fakeClock';
 import { TestApp } from '../support/TestApp';
 import { pressButton } from '../support/userActions';
 
@@ -12,7 +13,7 @@ let app: TestApp;
 let owner: Profile;
 
 beforeEach(async () => {
-  jest.useFakeTimers();
+  installFakeClock();
   app = new TestApp();
   owner = app.addProfile();
   await app.launchSignedIn();
@@ -21,10 +22,6 @@ beforeEach(async () => {
 async function openSheet() {
   await pressButton(/^Scale:/);
   await screen.findByText(SHEET_TITLE);
-}
-
-async function advanceTime(durationMs: number) {
-  await act(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 describe('a sheet whose screen loses focus', () => {
@@ -61,7 +58,7 @@ describe('a toast with an action', () => {
     await openSheet();
     act(() => showToast('Saved to Priya', action));
 
-    await advanceTime(9_000);
+    await advanceClock(9_000);
 
     expect(screen.getByText('Saved to Priya')).toBeOnTheScreen();
   });
@@ -70,9 +67,9 @@ describe('a toast with an action', () => {
     await openSheet();
     act(() => showToast('Saved to Priya', action));
     await pressButton('Done');
-    await advanceTime(1_000);
+    await advanceClock(1_000);
 
-    await advanceTime(8_000);
+    await advanceClock(8_000);
 
     expect(screen.queryByText('Saved to Priya')).not.toBeOnTheScreen();
   });
@@ -82,7 +79,7 @@ it('keeps an error toast while a sheet covers it', async () => {
   await openSheet();
   act(() => showErrorToast('Not saved'));
 
-  await advanceTime(9_000);
+  await advanceClock(9_000);
 
   expect(screen.getByText('Not saved')).toBeOnTheScreen();
 });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { setImmediate as waitForMicrotasks } from 'node:timers/promises';
+import { setImmediate as flushPromises } from 'node:timers/promises';
 
 import { act, render, screen } from '@testing-library/react-native';
 
@@ -9,6 +9,7 @@ import { useSessionStore } from '@/store/sessionStore';
 import { hideToast } from '@/store/toastStore';
 import type { Goal } from '@/types/goal';
 import type { Measurement } from '@/types/measurement';
+import type { NotificationPrefs } from '@/types/preferences';
 import type { Profile } from '@/types/profile';
 import type { ScaleFrame } from '@/types/scale';
 
@@ -89,6 +90,21 @@ export class TestApp {
     return this.serverAccount.saveRow('scale', this.serverAccount.id, buildScale());
   }
 
+  addNotificationPrefs(overrides: Partial<NotificationPrefs>) {
+    return this.serverAccount.saveRow('notificationPrefs', this.serverAccount.id, {
+      reminderOn: false,
+      reminderTime: '07:30',
+      communityOn: true,
+      goalOn: true,
+      ...overrides,
+    });
+  }
+
+  addHealthLink() {
+    const healthLink = { enabled: true, lastWrittenAt: null };
+    return this.serverAccount.saveRow('healthLink', this.serverAccount.id, healthLink);
+  }
+
   launch() {
     hideToast();
     useModalQueueStore.setState({ modalIds: [] });
@@ -97,26 +113,30 @@ export class TestApp {
 
   async restart() {
     screen.unmount();
-    await waitForMicrotasks();
+    await flushPromises();
     this.launch();
   }
 
-  async requestCode() {
-    await enterText('Email', this.email);
+  async submitEmail(email = this.email) {
+    await enterText('Email', email);
     await pressButton('Email me a code');
+  }
+
+  async requestCode(email = this.email) {
+    await this.submitEmail(email);
     await screen.findByLabelText('Sign-in code');
   }
 
-  async submitSignIn() {
-    await this.requestCode();
-    await enterText('Sign-in code', this.api.getLatestCode(this.email));
+  async submitSignIn(email = this.email) {
+    await this.requestCode(email);
+    await enterText('Sign-in code', this.api.getLatestCode(email));
   }
 
   /** Requires a profile. Resolves when the tabs are visible. */
   async launchSignedIn() {
     this.launch();
     await this.submitSignIn();
-    await screen.findByRole('tab', { name: 'Home' });
+    await screen.findByRole('button', { name: 'Home' });
   }
 
   async emitFrame(frame: ScaleFrame) {
@@ -125,6 +145,14 @@ export class TestApp {
 
   async setOffline(isOffline: boolean) {
     await act(async () => this.services.networkMonitor.setOffline(isOffline));
+  }
+
+  /** `pausedRequest` is the result of `api.pauseNextRequest`. */
+  async resumeRequest(pausedRequest: Promise<() => void>) {
+    await act(async () => {
+      const resumeRequest = await pausedRequest;
+      resumeRequest();
+    });
   }
 
   async syncNow() {

@@ -7,6 +7,7 @@ import { createSessionManager } from '@/services/session/createSessionManager';
 import type { SessionManager, SessionState } from '@/services/session/SessionManager';
 import type { SyncStatus } from '@/services/sync/SyncWorker';
 
+import type { SignInCodeInbox } from './authenticateClient';
 import { FakeDatabaseProvider } from './FakeDatabaseProvider';
 import { FakeTokenStore } from './FakeTokenStore';
 
@@ -23,7 +24,7 @@ export class TestClient {
 
   constructor(
     readonly httpClient: HttpClient,
-    private readonly inbox: { getLatestCode(email: string): string },
+    private readonly inbox: SignInCodeInbox,
     readonly tokenStore = new FakeTokenStore(),
   ) {}
 

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 
-import { startSignIn, verifySignIn } from '@/services/api/auth';
 import { createComment } from '@/services/api/comments';
 import type { HttpClient } from '@/services/api/createHttpClient';
 import { createPost } from '@/services/api/posts';
 
 import type { FakeApi } from '../fakeApi/FakeApi';
+import { authenticateClient } from './authenticateClient';
 import { buildProfile } from './builders';
 
 /** Creates the account `<name>@example.com` with an owner profile, and returns its client. */
@@ -15,9 +15,7 @@ export async function createMember(api: FakeApi, name: string) {
   api.getAccount(email).saveRow('profile', profile.id, profile);
 
   const client = api.createHttpClient();
-  await startSignIn(client, email);
-  const { token } = await verifySignIn(client, email, api.getLatestCode(email));
-  client.defaults.headers.Authorization = `Bearer ${token}`;
+  await authenticateClient(client, api, email);
   return client;
 }
 

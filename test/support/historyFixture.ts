@@ -1,10 +1,13 @@
 import { act } from '@testing-library/react-native';
+import { parseISO } from 'date-fns/parseISO';
 
+import { toReadingTime } from '@/domain/time/localTime';
 import { useSettingsStore } from '@/store/settingsStore';
 import type { Measurement } from '@/types/measurement';
 import type { WeightUnit } from '@/types/preferences';
 import type { Profile } from '@/types/profile';
 
+import { installFakeClock } from './fakeClock';
 import { TestApp } from './TestApp';
 
 // Each test that imports this module gets an app with one profile, on Wednesday 20 May 2026.
@@ -13,7 +16,7 @@ export let app: TestApp;
 export let daniel: Profile;
 
 beforeEach(() => {
-  jest.useFakeTimers({ now: new Date(2026, 4, 20, 12) });
+  installFakeClock();
   app = new TestApp();
   daniel = app.addProfile({ name: 'Daniel' });
 });
@@ -24,7 +27,8 @@ export function addWeight(
   weightKg: number,
   overrides: Partial<Measurement> = {},
 ) {
-  return app.addMeasurement(daniel, { takenAt: `${localTime}:00.000Z`, weightKg, ...overrides });
+  const readingTime = toReadingTime(parseISO(localTime));
+  return app.addMeasurement(daniel, { ...readingTime, weightKg, ...overrides });
 }
 
 /** Adds four weekly measurements that fall by 0.5 kg to 72.4 kg today. */

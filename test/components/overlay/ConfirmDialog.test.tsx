@@ -55,7 +55,7 @@ describe('while another dialog is presented', () => {
     render(createDialogs(['First']));
   });
 
-  it('waits', () => {
+  it('is not presented', () => {
     screen.rerender(createDialogs(['First', 'Second']));
 
     expect(screen.queryByText('Second')).not.toBeOnTheScreen();

@@ -29,7 +29,6 @@ beforeEach(async () => {
     member.id,
   ));
 });
-afterEach(() => jest.useRealTimers());
 
 /** Emits `packetCount` advertisements, one per second. */
 async function advertiseFrame(serviceDataFields, packetCount = 1) {

@@ -13,7 +13,6 @@ beforeEach(async () => {
   link = await phone.createPermittedLink();
   listener = jest.fn();
 });
-afterEach(() => jest.useRealTimers());
 
 it('identifies a scale by the MAC address in its manufacturer data', () => {
   link.scan(listener);

@@ -16,7 +16,6 @@ beforeEach(async () => {
   frameListener = jest.fn();
   unsubscribe = link.frames(MAC_ADDRESS, frameListener);
 });
-afterEach(() => jest.useRealTimers());
 
 it('scans for both services with duplicates at low latency', () => {
   expect(manager.startDeviceScan).toHaveBeenCalledWith(
@@ -67,11 +66,16 @@ it('defers a fifth start until 30 s after the first', async () => {
   expect(manager.isScanning).toBe(true);
 });
 
-it('restarts every 4 minutes without duplicating frames', async () => {
+it('restarts every 4 minutes', async () => {
+  await jest.advanceTimersByTimeAsync(8 * 60_000);
+
+  expect(manager.startDeviceScan).toHaveBeenCalledTimes(3);
+});
+
+it('does not duplicate frames after a periodic restart', async () => {
   await jest.advanceTimersByTimeAsync(8 * 60_000);
   manager.emitScanResult(buildScanResult());
 
-  expect(manager.startDeviceScan).toHaveBeenCalledTimes(3);
   expect(frameListener).toHaveBeenCalledTimes(1);
 });
 

@@ -168,15 +168,25 @@ describe('taps', () => {
     },
   );
 
-  it('reports and clears the tap that launched the app', () => {
-    notifications.getLastNotificationResponse.mockReturnValueOnce(
-      buildResponse({ type: 'reminder' }),
-    );
-    const listener = jest.fn();
+  describe('that launched the app', () => {
+    beforeEach(() => {
+      notifications.getLastNotificationResponse.mockReturnValueOnce(
+        buildResponse({ type: 'reminder' }),
+      );
+    });
 
-    createNotificationService().subscribeToTaps(listener);
+    it('are reported on subscription', () => {
+      const listener = jest.fn();
 
-    expect(listener).toHaveBeenCalledWith({ type: 'reminder' });
-    expect(notifications.clearLastNotificationResponse).toHaveBeenCalled();
+      createNotificationService().subscribeToTaps(listener);
+
+      expect(listener).toHaveBeenCalledWith({ type: 'reminder' });
+    });
+
+    it('are cleared on subscription', () => {
+      createNotificationService().subscribeToTaps(jest.fn());
+
+      expect(notifications.clearLastNotificationResponse).toHaveBeenCalled();
+    });
   });
 });

@@ -7,7 +7,7 @@ jest.mock('@/device/photos/compressPhoto', () => ({
   compressPhoto: async (uri: string) => `compressed ${uri}`,
 }));
 
-const library = ImagePicker as unknown as Record<keyof typeof ImagePicker, jest.Mock>;
+const imagePicker = jest.mocked(ImagePicker);
 const OPTIONS = { maxCount: 3, maxDimension: 1440, maxBase64Length: 300_000 };
 const picker = createPhotoPicker();
 
@@ -17,16 +17,16 @@ function buildResult(...uris: string[]) {
 
 beforeEach(() => {
   jest.clearAllMocks();
-  library.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
-  library.launchCameraAsync.mockResolvedValue(buildResult('camera.jpg'));
-  library.launchImageLibraryAsync.mockResolvedValue(buildResult('a.heic', 'b.png'));
+  imagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: true });
+  imagePicker.launchCameraAsync.mockResolvedValue(buildResult('camera.jpg'));
+  imagePicker.launchImageLibraryAsync.mockResolvedValue(buildResult('a.heic', 'b.png'));
 });
 
 describe('gallery', () => {
   it('opens for up to maxCount images', async () => {
     await picker.pickPhotos('gallery', OPTIONS);
 
-    expect(library.launchImageLibraryAsync).toHaveBeenCalledWith({
+    expect(imagePicker.launchImageLibraryAsync).toHaveBeenCalledWith({
       mediaTypes: ['images'],
       allowsEditing: false,
       aspect: [1, 1],
@@ -38,7 +38,7 @@ describe('gallery', () => {
   it('opens for one cropped image when isSquare is set', async () => {
     await picker.pickPhotos('gallery', { ...OPTIONS, maxCount: 1, isSquare: true });
 
-    expect(library.launchImageLibraryAsync).toHaveBeenCalledWith({
+    expect(imagePicker.launchImageLibraryAsync).toHaveBeenCalledWith({
       mediaTypes: ['images'],
       allowsEditing: true,
       aspect: [1, 1],
@@ -50,8 +50,8 @@ describe('gallery', () => {
   it('requests no permission', async () => {
     await picker.pickPhotos('gallery', OPTIONS);
 
-    expect(library.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
-    expect(library.requestCameraPermissionsAsync).not.toHaveBeenCalled();
+    expect(imagePicker.requestMediaLibraryPermissionsAsync).not.toHaveBeenCalled();
+    expect(imagePicker.requestCameraPermissionsAsync).not.toHaveBeenCalled();
   });
 
   it('returns the compressed photos in order', async () => {
@@ -75,7 +75,7 @@ describe('gallery', () => {
   });
 
   it('reports a cancelled selection', async () => {
-    library.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
+    imagePicker.launchImageLibraryAsync.mockResolvedValue({ canceled: true, assets: null });
 
     expect(await picker.pickPhotos('gallery', OPTIONS)).toEqual({ status: 'cancelled' });
   });
@@ -85,7 +85,7 @@ describe('camera', () => {
   it('opens for still images', async () => {
     await picker.pickPhotos('camera', OPTIONS);
 
-    expect(library.launchCameraAsync).toHaveBeenCalledWith({
+    expect(imagePicker.launchCameraAsync).toHaveBeenCalledWith({
       mediaTypes: ['images'],
       allowsEditing: false,
       aspect: [1, 1],
@@ -93,14 +93,14 @@ describe('camera', () => {
   });
 
   it('stays closed when its permission is refused', async () => {
-    library.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
+    imagePicker.requestCameraPermissionsAsync.mockResolvedValue({ granted: false });
 
     expect(await picker.pickPhotos('camera', OPTIONS)).toEqual({ status: 'denied' });
-    expect(library.launchCameraAsync).not.toHaveBeenCalled();
+    expect(imagePicker.launchCameraAsync).not.toHaveBeenCalled();
   });
 
   it('reports a refused storage permission as a denial', async () => {
-    library.launchCameraAsync.mockRejectedValue(
+    imagePicker.launchCameraAsync.mockRejectedValue(
       Object.assign(new Error('User rejected permissions'), {
         code: 'ERR_USER_REJECTED_PERMISSIONS',
       }),
@@ -110,13 +110,14 @@ describe('camera', () => {
   });
 
   it.each([
-    { granted: true, canAskAgain: true, expected: false },
-    { granted: false, canAskAgain: true, expected: false },
-    { granted: false, canAskAgain: false, expected: true },
+    { status: 'granted', canAskAgain: true, expected: false },
+    { status: 'undetermined', canAskAgain: true, expected: false },
+    { status: 'denied', canAskAgain: true, expected: true },
+    { status: 'denied', canAskAgain: false, expected: true },
   ])(
-    'has isSourceDenied $expected when granted is $granted and canAskAgain is $canAskAgain',
+    'has isSourceDenied $expected when status is $status and canAskAgain is $canAskAgain',
     async ({ expected, ...permission }) => {
-      library.getCameraPermissionsAsync.mockResolvedValue(permission);
+      imagePicker.getCameraPermissionsAsync.mockResolvedValue(permission);
 
       expect(await picker.isSourceDenied('camera')).toBe(expected);
     },
@@ -125,7 +126,7 @@ describe('camera', () => {
 
 describe('recoverPendingPhotos', () => {
   it('compresses the pending photos', async () => {
-    library.getPendingResultAsync.mockResolvedValue(buildResult('camera.jpg'));
+    imagePicker.getPendingResultAsync.mockResolvedValue(buildResult('camera.jpg'));
 
     expect(await picker.recoverPendingPhotos(OPTIONS)).toEqual(['compressed camera.jpg']);
   });
@@ -133,7 +134,7 @@ describe('recoverPendingPhotos', () => {
   it.each([null, { code: 'ERR_FAILED', message: 'Failed' }, { canceled: true, assets: null }])(
     'returns no photos for the result %j',
     async (result) => {
-      library.getPendingResultAsync.mockResolvedValue(result);
+      imagePicker.getPendingResultAsync.mockResolvedValue(result);
 
       expect(await picker.recoverPendingPhotos(OPTIONS)).toEqual([]);
     },

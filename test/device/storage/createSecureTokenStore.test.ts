@@ -8,16 +8,19 @@ jest.mock('expo-secure-store', () => ({
   setItemAsync: jest.fn(),
 }));
 
-it('stores the token for this device only, under a valid key', async () => {
+it('stores the token for this device only', async () => {
   await createSecureTokenStore().setToken('token');
 
-  expect(SecureStore.setItemAsync).toHaveBeenCalledWith(
-    expect.stringMatching(/^[\w.-]+$/),
-    'token',
-    {
-      keychainAccessible: 'thisDeviceOnly',
-    },
-  );
+  expect(SecureStore.setItemAsync).toHaveBeenLastCalledWith(expect.any(String), 'token', {
+    keychainAccessible: 'thisDeviceOnly',
+  });
+});
+
+it('uses a key that has only the characters that SecureStore accepts', async () => {
+  await createSecureTokenStore().setToken('token');
+
+  const [key] = jest.mocked(SecureStore.setItemAsync).mock.lastCall;
+  expect(key).toMatch(/^[\w.-]+$/);
 });
 
 it('returns null when the keystore cannot decrypt the token', async () => {

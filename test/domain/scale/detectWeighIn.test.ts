@@ -1,8 +1,14 @@
 import { INITIAL_DETECTION_STATE } from '@/domain/scale/detectionState';
 import { detectWeighIn } from '@/domain/scale/detectWeighIn';
 
-function buildFrame(second, weightKg, overrides = {}) {
-  return { receivedAtMs: second * 1000, weightKg, stable: true, impedanceOhm: null, ...overrides };
+function buildFrame(elapsedSeconds, weightKg, overrides = {}) {
+  return {
+    receivedAtMs: elapsedSeconds * 1000,
+    weightKg,
+    stable: true,
+    impedanceOhm: null,
+    ...overrides,
+  };
 }
 
 function collectEvents(frames) {
@@ -33,11 +39,14 @@ it.each([
   [72.2, 30, 1],
   [72.15, 30, 2],
   [72.2, 31, 2],
-])('counts 72.4 kg, then %d kg after %d s, as %d weigh-ins', (weightKg, second, expectedCount) => {
-  expect(collectWeights([buildFrame(0, 72.4), buildFrame(second, weightKg)])).toHaveLength(
-    expectedCount,
-  );
-});
+])(
+  'counts 72.4 kg, then %d kg after %d s, as %d weigh-ins',
+  (weightKg, elapsedSeconds, expectedCount) => {
+    expect(
+      collectWeights([buildFrame(0, 72.4), buildFrame(elapsedSeconds, weightKg)]),
+    ).toHaveLength(expectedCount);
+  },
+);
 
 it('takes a missing impedance from a duplicate', () => {
   const events = collectEvents([buildFrame(0, 72.4), buildFrame(20, 72.5, { impedanceOhm: 512 })]);
@@ -88,8 +97,11 @@ it("detects a weigh-in after the phone's clock is set back", () => {
 });
 
 describe('a scale that advances its clock in every repeat', () => {
-  const frames = Array.from({ length: 1200 }, (_, second) =>
-    buildFrame(second, 72.4, { frameKey: `key-${second}`, isLoadRemoved: second > 0 }),
+  const frames = Array.from({ length: 1200 }, (_, elapsedSeconds) =>
+    buildFrame(elapsedSeconds, 72.4, {
+      frameKey: `key-${elapsedSeconds}`,
+      isLoadRemoved: elapsedSeconds > 0,
+    }),
   );
 
   it('gives one weigh-in and a bounded number of stored keys', () => {

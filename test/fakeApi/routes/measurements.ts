@@ -5,7 +5,6 @@ import { assertValid, FakeHttpError } from '../FakeHttpError';
 import type { FakeRequest, FakeRoute } from '../FakeRoute';
 
 const MAX_BATCH_SIZE = 500;
-const PAGE_SIZE = 1000;
 
 function putMeasurement(account: FakeAccount, id: string, input: ApiSchemas['MeasurementInput']) {
   const { baseRevision, ...fields } = input;
@@ -28,25 +27,8 @@ function applyBatchItem(account: FakeAccount, item: ApiSchemas['MeasurementBatch
   }
 }
 
-function getSortKey({ takenAt, id }: ApiSchemas['Measurement']) {
-  return `${takenAt}_${id}`;
-}
-
 export function createMeasurementRoutes(): FakeRoute[] {
   return [
-    {
-      endpoint: 'GET /measurements',
-      handle({ account, query: { profileId, from = '', to = '9999', cursor = '' } }) {
-        account.assertProfileExists(profileId);
-        const rows = account
-          .listRows('measurement')
-          .filter((row) => row.profileId === profileId && getSortKey(row) > cursor)
-          .filter((row) => row.takenAt >= from && row.takenAt < to)
-          .sort((first, second) => (getSortKey(first) < getSortKey(second) ? -1 : 1));
-        const nextCursor = rows.length > PAGE_SIZE ? getSortKey(rows[PAGE_SIZE - 1]) : null;
-        return { items: rows.slice(0, PAGE_SIZE), nextCursor };
-      },
-    },
     {
       endpoint: 'PUT /measurements/{id}',
       handle: ({ account, params, body }: FakeRequest<ApiSchemas['MeasurementInput']>) =>

@@ -1,5 +1,6 @@
 import type { HttpClient } from '@/services/api/createHttpClient';
 
+import type { SignInCodeInbox } from '../../support/authenticateClient';
 import { generateEmail } from '../backendFixture';
 
 /** Sends raw requests to one implementation of the API. */
@@ -8,11 +9,11 @@ export class ContractClient {
 
   constructor(
     private readonly httpClient: HttpClient,
-    readonly inbox: { getLatestCode(email: string): string },
+    private readonly inbox: SignInCodeInbox,
   ) {}
 
   /** `endpoint` is a method and a path. Resolves for every status. */
-  async send(endpoint: string, data?: object) {
+  async sendRequest(endpoint: string, data?: object) {
     const [method, url] = endpoint.split(' ');
     const headers = { Authorization: `Bearer ${this.token}` };
     const response = await this.httpClient.request({
@@ -26,15 +27,15 @@ export class ContractClient {
   }
 
   async signIn(email = generateEmail()) {
-    await this.send('POST /auth/start', { email });
+    await this.sendRequest('POST /auth/start', { email });
     const code = this.inbox.getLatestCode(email.trim().toLowerCase());
-    const response = await this.send('POST /auth/verify', { email, code });
+    const response = await this.sendRequest('POST /auth/verify', { email, code });
     this.token = response.body.token;
     return { email, code, response };
   }
 
   async listChanges(cursor = '0') {
-    return (await this.send(`GET /changes?cursor=${cursor}`)).body;
+    return (await this.sendRequest(`GET /changes?cursor=${cursor}`)).body;
   }
 }
 

@@ -27,7 +27,7 @@ export function describeAccountContract(createClient: () => ContractClient) {
     });
 
     it('refuses an invalid email address', async () => {
-      const response = await client.send('POST /auth/start', { email: 'alex' });
+      const response = await client.sendRequest('POST /auth/start', { email: 'alex' });
 
       expect(response).toEqual(buildErrorResponse(400, 'invalid_request'));
     });
@@ -35,7 +35,7 @@ export function describeAccountContract(createClient: () => ContractClient) {
     it('accepts a code only once', async () => {
       const { email, code } = await client.signIn();
 
-      const response = await client.send('POST /auth/verify', { email, code });
+      const response = await client.sendRequest('POST /auth/verify', { email, code });
 
       expect(response).toEqual(buildErrorResponse(400, 'invalid_code'));
     });
@@ -45,15 +45,17 @@ export function describeAccountContract(createClient: () => ContractClient) {
       async (endpoint) => {
         await client.signIn();
 
-        expect(await client.send(endpoint)).toMatchObject({ status: 204 });
-        expect(await client.send('GET /account')).toEqual(buildErrorResponse(401, 'unauthorized'));
+        expect(await client.sendRequest(endpoint)).toMatchObject({ status: 204 });
+        expect(await client.sendRequest('GET /account')).toEqual(
+          buildErrorResponse(401, 'unauthorized'),
+        );
       },
     );
 
     it("hides another account's changes", async () => {
       const profile = buildProfile();
       await client.signIn();
-      await client.send(`PUT /profiles/${profile.id}`, profile);
+      await client.sendRequest(`PUT /profiles/${profile.id}`, profile);
 
       await client.signIn();
 
@@ -75,9 +77,9 @@ export function describeAccountContract(createClient: () => ContractClient) {
       ['PUT /health-link', { enabled: true, lastWrittenAt: null }],
     ])('answers a stale %s with the current row', async (endpoint, row) => {
       await client.signIn();
-      await client.send(endpoint, { ...row, baseRevision: 0 });
+      await client.sendRequest(endpoint, { ...row, baseRevision: 0 });
 
-      const response = await client.send(endpoint, { ...row, baseRevision: 0 });
+      const response = await client.sendRequest(endpoint, { ...row, baseRevision: 0 });
 
       const current = { ...row, revision: 1 };
       expect(response).toEqual(buildErrorResponse(412, 'revision_conflict', { current }));
@@ -85,10 +87,10 @@ export function describeAccountContract(createClient: () => ContractClient) {
 
     it('pairs a scale again after unpairing', async () => {
       await client.signIn();
-      await client.send('PUT /scale', buildScale());
-      await client.send('DELETE /scale');
+      await client.sendRequest('PUT /scale', buildScale());
+      await client.sendRequest('DELETE /scale');
 
-      const response = await client.send('PUT /scale', { ...buildScale(), baseRevision: 1 });
+      const response = await client.sendRequest('PUT /scale', { ...buildScale(), baseRevision: 1 });
 
       expect(response).toEqual({ status: 200, body: { ...buildScale(), revision: 3 } });
     });

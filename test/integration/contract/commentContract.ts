@@ -66,10 +66,15 @@ export function describeCommentContract(createMember: () => Promise<Member>) {
       });
     });
 
-    it('cannot be changed by another account', async () => {
+    it('cannot be edited by another account', async () => {
       const { client } = await createMember();
 
       await expectApiError(editComment(client, comment.id, 'Edited'), 403, 'forbidden');
+    });
+
+    it('cannot be deleted by another account', async () => {
+      const { client } = await createMember();
+
       await expectApiError(deleteComment(client, comment.id), 403, 'forbidden');
     });
 

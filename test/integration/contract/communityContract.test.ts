@@ -29,10 +29,15 @@ describe.each([
     expect(await listProducts((await createMember()).client)).toEqual([]);
   });
 
-  it("accepts only a push token in Expo's format", async () => {
+  it("accepts a push token in Expo's format", async () => {
     const { client } = await createMember();
 
     await expect(putPushToken(client, 'ExponentPushToken[abc]')).resolves.toBeUndefined();
+  });
+
+  it('refuses a push token in another format', async () => {
+    const { client } = await createMember();
+
     await expectApiError(putPushToken(client, 'abc'), 400, 'invalid_request');
   });
 });

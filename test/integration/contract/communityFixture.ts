@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
-import { startSignIn, verifySignIn } from '@/services/api/auth';
 import type { HttpClient } from '@/services/api/createHttpClient';
 import { listPosts } from '@/services/api/posts';
 import { putProfile } from '@/services/api/profiles';
 
+import { authenticateClient, type SignInCodeInbox } from '../../support/authenticateClient';
 import { buildProfile } from '../../support/builders';
 import { generateEmail } from '../backendFixture';
 
@@ -13,14 +13,8 @@ const ONE_PIXEL_WEBP = 'UklGRhwAAABXRUJQVlA4TBAAAAAvAAAAAAdQwChg/wMR0f8A';
 export type Member = Awaited<ReturnType<typeof signInMember>>;
 
 /** Signs `client` in to a new account whose owner is named Priya and has a photo. */
-export async function signInMember(
-  client: HttpClient,
-  inbox: { getLatestCode(email: string): string },
-) {
-  const email = generateEmail();
-  await startSignIn(client, email);
-  const { token, account } = await verifySignIn(client, email, inbox.getLatestCode(email));
-  client.defaults.headers.common.Authorization = `Bearer ${token}`;
+export async function signInMember(client: HttpClient, inbox: SignInCodeInbox) {
+  const account = await authenticateClient(client, inbox, generateEmail());
   await putProfile(
     client,
     randomUUID(),

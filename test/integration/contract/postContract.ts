@@ -74,13 +74,21 @@ export function describePostContract(createMember: () => Promise<Member>) {
       });
     });
 
-    it('cannot be changed by another account', async () => {
+    it('cannot be edited by another account', async () => {
       await expectApiError(editPost(reader.client, post.id, 'Edited'), 403, 'forbidden');
+    });
+
+    it('cannot be deleted by another account', async () => {
       await expectApiError(deletePost(reader.client, post.id), 403, 'forbidden');
     });
 
-    it('count a like until it is removed', async () => {
+    it('count a like', async () => {
       expect(await likePost(reader.client, post.id)).toEqual({ likeCount: 1, isLiked: true });
+    });
+
+    it('do not count a removed like', async () => {
+      await likePost(reader.client, post.id);
+
       expect(await unlikePost(reader.client, post.id)).toEqual({ likeCount: 0, isLiked: false });
     });
   });

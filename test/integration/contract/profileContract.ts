@@ -8,8 +8,8 @@ export function describeProfileContract(createClient: () => ContractClient) {
   describe('profiles and goals', () => {
     let client: ContractClient;
 
-    const putProfile = (profile) => client.send(`PUT /profiles/${profile.id}`, profile);
-    const putGoal = (goal) => client.send(`PUT /goals/${goal.id}`, goal);
+    const putProfile = (profile) => client.sendRequest(`PUT /profiles/${profile.id}`, profile);
+    const putGoal = (goal) => client.sendRequest(`PUT /goals/${goal.id}`, goal);
 
     async function listDeletedIds() {
       const { items } = await client.listChanges();
@@ -33,7 +33,9 @@ export function describeProfileContract(createClient: () => ContractClient) {
     });
 
     it('refuses a 17th profile', async () => {
-      for (let count = 2; count < 16; count += 1) await putProfile(buildProfile());
+      for (let profileCount = 2; profileCount < 16; profileCount += 1) {
+        await putProfile(buildProfile());
+      }
 
       const response = await putProfile(buildProfile());
 
@@ -41,17 +43,17 @@ export function describeProfileContract(createClient: () => ContractClient) {
     });
 
     it('refuses to delete the owner', async () => {
-      const response = await client.send(`DELETE /profiles/${owner.id}`);
+      const response = await client.sendRequest(`DELETE /profiles/${owner.id}`);
 
       expect(response).toEqual(buildErrorResponse(409, 'owner_profile_required'));
     });
 
     it("deletes a profile's measurements and goal with it", async () => {
       const [measurement, goal] = [buildMeasurement(member), buildGoal(member)];
-      await client.send(`PUT /measurements/${measurement.id}`, measurement);
+      await client.sendRequest(`PUT /measurements/${measurement.id}`, measurement);
       await putGoal(goal);
 
-      await client.send(`DELETE /profiles/${member.id}`);
+      await client.sendRequest(`DELETE /profiles/${member.id}`);
 
       expect(new Set(await listDeletedIds())).toEqual(
         new Set([member.id, measurement.id, goal.id]),
@@ -59,7 +61,7 @@ export function describeProfileContract(createClient: () => ContractClient) {
     });
 
     it('refuses to recreate a deleted profile', async () => {
-      await client.send(`DELETE /profiles/${member.id}`);
+      await client.sendRequest(`DELETE /profiles/${member.id}`);
 
       expect(await putProfile(member)).toEqual(buildErrorResponse(410, 'row_deleted'));
     });

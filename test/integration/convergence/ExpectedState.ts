@@ -61,7 +61,7 @@ export class ExpectedState {
   }
 
   /**
-   * Returns true if some order of arrival lets a profile's deletion take the measurement with it.
+   * Returns true if a profile's deletion cascades to the measurement in some order of requests.
    * It cannot if the deleting client alone assigned the measurement and moved it out first.
    */
   mayBeCascaded(measurementId: string) {

@@ -25,12 +25,12 @@ async function readServerData(client: NetworkedClient) {
   };
 }
 
-async function assertClientEqualsServer(client: NetworkedClient, server) {
+async function assertClientEqualsServer(client: NetworkedClient, serverData) {
   const clientData = await readClientData(client);
   expect(client.syncStatus).toMatchObject({ pendingCount: 0, failedCount: 0 });
-  expect(clientData.scale).toEqual(server.scale);
+  expect(clientData.scale).toEqual(serverData.scale);
   for (const tableName of ['profiles', 'measurements', 'goals']) {
-    const serverRows = server[tableName].map((row) => ({
+    const serverRows = serverData[tableName].map((row) => ({
       ...row,
       syncState: 'synced',
       syncError: null,
@@ -39,43 +39,45 @@ async function assertClientEqualsServer(client: NetworkedClient, server) {
   }
 }
 
-function assertProfiles(server, { profiles }: ExpectedState) {
-  expect(server.profiles.map(({ id }) => id).sort()).toEqual(profiles.listUndeletedIds().sort());
-  for (const { id, name } of server.profiles) {
+function assertProfiles(serverData, { profiles }: ExpectedState) {
+  expect(serverData.profiles.map(({ id }) => id).sort()).toEqual(
+    profiles.listUndeletedIds().sort(),
+  );
+  for (const { id, name } of serverData.profiles) {
     expect(profiles.listAllowedValues(id, 'name')).toContain(name);
   }
 }
 
-function assertGoals(server, { goals }: ExpectedState) {
-  for (const { id } of server.goals) expect(goals.listUndeletedIds()).toContain(id);
-  for (const profile of server.profiles) {
+function assertGoals(serverData, { goals }: ExpectedState) {
+  for (const { id } of serverData.goals) expect(goals.listUndeletedIds()).toContain(id);
+  for (const profile of serverData.profiles) {
     const createdGoals = [...goals.rows.values()].filter(
       ({ initialValues }) => initialValues[0].profileId === profile.id,
     );
     if (createdGoals.length === 0 || createdGoals.some(({ isDeleted }) => isDeleted)) continue;
-    expect(server.goals.filter(({ profileId }) => profileId === profile.id)).toHaveLength(1);
+    expect(serverData.goals.filter(({ profileId }) => profileId === profile.id)).toHaveLength(1);
   }
 }
 
-function assertMeasurements(server, expected: ExpectedState, unassignedIds: string[]) {
+function assertMeasurements(serverData, expected: ExpectedState, unassignedIds: string[]) {
   const undeletedIds = expected.measurements.listUndeletedIds();
-  for (const row of server.measurements) {
+  for (const row of serverData.measurements) {
     expect(undeletedIds).toContain(row.id);
-    const profile = server.profiles.find(({ id }) => id === row.profileId);
+    const profile = serverData.profiles.find(({ id }) => id === row.profileId);
     expect(row).toEqual(createMeasurement(row, profile));
     expect(expected.measurements.listAllowedValues(row.id, 'impedanceOhm')).toContain(
       row.impedanceOhm,
     );
   }
 
-  const serverIds = server.measurements.map(({ id }) => id);
+  const serverIds = serverData.measurements.map(({ id }) => id);
   for (const id of undeletedIds) {
     if (expected.mayBeCascaded(id)) {
-      expect([...serverIds, ...server.deletedIds, ...unassignedIds]).toContain(id);
+      expect([...serverIds, ...serverData.deletedIds, ...unassignedIds]).toContain(id);
       continue;
     }
     expect(serverIds).toContain(id);
-    const row = server.measurements[serverIds.indexOf(id)];
+    const row = serverData.measurements[serverIds.indexOf(id)];
     for (const fieldName of ['profileId', 'weightKg', 'note']) {
       expect(expected.measurements.listAllowedValues(id, fieldName)).toContain(row[fieldName]);
     }
@@ -84,14 +86,14 @@ function assertMeasurements(server, expected: ExpectedState, unassignedIds: stri
 
 /** Checks that each client equals the server, and that the server has what users expect. */
 export async function assertConvergence(clients: NetworkedClient[], expected: ExpectedState) {
-  const server = await readServerData(clients[0]);
+  const serverData = await readServerData(clients[0]);
   const unassignedIds = [];
   for (const client of clients) {
-    await assertClientEqualsServer(client, server);
+    await assertClientEqualsServer(client, serverData);
     const readings = await client.read(listUnassignedReadings, new Date());
     unassignedIds.push(...readings.map(({ id }) => id));
   }
-  assertProfiles(server, expected);
-  assertGoals(server, expected);
-  assertMeasurements(server, expected, unassignedIds);
+  assertProfiles(serverData, expected);
+  assertGoals(serverData, expected);
+  assertMeasurements(serverData, expected, unassignedIds);
 }

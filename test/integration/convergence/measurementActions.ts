@@ -10,7 +10,7 @@ import { pickItem, type Action, type StepContext } from './StepContext';
 
 const IMPEDANCE_OHM = 512;
 
-/** Few enough that both clients often receive the same weigh-in. */
+/** A small id pool, so that both clients often receive the same weigh-in. */
 const WEIGH_IN_IDS = Array.from({ length: 4 }, () => randomUUID());
 
 async function pickProfile({ client, profileIndex }: StepContext) {

@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import { createMember } from '../../support/communityMembers';
@@ -27,10 +27,6 @@ export async function restartInCommunity(app: TestApp) {
 
 export function getRefreshControl() {
   return screen.getByTestId('feed').findByType(RefreshControl);
-}
-
-export function expectTextToDisappear(text: string) {
-  return waitFor(() => expect(screen.queryAllByText(text).length).toBe(0));
 }
 
 export function listTexts(pattern: RegExp) {

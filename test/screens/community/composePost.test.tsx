@@ -3,16 +3,11 @@ import { DeviceEventEmitter } from 'react-native';
 
 import type { HttpClient } from '@/services/api/createHttpClient';
 import { listPosts } from '@/services/api/posts';
-import { updateNotificationPrefs } from '@/services/database/notificationPrefs';
 
+import { expectTextToDisappear } from '../../support/expectTextToDisappear';
 import type { TestApp } from '../../support/TestApp';
 import { enterText, pressButton } from '../../support/userActions';
-import {
-  createCommunityFixture,
-  expectTextToDisappear,
-  openCommunity,
-  restartInCommunity,
-} from './communityFixture';
+import { createCommunityFixture, openCommunity, restartInCommunity } from './communityFixture';
 
 let app: TestApp;
 let daniel: HttpClient;
@@ -158,7 +153,7 @@ it('continues the upload after the screen is closed', async () => {
   await screen.findByRole('progressbar', { name: 'Upload progress' });
   await pressButton('Back');
 
-  await act(async () => (await pausedRequest)());
+  await app.resumeRequest(pausedRequest);
 
   expect(await screen.findByText('First run')).toBeOnTheScreen();
 });
@@ -180,7 +175,7 @@ it('reports a failure when the keyboard opened during the upload', async () => {
   await openKeyboard();
   app.api.suspendAccount(app.email);
 
-  await act(async () => (await pausedRequest)());
+  await app.resumeRequest(pausedRequest);
 
   expect(await screen.findByText(/Your draft is saved/)).toBeOnTheScreen();
 });
@@ -241,11 +236,8 @@ describe('notification permission', () => {
   });
 
   it('is not requested while community activity is switched off', async () => {
-    await act(() =>
-      app.session.database.write((transaction) =>
-        updateNotificationPrefs(transaction, { communityOn: false }),
-      ),
-    );
+    app.addNotificationPrefs({ communityOn: false });
+    await app.syncNow();
     await fillDraft();
 
     await publishAndWaitForFeed();

@@ -7,11 +7,11 @@ import { deletePost } from '@/services/api/posts';
 import type { Post } from '@/services/community/types';
 
 import { addPost } from '../../support/communityMembers';
+import { expectTextToDisappear } from '../../support/expectTextToDisappear';
 import type { TestApp } from '../../support/TestApp';
 import { openTab, pressButton, selectOption } from '../../support/userActions';
 import {
   createCommunityFixture,
-  expectTextToDisappear,
   getRefreshControl,
   listTexts,
   openCommunity,
@@ -30,7 +30,7 @@ function countFeedRequests() {
   return app.api.requests.filter(({ endpoint }) => endpoint === 'GET /posts').length;
 }
 
-it('invites the first post when the feed is empty', async () => {
+it('shows the empty state when the feed has no posts', async () => {
   await openCommunity(app);
 
   expect(await screen.findByText('No posts yet')).toBeOnTheScreen();
@@ -150,20 +150,28 @@ describe('with a post by another member', () => {
     expect(screen.getByLabelText('Previous photo')).toBeDisabled();
   });
 
-  it('sends a report with its reason and removes the post', async () => {
-    await pressButton('Options for Maya’s post');
-    await pressButton('Report post');
-    await selectOption('Harmful health advice');
+  describe('after a report', () => {
+    beforeEach(async () => {
+      await pressButton('Options for Maya’s post');
+      await pressButton('Report post');
+      await selectOption('Harmful health advice');
+      await pressButton('Send report');
+    });
 
-    await pressButton('Send report');
+    it('sends the selected reason', async () => {
+      await waitFor(() =>
+        expect(app.api.requests).toContainEqual(
+          expect.objectContaining({
+            endpoint: `POST /posts/${post.id}/report`,
+            body: { reason: 'harmful_advice' },
+          }),
+        ),
+      );
+    });
 
-    await expectTextToDisappear('Sunrise hike');
-    expect(app.api.requests).toContainEqual(
-      expect.objectContaining({
-        endpoint: `POST /posts/${post.id}/report`,
-        body: { reason: 'harmful_advice' },
-      }),
-    );
+    it('removes the post', async () => {
+      await expectTextToDisappear('Sunrise hike');
+    });
   });
 
   it('offers neither editing nor deletion', async () => {

@@ -5,14 +5,10 @@ import { deletePost, getPost } from '@/services/api/posts';
 import type { Post } from '@/services/community/types';
 
 import { addPost } from '../../support/communityMembers';
+import { expectTextToDisappear } from '../../support/expectTextToDisappear';
 import type { TestApp } from '../../support/TestApp';
 import { pressButton } from '../../support/userActions';
-import {
-  createCommunityFixture,
-  expectTextToDisappear,
-  getRefreshControl,
-  openCommunity,
-} from './communityFixture';
+import { createCommunityFixture, getRefreshControl, openCommunity } from './communityFixture';
 
 let app: TestApp;
 let daniel: HttpClient;
@@ -26,17 +22,17 @@ beforeEach(async () => {
   await screen.findByText('Sunrise hike');
 });
 
-/** The server answers at once; the app receives the response when the result is called. */
-async function refreshWithHeldResponse() {
+/** The server responds immediately. Resolves with the function that delivers the response. */
+async function refreshFeedWithPausedResponse() {
   const interceptors = app.services.httpClient.interceptors.response;
-  const heldResponse = new Promise<() => void>((onArrival) => {
+  const pausedResponse = new Promise<() => void>((onArrival) => {
     const interceptorId = interceptors.use((response) => {
       interceptors.eject(interceptorId);
       return new Promise((resolve) => onArrival(() => resolve(response)));
     });
   });
   await fireEventAsync(getRefreshControl(), 'refresh');
-  return heldResponse;
+  return pausedResponse;
 }
 
 function listLikeMethods() {
@@ -51,7 +47,7 @@ it('shows a like before the server responds', async () => {
   await pressButton('Like, 0 likes');
 
   expect(await screen.findByLabelText('Unlike, 1 like')).toBeOnTheScreen();
-  await act(async () => (await pausedRequest)());
+  await app.resumeRequest(pausedRequest);
 });
 
 it('rolls back a like that fails', async () => {
@@ -68,7 +64,7 @@ it('ends in the state of the last tap when the first request is slow', async () 
   await pressButton('Like, 0 likes');
   await pressButton('Unlike, 1 like');
 
-  await act(async () => (await pausedRequest)());
+  await app.resumeRequest(pausedRequest);
 
   await waitFor(() => expect(listLikeMethods()).toEqual(['POST', 'DELETE']));
   expect(await getPost(daniel, post.id)).toMatchObject({ isLiked: false, likeCount: 0 });
@@ -76,11 +72,11 @@ it('ends in the state of the last tap when the first request is slow', async () 
 });
 
 it('keeps a like when an older feed response arrives after it', async () => {
-  const releaseResponse = await refreshWithHeldResponse();
+  const resumeResponse = await refreshFeedWithPausedResponse();
   await pressButton('Like, 0 likes');
   await screen.findByLabelText('Unlike, 1 like');
 
-  await act(async () => releaseResponse());
+  await act(async () => resumeResponse());
 
   await waitFor(() => expect(getRefreshControl().props.refreshing).toBe(false));
   expect(screen.getByLabelText('Unlike, 1 like')).toBeOnTheScreen();

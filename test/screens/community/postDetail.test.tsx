@@ -1,18 +1,14 @@
-import { act, fireEventAsync, screen, waitFor } from '@testing-library/react-native';
+import { fireEventAsync, screen, waitFor } from '@testing-library/react-native';
 
 import type { HttpClient } from '@/services/api/createHttpClient';
 import { deletePost } from '@/services/api/posts';
 import type { Post } from '@/services/community/types';
 
 import { addComment, addPost } from '../../support/communityMembers';
+import { expectTextToDisappear } from '../../support/expectTextToDisappear';
 import type { TestApp } from '../../support/TestApp';
 import { enterText, pressButton } from '../../support/userActions';
-import {
-  createCommunityFixture,
-  expectTextToDisappear,
-  listTexts,
-  openCommunity,
-} from './communityFixture';
+import { createCommunityFixture, listTexts, openCommunity } from './communityFixture';
 
 let app: TestApp;
 let daniel: HttpClient;
@@ -43,7 +39,7 @@ async function returnToCachedFeed() {
 }
 
 describe('post', () => {
-  it('says that it is gone after its deletion on another phone', async () => {
+  it('is shown as unavailable after its deletion on another phone', async () => {
     await openCommunity(app);
     await screen.findByText('First run');
     await deletePost(daniel, post.id);
@@ -109,7 +105,7 @@ describe('post', () => {
     await pressButton('Close');
 
     expect(screen.getByLabelText('Text')).toBeOnTheScreen();
-    await act(async () => (await pausedRequest)());
+    await app.resumeRequest(pausedRequest);
     await screen.findByText('Post updated');
   });
 
@@ -173,14 +169,22 @@ describe('comments', () => {
     expect(screen.getByLabelText('1 comment')).toBeOnTheScreen();
   });
 
-  it('keeps the text and gives the reason when the account is suspended', async () => {
-    await openPost();
-    app.api.suspendAccount(app.email);
+  describe('of a suspended account', () => {
+    beforeEach(async () => {
+      await openPost();
+      app.api.suspendAccount(app.email);
+      await sendComment('Thanks');
+    });
 
-    await sendComment('Thanks');
+    it('gives the reason for the refusal', async () => {
+      expect(await screen.findByText(/Your account is suspended/)).toBeOnTheScreen();
+    });
 
-    await screen.findByText(/Your account is suspended/);
-    expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Thanks');
+    it('keeps the text after the refusal', async () => {
+      await screen.findByText(/Your account is suspended/);
+
+      expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Thanks');
+    });
   });
 
   it('keeps text that is typed while a comment is being sent', async () => {
@@ -189,7 +193,7 @@ describe('comments', () => {
     await sendComment('Thanks.');
     await enterText('Comment', 'Thanks. Also');
 
-    await act(async () => (await pausedRequest)());
+    await app.resumeRequest(pausedRequest);
 
     await screen.findByText('Thanks.');
     expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Also');
@@ -201,7 +205,7 @@ describe('comments', () => {
     await sendComment('ok');
     await enterText('Comment', 'Looks great');
 
-    await act(async () => (await pausedRequest)());
+    await app.resumeRequest(pausedRequest);
 
     await screen.findByText('ok');
     expect(screen.getByLabelText('Comment')).toHaveDisplayValue('Looks great');

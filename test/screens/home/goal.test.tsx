@@ -1,7 +1,6 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Mutex } from 'async-mutex';
 
-import { updateNotificationPrefs } from '@/services/database/notificationPrefs';
 import * as goalStatusService from '@/services/goals/readGoalStatus';
 
 import { addWeeklyLoss, addWeight, app, daniel, setWeightUnit } from '../../support/historyFixture';
@@ -140,11 +139,8 @@ describe('notification permission', () => {
   });
 
   it('is not requested while goal notifications are off', async () => {
-    await act(() =>
-      app.session.database.write((transaction) =>
-        updateNotificationPrefs(transaction, { goalOn: false }),
-      ),
-    );
+    app.addNotificationPrefs({ goalOn: false });
+    await app.syncNow();
 
     await submitTarget('70');
     await screen.findByText('0%');
@@ -237,10 +233,16 @@ describe('with a goal from 80 to 70 kg', () => {
     expect(await syncGoals()).toEqual([]);
   });
 
-  it('announces and uploads a goal that a weigh-in reaches', async () => {
+  it('announces a goal that a weigh-in reaches', async () => {
     await emitWeighIn(app, 69.9);
 
     expect(await screen.findByText('You did it, Daniel!')).toBeOnTheScreen();
+  });
+
+  it('uploads reachedAt after a weigh-in reaches the goal', async () => {
+    await emitWeighIn(app, 69.9);
+    await screen.findByText('You did it, Daniel!');
+
     expect(await syncGoals()).toMatchObject([{ reachedAt: expect.any(String) }]);
   });
 });

@@ -1,9 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import type { Measurement } from '@/types/measurement';
 import type { Profile } from '@/types/profile';
 
 import { buildMeasurement } from '../../support/builders';
+import { expectTextToDisappear } from '../../support/expectTextToDisappear';
 import { TestApp } from '../../support/TestApp';
 import { enterText, pressButton } from '../../support/userActions';
 import { launchHome, syncMeasurements } from './homeActions';
@@ -85,16 +86,25 @@ it('recalculates every index for the profile that it is moved to', async () => {
   );
 });
 
-it('deletes the measurement after a confirmation and returns to the previous one', async () => {
-  await pressButton('More options');
-  await pressButton('Delete measurement');
-  await pressButton('Delete');
+describe('a confirmed deletion', () => {
+  beforeEach(async () => {
+    await pressButton('More options');
+    await pressButton('Delete measurement');
+    await pressButton('Delete');
+  });
 
-  expect(await screen.findByText('73.0 kg')).toBeOnTheScreen();
-  expect(await getServerMeasurement()).toBeUndefined();
+  it('returns to Home with the previous measurement', async () => {
+    expect(await screen.findByText('73.0 kg')).toBeOnTheScreen();
+  });
+
+  it('deletes the measurement on the server', async () => {
+    await screen.findByText('73.0 kg');
+
+    expect(await getServerMeasurement()).toBeUndefined();
+  });
 });
 
-it('says that the measurement is gone when another phone deletes it', async () => {
+it('shows the not-found state when another phone deletes the measurement', async () => {
   app.serverAccount.deleteRow('measurement', measurement.id);
 
   await app.syncNow();
@@ -102,13 +112,20 @@ it('says that the measurement is gone when another phone deletes it', async () =
   expect(await screen.findByText('This measurement is gone')).toBeOnTheScreen();
 });
 
-it('gives the reason for a refused upload and sends it again on Retry', async () => {
-  app.api.failNextRequest('PUT /measurements', 400, 'invalid_request');
-  await saveNote('After a run');
-  await screen.findByText(/didn’t accept one of its values/);
+describe('a refused upload', () => {
+  beforeEach(async () => {
+    app.api.failNextRequest('PUT /measurements', 400, 'invalid_request');
+    await saveNote('After a run');
+  });
 
-  await pressButton('Retry');
+  it('is shown with its reason', async () => {
+    expect(await screen.findByText(/A value wasn’t accepted/)).toBeOnTheScreen();
+  });
 
-  await waitFor(() => expect(screen.queryByText('not synced')).not.toBeOnTheScreen());
-  expect(await getServerMeasurement()).toMatchObject({ note: 'After a run' });
+  it('is sent again on Retry', async () => {
+    await pressButton('Retry');
+
+    await expectTextToDisappear('not synced');
+    expect(await getServerMeasurement()).toMatchObject({ note: 'After a run' });
+  });
 });

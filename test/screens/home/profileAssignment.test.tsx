@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { Profile } from '@/types/profile';
 
 import { FAKE_SCALES } from '../../../dev/fakes/FakeScaleLink';
+import { installFakeClock } from '../../support/fakeClock';
 import { TestApp } from '../../support/TestApp';
 import { fillProfileForm, openTab, pressButton, selectOption } from '../../support/userActions';
 import { emitWeighIn, launchHome, syncMeasurements } from './homeActions';
@@ -10,6 +11,7 @@ import { emitWeighIn, launchHome, syncMeasurements } from './homeActions';
 let app: TestApp;
 
 beforeEach(() => {
+  installFakeClock();
   app = new TestApp();
 });
 
@@ -37,7 +39,7 @@ it('shows the empty state to a new profile after setup and pairing', async () =>
 });
 
 it('rates the BMI of a child by the band for that age', async () => {
-  app.addProfile({ heightCm: 128, birthDate: `${new Date().getFullYear() - 8}-01-01` });
+  app.addProfile({ heightCm: 128, birthDate: '2018-01-01' });
   await launchHome(app);
 
   await emitWeighIn(app, 25.5);
@@ -81,17 +83,19 @@ describe('with profiles of distinct weights', () => {
 
     expect(await findMeasurement(88.2)).toMatchObject({ profileId: daniel.id });
     expect(await findMeasurement(22)).toBeUndefined();
-    expect(screen.getByText('Who weighed 22.0 kg?')).toBeOnTheScreen();
+    expect(screen.getByText('Whose 22.0 kg is this?')).toBeOnTheScreen();
   });
 
   it('asks about two unmatched readings one after the other', async () => {
     await emitWeighIn(app, 22);
     await emitWeighIn(app, 45);
-    await screen.findByText('Whose 22.0 kg is this?');
+    await screen.findByRole('heading', { name: 'Whose 22.0 kg is this?' });
 
     await pressButton('Decide later');
 
-    expect(await screen.findByText('Whose 45.0 kg is this?')).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('heading', { name: 'Whose 45.0 kg is this?' }),
+    ).toBeOnTheScreen();
   });
 });
 
@@ -104,7 +108,7 @@ describe('with a reading that matches two profiles', () => {
     priya = addProfileWithWeight('Priya', 74);
     await launchHome(app);
     await emitWeighIn(app, 73.2);
-    await screen.findByText('Whose 73.2 kg is this?');
+    await screen.findByRole('heading', { name: 'Whose 73.2 kg is this?' });
   });
 
   it('lists the closest profile first', () => {
@@ -137,7 +141,9 @@ describe('with a reading that matches two profiles', () => {
     await app.restart();
     await pressButton(/Expires tomorrow at/);
 
-    expect(await screen.findByText('Whose 73.2 kg is this?')).toBeOnTheScreen();
+    expect(
+      await screen.findByRole('heading', { name: 'Whose 73.2 kg is this?' }),
+    ).toBeOnTheScreen();
   });
 
   it('discards the reading after a confirmation', async () => {
@@ -145,7 +151,7 @@ describe('with a reading that matches two profiles', () => {
     await pressButton('Discard reading');
 
     expect(await findMeasurement(73.2)).toBeUndefined();
-    expect(screen.queryByText('Who weighed 73.2 kg?')).toBeNull();
+    expect(screen.queryByText('Whose 73.2 kg is this?')).toBeNull();
   });
 
   it('saves the reading to a new family member', async () => {
@@ -162,7 +168,6 @@ describe('with a reading that matches two profiles', () => {
 
 describe('the profile from which a reading is moved', () => {
   beforeEach(async () => {
-    jest.useFakeTimers({ now: new Date(2026, 4, 20, 12) });
     addProfileWithWeight('Daniel', 72);
     app.addGoal(addProfileWithWeight('Priya', 74), { startKg: 78, targetKg: 70 });
     await launchHome(app);

@@ -31,10 +31,17 @@ describe('a new entry', () => {
     await pressButton('Enter a weight');
   });
 
-  it.each(['68,5', '68.5'])('saves %s as 68.5 kg and shows it on Home', async (text) => {
+  it.each(['68,5', '68.5'])('saves %s as 68.5 kg', async (text) => {
     await enterText('Weight (kg)', text);
 
     expect(await saveEntry()).toMatchObject({ profileId: daniel.id, weightKg: 68.5 });
+  });
+
+  it('is shown on Home', async () => {
+    await enterText('Weight (kg)', '68,5');
+
+    await saveEntry();
+
     expect(await screen.findByText('68.5 kg')).toBeOnTheScreen();
   });
 
@@ -46,7 +53,7 @@ describe('a new entry', () => {
     expect(await screen.findByText('Enter a weight between 3 and 250 kg.')).toBeOnTheScreen();
   });
 
-  it('goes to the profile that is chosen in the form', async () => {
+  it('is saved to the profile that is chosen in the form', async () => {
     await enterText('Weight (kg)', '60.5');
     await pressButton('Profile, Daniel');
     await selectOption('Priya');
@@ -73,10 +80,10 @@ describe('a new entry', () => {
 });
 
 describe('an existing entry', () => {
-  let original: Measurement;
+  let originalMeasurement: Measurement;
 
   beforeEach(async () => {
-    original = app.addMeasurement(
+    originalMeasurement = app.addMeasurement(
       { ...daniel, heightCm: 170 },
       {
         source: 'manual',
@@ -96,14 +103,14 @@ describe('an existing entry', () => {
     await enterText('Weight (kg)', '72.4');
 
     expect(await saveEntry()).toMatchObject({
-      id: original.id,
-      takenAt: original.takenAt,
+      id: originalMeasurement.id,
+      takenAt: originalMeasurement.takenAt,
       weightKg: 72.4,
     });
   });
 
   it('keeps its exact weight, time and BMI when only the note changes', async () => {
-    const { weightKg, takenAt, utcOffsetMinutes, bmi } = original;
+    const { weightKg, takenAt, utcOffsetMinutes, bmi } = originalMeasurement;
 
     await enterText('Note (optional)', 'Hotel scale');
 

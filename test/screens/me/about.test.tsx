@@ -13,7 +13,7 @@ beforeEach(() => {
   app = new TestApp();
 });
 
-async function openFromMe(rowTitle: string) {
+async function openScreenFromMe(rowTitle: string) {
   app.addProfile();
   await app.launchSignedIn();
   await openTab('Me');
@@ -22,7 +22,7 @@ async function openFromMe(rowTitle: string) {
 
 describe('Sources', () => {
   it('lists the formula and band of every metric, one tap from Me', async () => {
-    await openFromMe('Sources');
+    await openScreenFromMe('Sources');
 
     for (const key of METRIC_KEYS) {
       expect(screen.getByText(METRIC_EXPLANATIONS[key].method)).toBeOnTheScreen();
@@ -41,7 +41,7 @@ describe('Sources', () => {
   });
 
   it('opens a cited publication', async () => {
-    await openFromMe('Sources');
+    await openScreenFromMe('Sources');
 
     await pressButton('Mifflin 1990');
 
@@ -58,7 +58,7 @@ describe('About', () => {
     ['Terms of use', 'What you post'],
     ['Privacy policy', 'What is on your phone'],
   ])('opens %s', async (title, expectedHeading) => {
-    await openFromMe('About');
+    await openScreenFromMe('About');
 
     await pressButton(title);
 
@@ -66,7 +66,7 @@ describe('About', () => {
   });
 
   it('starts an email to the configured support address', async () => {
-    await openFromMe('About');
+    await openScreenFromMe('About');
 
     await pressButton('Contact support');
 
@@ -75,7 +75,7 @@ describe('About', () => {
 
   it('shows the support address when the phone has no mail app', async () => {
     app.services.linkOpener.composeEmail.mockRejectedValue(new Error('No mail app is installed'));
-    await openFromMe('About');
+    await openScreenFromMe('About');
 
     await pressButton('Contact support');
 

@@ -85,7 +85,7 @@ describe('signing out', () => {
     await signOutWithPendingRename();
 
     await app.submitSignIn();
-    await screen.findByRole('tab', { name: 'Home' });
+    await screen.findByRole('button', { name: 'Home' });
     await app.syncNow();
 
     expect(getServerOwnerName()).toBe('Dan');
@@ -95,10 +95,7 @@ describe('signing out', () => {
     const otherEmail = 'maya@example.com';
     await signOutWithPendingRename();
 
-    await enterText('Email', otherEmail);
-    await pressButton('Email me a code');
-    await screen.findByLabelText('Sign-in code');
-    await enterText('Sign-in code', app.api.getLatestCode(otherEmail));
+    await app.submitSignIn(otherEmail);
 
     expect(await screen.findByText('About you')).toBeOnTheScreen();
     expect(app.api.getAccount(otherEmail).listChanges()).toEqual([]);

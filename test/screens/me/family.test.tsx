@@ -1,5 +1,6 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { expectTextToDisappear } from '../../support/expectTextToDisappear';
 import { TestApp } from '../../support/TestApp';
 import { enterText, fillProfileForm, openTab, pressButton } from '../../support/userActions';
 
@@ -28,14 +29,15 @@ async function waitForFamilyAndSync() {
   await app.syncNow();
 }
 
-async function saveAndSync() {
+async function saveProfileAndSync() {
   await pressButton('Save');
   await waitForFamilyAndSync();
 }
 
 function addGuests(guestCount: number) {
-  for (let number = 1; number <= guestCount; number += 1)
-    app.addProfile({ name: `Guest ${number}` });
+  for (let guestNumber = 1; guestNumber <= guestCount; guestNumber += 1) {
+    app.addProfile({ name: `Guest ${guestNumber}` });
+  }
 }
 
 describe('the list', () => {
@@ -62,7 +64,7 @@ describe('the list', () => {
     await app.setOffline(true);
 
     await enterText('Name', 'Milly');
-    await saveAndSync();
+    await saveProfileAndSync();
 
     expect(await screen.findByText('not synced')).toBeOnTheScreen();
   });
@@ -71,11 +73,11 @@ describe('the list', () => {
     await openChildProfile();
     app.api.failNextRequest('PUT /profiles', 400, 'invalid_request');
     await enterText('Name', 'Milly');
-    await saveAndSync();
+    await saveProfileAndSync();
 
     await pressButton('Retry');
 
-    await waitFor(() => expect(screen.queryByText('not synced')).toBeNull());
+    await expectTextToDisappear('not synced');
     expect(app.serverAccount.findRow('profile', child.id).name).toBe('Milly');
   });
 });
@@ -87,7 +89,7 @@ describe('adding', () => {
 
     await pressButton('Add profile');
     await fillProfileForm({ name: 'Priya', sex: 'Female', height: '165' });
-    await saveAndSync();
+    await saveProfileAndSync();
 
     expect(app.serverAccount.listRows('profile')[15]).toMatchObject({
       name: 'Priya',
@@ -96,7 +98,7 @@ describe('adding', () => {
     });
   });
 
-  it('gives an unassigned reading to the profile that was added for it', async () => {
+  it('assigns an unassigned reading to the profile that was added for it', async () => {
     app.addScale();
     await app.launchSignedIn();
     await screen.findByText('Searching');
@@ -135,7 +137,7 @@ describe('editing', () => {
     await openChildProfile();
 
     await enterText('Height (cm)', '134');
-    await saveAndSync();
+    await saveProfileAndSync();
 
     expect(app.serverAccount.findRow('profile', child.id).heightCm).toBe(134);
     expect(app.serverAccount.findRow('measurement', id).bmi).toBe(15.6);
@@ -147,7 +149,7 @@ describe('editing', () => {
     await pressButton('Add a photo');
     await pressButton('Choose from gallery');
     await screen.findByRole('button', { name: 'Change photo' });
-    await saveAndSync();
+    await saveProfileAndSync();
 
     expect(app.serverAccount.findRow('profile', child.id).photoThumb).toBe('cGhvdG8=');
   });
@@ -158,7 +160,7 @@ describe('editing', () => {
     await app.syncNow();
 
     await enterText('Name', 'Milly');
-    await saveAndSync();
+    await saveProfileAndSync();
 
     expect(app.serverAccount.findRow('profile', child.id)).toMatchObject({
       name: 'Milly',

@@ -3,15 +3,20 @@ import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { toReadingTime } from '@/domain/time/localTime';
 import type { Profile } from '@/types/profile';
 
+import { advanceClock, installFakeClock } from '../../support/fakeClock';
 import { FAMILY_CSV, WITHINGS_POUNDS_CSV } from '../../support/historyFiles';
 import { TestApp } from '../../support/TestApp';
 import { fillProfileForm, openTab, pressButton, selectOption } from '../../support/userActions';
 import { emitWeighIn } from '../home/homeActions';
 
+/** Exceeds the delays after which goal reconciliation and the health store worker start. */
+const BACKGROUND_WORK_DELAY_MS = 5_000;
+
 let app: TestApp;
 let owner: Profile;
 
 beforeEach(() => {
+  installFakeClock();
   app = new TestApp();
   owner = app.addProfile({ name: 'Alex' });
 });
@@ -118,8 +123,8 @@ it('imports a person into a profile that is added from the preview', async () =>
   await pressButton('Save');
   const measurements = await confirmImport();
 
-  const mum = app.serverAccount.listRows('profile').find(({ name }) => name === 'Mum');
-  expect(measurements.filter(({ profileId }) => profileId === mum.id)).toMatchObject([
+  const addedProfile = app.serverAccount.listRows('profile').find(({ name }) => name === 'Mum');
+  expect(measurements.filter(({ profileId }) => profileId === addedProfile.id)).toMatchObject([
     { weightKg: 61.2 },
   ]);
 });
@@ -129,19 +134,20 @@ it('does not reach a goal with an imported weight', async () => {
   await chooseFile('Date,Weight (kg)\n2026-02-01,69');
 
   await confirmImport();
+  await advanceClock(BACKGROUND_WORK_DELAY_MS);
+  await app.syncNow();
 
   expect(app.serverAccount.listRows('goal')).toMatchObject([{ reachedAt: null }]);
 });
 
 it('writes no imported weight to a linked health store', async () => {
-  app.serverAccount.saveRow('healthLink', app.serverAccount.id, {
-    enabled: true,
-    lastWrittenAt: null,
-  });
+  app.addHealthLink();
   app.services.healthSink.store.setState({ status: 'granted' });
-  await chooseFile(`Date,Weight (kg)\n${new Date(Date.now() + 600_000).toISOString()},69`);
+  // The row is later than the link, so only its source excludes it.
+  await chooseFile('Date,Weight (kg)\n2026-05-20 12:10,69');
 
   await confirmImport();
+  await advanceClock(BACKGROUND_WORK_DELAY_MS);
 
   expect(app.services.healthSink.store.getState().samples).toEqual([]);
 });
@@ -181,7 +187,7 @@ describe('a weigh-in during an import', () => {
   });
 });
 
-it('says what to do with a workbook', async () => {
+it('asks for a CSV when the file is a workbook', async () => {
   await chooseFile('', 'weight.xlsx');
 
   expect(await screen.findByText('Save this workbook as CSV first')).toBeOnTheScreen();

@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import type { FakeHealthSink } from '../../../dev/fakes/FakeHealthSink';
+import { installFakeClock } from '../../support/fakeClock';
 import { TestApp } from '../../support/TestApp';
 import { openTab, pressButton } from '../../support/userActions';
 
@@ -66,10 +67,7 @@ it('leaves the link disabled when access is denied', async () => {
 });
 
 it('asks for permission on a phone that only synced the link', async () => {
-  app.serverAccount.saveRow('healthLink', app.serverAccount.id, {
-    enabled: true,
-    lastWrittenAt: null,
-  });
+  app.addHealthLink();
   await openLinkedApps();
 
   await pressButton('Connect this phone');
@@ -78,6 +76,7 @@ it('asks for permission on a phone that only synced the link', async () => {
 });
 
 it('shows the time of the last write after a weigh-in', async () => {
+  installFakeClock();
   await connectHealthStore();
 
   await app.emitFrame({ weightKg: 72.4, stable: true, impedanceOhm: 512 });

@@ -2,11 +2,11 @@ import { randomUUID } from 'node:crypto';
 
 import { act, fireEventAsync, screen, waitFor, within } from '@testing-library/react-native';
 
-import { createPost } from '@/services/api/posts';
 import type { NotificationData } from '@/services/device/NotificationService';
-import type { NotificationPrefs } from '@/types/preferences';
 
 import type { FakeNotificationService } from '../../../dev/fakes/FakeNotificationService';
+import { addPost } from '../../support/communityMembers';
+import { expectTextToDisappear } from '../../support/expectTextToDisappear';
 import { TestApp } from '../../support/TestApp';
 import { openTab, pressButton } from '../../support/userActions';
 
@@ -21,11 +21,6 @@ beforeEach(() => {
   notificationService = app.services.notificationService;
   notificationService.store.setState({ permission: 'granted' });
 });
-
-function saveServerPrefs(overrides: Partial<NotificationPrefs>) {
-  const prefs = { reminderOn: true, reminderTime: '07:30', communityOn: true, goalOn: true };
-  app.serverAccount.saveRow('notificationPrefs', app.serverAccount.id, { ...prefs, ...overrides });
-}
 
 async function openNotifications() {
   await app.launchSignedIn();
@@ -73,12 +68,14 @@ describe('preferences', () => {
 
     await pressButton('Open Settings');
 
-    await waitFor(() => expect(screen.queryAllByText('Notifications are off').length).toBe(0));
+    await expectTextToDisappear('Notifications are off');
   });
 });
 
 describe('reminder', () => {
-  beforeEach(() => saveServerPrefs({ reminderOn: true, reminderTime: '06:45' }));
+  beforeEach(() => {
+    app.addNotificationPrefs({ reminderOn: true, reminderTime: '06:45' });
+  });
 
   async function launchWithReminder() {
     await app.launchSignedIn();
@@ -107,7 +104,7 @@ describe('reminder', () => {
     expect(requestPermission).toHaveBeenCalledTimes(1);
   });
 
-  it('moves to the picked time', async () => {
+  it('is rescheduled to the picked time', async () => {
     await openNotifications();
 
     await pressButton(/^Reminder time/);
@@ -119,7 +116,7 @@ describe('reminder', () => {
 
   it('is cancelled when another phone switches it off', async () => {
     await launchWithReminder();
-    saveServerPrefs({ reminderOn: false });
+    app.addNotificationPrefs({ reminderOn: false });
 
     await app.syncNow();
 
@@ -154,7 +151,7 @@ describe('reminder', () => {
     const cancelReminder = jest.spyOn(notificationService, 'cancelReminder');
 
     await app.restart();
-    await screen.findByRole('tab', { name: 'Home' });
+    await screen.findByRole('button', { name: 'Home' });
 
     expect(cancelReminder).not.toHaveBeenCalled();
   });
@@ -191,7 +188,7 @@ describe('push registration', () => {
     await app.launchSignedIn();
     await waitFor(() => expect(getPushToken).toHaveBeenCalled());
 
-    expect(screen.getByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(screen.getByRole('button', { name: 'Home' })).toBeSelected();
   });
 
   it('is repeated on reconnection after a failure', async () => {
@@ -219,7 +216,7 @@ describe('tap', () => {
 
     await tapNotification({ type: 'reminder' });
 
-    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(await screen.findByRole('button', { name: 'Home' })).toBeSelected();
   });
 
   it('opens the goal of the named profile', async () => {
@@ -236,16 +233,12 @@ describe('tap', () => {
 
     await tapNotification({ type: 'goal', profileId: randomUUID() });
 
-    expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+    expect(await screen.findByRole('button', { name: 'Home' })).toBeSelected();
   });
 
   it('opens the post from a cold start', async () => {
     await app.launchSignedIn();
-    const post = await createPost(app.services.httpClient, {
-      id: randomUUID(),
-      text: 'Sunrise hike',
-      photos: ['/9j/'],
-    });
+    const post = await addPost(app.services.httpClient, 'Sunrise hike');
 
     const restart = app.restart();
     notificationService.tapNotification({ type: 'post', postId: post.id });

@@ -20,8 +20,7 @@ async function openMe() {
 
 describe('Me', () => {
   it('shows the time of the daily reminder', async () => {
-    const prefs = { reminderOn: true, reminderTime: '06:45', communityOn: true, goalOn: true };
-    app.serverAccount.saveRow('notificationPrefs', app.serverAccount.id, prefs);
+    app.addNotificationPrefs({ reminderOn: true, reminderTime: '06:45' });
 
     await openMe();
 
@@ -119,11 +118,17 @@ describe('My Scale', () => {
     expect(screen.getByText(model)).toBeOnTheScreen();
   });
 
-  it('unpairs the scale and keeps the history', async () => {
+  it('unpairs the scale when its replacement starts', async () => {
     await startReplacement();
     await app.syncNow();
 
     expect(app.serverAccount.findRow('scale')).toBeNull();
+  });
+
+  it('keeps the history of the unpaired scale', async () => {
+    await startReplacement();
+    await app.syncNow();
+
     expect(app.serverAccount.listRows('measurement')).toHaveLength(1);
   });
 
@@ -131,7 +136,7 @@ describe('My Scale', () => {
     await startReplacement();
 
     await pressButton(/Mi Smart Scale 2/);
-    await screen.findByRole('tab', { name: 'Home' });
+    await screen.findByRole('button', { name: 'Home' });
     await app.syncNow();
 
     expect(app.serverAccount.findRow('scale').id).toBe(FAKE_SCALES[1].id);

@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { FAKE_SCALES } from '../../../dev/fakes/FakeScaleLink';
+import { advanceClock, installFakeClock } from '../../support/fakeClock';
 import { TestApp } from '../../support/TestApp';
 import { fillProfileForm, pressButton } from '../../support/userActions';
 
@@ -28,7 +29,7 @@ it('pairs the tapped scale', async () => {
   await openPairScale();
 
   await pressButton(FAKE_SCALES[1].model);
-  await screen.findByRole('tab', { name: 'Home' });
+  await screen.findByRole('button', { name: 'Home' });
   await app.syncNow();
 
   expect(app.serverAccount.findRow('scale').id).toBe(FAKE_SCALES[1].id);
@@ -39,7 +40,7 @@ it('opens Home when pairing is skipped', async () => {
 
   await pressButton('Pair later');
 
-  expect(await screen.findByRole('tab', { name: 'Home' })).toBeSelected();
+  expect(await screen.findByRole('button', { name: 'Home' })).toBeSelected();
 });
 
 it('explains the permission before requesting it', async () => {
@@ -90,10 +91,10 @@ it('scans as soon as Bluetooth is switched on', async () => {
 
 describe('after 30 seconds without a scale', () => {
   beforeEach(async () => {
-    jest.useFakeTimers();
+    installFakeClock();
     jest.spyOn(app.services.scaleLink, 'scan').mockReturnValueOnce(() => {});
     await openPairScale();
-    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    await advanceClock(30_000);
   });
 
   it('shows the permission card under "No scale found"', () => {

@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import { installFakeClock } from '../../support/fakeClock';
 import { TestApp } from '../../support/TestApp';
 import { pressButton } from '../../support/userActions';
 
@@ -11,22 +12,24 @@ beforeEach(() => {
 });
 
 it('shows progress, not Profile Setup, until the profiles arrive', async () => {
-  void app.api.pauseNextRequest('GET /changes');
+  const pausedRequest = app.api.pauseNextRequest('GET /changes');
   app.launch();
 
   await app.submitSignIn();
-
   expect(await screen.findByLabelText('Restore progress')).toBeOnTheScreen();
   expect(screen.queryByText('About you')).toBeNull();
+
+  await app.resumeRequest(pausedRequest);
+  expect(await screen.findByRole('button', { name: 'Home' })).toBeOnTheScreen();
 });
 
 it('continues an interrupted restore on request', async () => {
-  jest.useFakeTimers();
+  installFakeClock();
   app.api.dropNextResponse('GET /changes');
   app.launch();
   await app.submitSignIn();
 
   await pressButton('Try again');
 
-  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Home' })).toBeOnTheScreen();
 });

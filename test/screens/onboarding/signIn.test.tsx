@@ -1,5 +1,6 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
+import { advanceClock, installFakeClock } from '../../support/fakeClock';
 import { TestApp } from '../../support/TestApp';
 import { enterText, pressButton } from '../../support/userActions';
 
@@ -16,8 +17,7 @@ function getWrongCode() {
 it('shows an inline error for a malformed email address', async () => {
   app.launch();
 
-  await enterText('Email', 'daniel@');
-  await pressButton('Email me a code');
+  await app.submitEmail('daniel@');
 
   expect(await screen.findByText(/Enter an email address/)).toBeOnTheScreen();
 });
@@ -61,10 +61,10 @@ it('replaces a wrong code with one that is pasted after it', async () => {
 });
 
 it('sends a new code on request after 30 seconds', async () => {
-  jest.useFakeTimers();
+  installFakeClock();
   app.launch();
   await app.requestCode();
-  await act(() => jest.advanceTimersByTimeAsync(30_000));
+  await advanceClock(30_000);
 
   await pressButton('Send a new code');
 
@@ -77,32 +77,29 @@ it('shows the retry card when the server is unreachable', async () => {
   app.api.setOffline(true);
   app.launch();
 
-  await enterText('Email', app.email);
-  await pressButton('Email me a code');
+  await app.submitEmail();
 
   expect(await screen.findByText('Can’t reach Kinscale')).toBeOnTheScreen();
 });
 
 it('shows the retry card after 10 seconds without a response', async () => {
-  jest.useFakeTimers();
-  const requestArrival = app.api.pauseNextRequest('POST /auth/start');
+  installFakeClock();
+  const pausedRequest = app.api.pauseNextRequest('POST /auth/start');
   app.launch();
-  await enterText('Email', app.email);
-  await pressButton('Email me a code');
-  await requestArrival;
+  await app.submitEmail();
+  await pausedRequest;
 
-  await act(() => jest.advanceTimersByTimeAsync(9_900));
+  await advanceClock(9_900);
   expect(screen.queryByText('Can’t reach Kinscale')).not.toBeOnTheScreen();
 
-  await act(() => jest.advanceTimersByTimeAsync(100));
+  await advanceClock(100);
   expect(screen.getByText('Can’t reach Kinscale')).toBeOnTheScreen();
 });
 
 it('repeats the request from the retry card', async () => {
   app.api.failNextRequest('POST /auth/start');
   app.launch();
-  await enterText('Email', app.email);
-  await pressButton('Email me a code');
+  await app.submitEmail();
 
   await pressButton('Try again');
 
@@ -113,8 +110,7 @@ it('shows an inline error for an address that the server rejects', async () => {
   app.api.failNextRequest('POST /auth/start', 400, 'invalid_request');
   app.launch();
 
-  await enterText('Email', app.email);
-  await pressButton('Email me a code');
+  await app.submitEmail();
 
   expect(await screen.findByText(/couldn’t send a code to that address/)).toBeOnTheScreen();
 });
@@ -123,8 +119,7 @@ it('explains a rate limit', async () => {
   app.api.failNextRequest('POST /auth/start', 429, 'rate_limited');
   app.launch();
 
-  await enterText('Email', app.email);
-  await pressButton('Email me a code');
+  await app.submitEmail();
 
   expect(await screen.findByText('Too many attempts')).toBeOnTheScreen();
 });
@@ -146,5 +141,5 @@ it('opens the tabs on an offline cold start', async () => {
 
   await app.restart();
 
-  expect(await screen.findByRole('tab', { name: 'Home' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Home' })).toBeOnTheScreen();
 });

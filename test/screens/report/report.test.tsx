@@ -1,7 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 
 import * as measurementDates from '@/services/database/measurementDates';
 
+import { advanceClock } from '../../support/fakeClock';
 import { addWeight, app, setWeightUnit } from '../../support/historyFixture';
 import { openTab, pressButton, selectOption } from '../../support/userActions';
 import { emitWeighIn, launchHome } from '../home/homeActions';
@@ -106,7 +107,7 @@ it('drops a row that another phone deleted', async () => {
   expect(await screen.findByText(EMPTY_TEXT)).toBeOnTheScreen();
 });
 
-it('shows the rest of a very long day on request', async () => {
+it('shows the 32nd measurement of a day on request', async () => {
   for (let minute = 10; minute < 42; minute += 1) addWeight(`2026-05-20T07:${minute}`, 70);
   await openReport();
   await selectOption('Day');
@@ -123,7 +124,7 @@ it('advances to the new month when the app stays open past midnight', async () =
   await openReport();
   await screen.findByText('May 2026');
 
-  await act(() => jest.advanceTimersByTimeAsync(90_000));
+  await advanceClock(90_000);
 
   expect(screen.getByText('June 2026')).toBeOnTheScreen();
 });

@@ -5,6 +5,8 @@ import * as chartSeriesService from '@/services/statistics/readChartSeries';
 import { addWeeklyLoss, addWeight, app, daniel, setWeightUnit } from '../../support/historyFixture';
 import { openTab, pressButton, selectOption } from '../../support/userActions';
 
+afterEach(() => jest.restoreAllMocks());
+
 async function openStats() {
   await app.launchSignedIn();
   await openTab('Stats');
@@ -55,7 +57,7 @@ describe('with four weeks of loss and a goal', () => {
     expect(screen.getByLabelText('Change −1.0 kg')).toBeOnTheScreen();
   });
 
-  it('speaks a summary of the chart', async () => {
+  it('summarizes the chart in its accessibility label', async () => {
     const summary =
       'Weight chart with 3 daily averages. From 73.4 kg to 72.4 kg. ' +
       'Lowest 72.4 kg, highest 73.4 kg. Trend 72.7 kg. Goal 70.0 kg.';

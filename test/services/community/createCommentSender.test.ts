@@ -7,7 +7,7 @@ import { FakeApi } from '../../fakeApi/FakeApi';
 import { addPost, createMember } from '../../support/communityMembers';
 
 /** The server stores the comment "Nice", and the sender does not receive the response. */
-async function sendWithLostResponse() {
+async function sendCommentWithLostResponse() {
   const api = new FakeApi();
   const httpClient = await createMember(api, 'Daniel');
   const post = await addPost(httpClient, 'First run');
@@ -20,7 +20,7 @@ async function sendWithLostResponse() {
 }
 
 it('does not comment twice on a retry', async () => {
-  const { sender, listServerComments } = await sendWithLostResponse();
+  const { sender, listServerComments } = await sendCommentWithLostResponse();
 
   await sender.sendComment('Nice');
 
@@ -28,7 +28,7 @@ it('does not comment twice on a retry', async () => {
 });
 
 it('applies text that was edited before the retry', async () => {
-  const { sender, listServerComments } = await sendWithLostResponse();
+  const { sender, listServerComments } = await sendCommentWithLostResponse();
 
   await sender.sendComment('Nice run');
 
@@ -36,7 +36,7 @@ it('applies text that was edited before the retry', async () => {
 });
 
 it('creates a new comment after a successful retry', async () => {
-  const { sender, listServerComments } = await sendWithLostResponse();
+  const { sender, listServerComments } = await sendCommentWithLostResponse();
   await sender.sendComment('Nice');
 
   await sender.sendComment('How far?');
@@ -45,7 +45,7 @@ it('creates a new comment after a successful retry', async () => {
 });
 
 it('creates a new comment when the stored one was deleted', async () => {
-  const { httpClient, sender, listServerComments } = await sendWithLostResponse();
+  const { httpClient, sender, listServerComments } = await sendCommentWithLostResponse();
   await deleteComment(httpClient, (await listServerComments())[0].id);
 
   await sender.sendComment('Nice');

@@ -26,7 +26,7 @@ async function listServerPosts() {
   return (await listPosts(services.httpClient)).items;
 }
 
-async function publishWithLostResponse() {
+async function publishDraftWithLostResponse() {
   api.dropNextResponse('POST /posts');
   await expect(publishDraft(services, DRAFT)).rejects.toMatchObject({ code: 'network_error' });
   return (await listServerPosts())[0];
@@ -57,7 +57,7 @@ it('publishes changed photos after a request that the server refused', async () 
 
 describe('after a lost response', () => {
   it('does not post twice', async () => {
-    const storedPost = await publishWithLostResponse();
+    const storedPost = await publishDraftWithLostResponse();
 
     await publishDraft(services, DRAFT);
 
@@ -65,7 +65,7 @@ describe('after a lost response', () => {
   });
 
   it('applies edited text to the stored post', async () => {
-    const { id } = await publishWithLostResponse();
+    const { id } = await publishDraftWithLostResponse();
 
     await publishDraft(services, { ...DRAFT, text: 'First 5 km run' });
 
@@ -73,7 +73,7 @@ describe('after a lost response', () => {
   });
 
   it('replaces the stored post when the photos changed', async () => {
-    await publishWithLostResponse();
+    await publishDraftWithLostResponse();
 
     await publishDraft(services, { ...DRAFT, photos: ['b25l', 'dHdv'] });
 
@@ -81,7 +81,7 @@ describe('after a lost response', () => {
   });
 
   it('creates a new post when the stored post was deleted', async () => {
-    const { id } = await publishWithLostResponse();
+    const { id } = await publishDraftWithLostResponse();
     await deletePost(services.httpClient, id);
 
     await publishDraft(services, DRAFT);

@@ -11,7 +11,7 @@ const readUnit = () => database.read((reader) => getJsonValue(reader, 'unit'));
 const writeUnit = (unit) =>
   database.write((transaction) => setJsonValue(transaction, 'unit', unit));
 
-function writeAndThrow() {
+function writeUnitAndThrow() {
   return database.write(async (transaction) => {
     await setJsonValue(transaction, 'unit', 'lb');
     throw new Error('Expected failure');
@@ -46,19 +46,19 @@ it('returns null for a deleted value', async () => {
 });
 
 it('rolls back when the task throws', async () => {
-  await expect(writeAndThrow()).rejects.toThrow('Expected failure');
+  await expect(writeUnitAndThrow()).rejects.toThrow('Expected failure');
 
   expect(await readUnit()).toBeNull();
 });
 
 it('reports nothing after a rollback', async () => {
-  await expect(writeAndThrow()).rejects.toThrow('Expected failure');
+  await expect(writeUnitAndThrow()).rejects.toThrow('Expected failure');
 
   expect(listener).not.toHaveBeenCalled();
 });
 
 it('isolates concurrent tasks from a transaction that rolls back', async () => {
-  const results = await Promise.allSettled([writeUnit('kg'), writeAndThrow(), readUnit()]);
+  const results = await Promise.allSettled([writeUnit('kg'), writeUnitAndThrow(), readUnit()]);
 
   expect(results[2]).toEqual({ status: 'fulfilled', value: 'kg' });
 });

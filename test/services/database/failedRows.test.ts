@@ -11,13 +11,13 @@ import { alex, startSyncedClient } from '../sync/syncFixture';
 
 it('lists the newest refused measurements, up to maxCount', async () => {
   const { client } = await startSyncedClient();
-  const older = buildMeasurement(alex, { weightKg: 999, takenAt: '2026-05-01T07:00:00.000Z' });
-  const newer = buildMeasurement(alex, { weightKg: 999, takenAt: '2026-05-02T07:00:00.000Z' });
-  const valid = buildMeasurement(alex, { takenAt: '2026-05-03T07:00:00.000Z' });
-  await client.write(insertMeasurements, [older, newer, valid]);
+  const olderRow = buildMeasurement(alex, { weightKg: 999, takenAt: '2026-05-01T07:00:00.000Z' });
+  const newerRow = buildMeasurement(alex, { weightKg: 999, takenAt: '2026-05-02T07:00:00.000Z' });
+  const validRow = buildMeasurement(alex, { takenAt: '2026-05-03T07:00:00.000Z' });
+  await client.write(insertMeasurements, [olderRow, newerRow, validRow]);
   await client.sync();
 
-  expect(await client.read(listFailedMeasurements, 1)).toMatchObject([{ id: newer.id }]);
+  expect(await client.read(listFailedMeasurements, 1)).toMatchObject([{ id: newerRow.id }]);
 });
 
 it('retries the failed rows of every table', async () => {

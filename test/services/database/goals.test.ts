@@ -37,7 +37,7 @@ it('keeps the start when only the target date changes', async () => {
   expect(await readGoal()).toMatchObject({ ...goal, ...changes });
 });
 
-it('does not bring back the previous goal when its replacement is deleted', async () => {
+it('does not restore the previous goal when its replacement is deleted', async () => {
   await database.write((transaction) => createGoal(transaction, newGoal));
 
   await database.write((transaction) => deleteGoal(transaction, newGoal.id));

@@ -16,44 +16,46 @@ import { openTestDatabase } from '../../support/openTestDatabase';
 
 const alex = buildProfile();
 const priya = buildProfile({ name: 'Priya', isOwner: false });
-const first = buildMeasurement(alex, { takenAt: '2026-05-01T07:00:00.000Z' });
-const ofPriya = buildMeasurement(priya, { takenAt: '2026-05-02T07:00:00.000Z' });
-const second = buildMeasurement(alex, { takenAt: '2026-05-03T07:00:00.000Z' });
+const firstMeasurement = buildMeasurement(alex, { takenAt: '2026-05-01T07:00:00.000Z' });
+const priyaMeasurement = buildMeasurement(priya, { takenAt: '2026-05-02T07:00:00.000Z' });
+const secondMeasurement = buildMeasurement(alex, { takenAt: '2026-05-03T07:00:00.000Z' });
 
-async function openDatabase(measurements = [second, ofPriya, first]) {
-  const database = await openTestDatabase([alex, priya]);
-  await database.write((transaction) => insertMeasurements(transaction, measurements));
-  return database;
+function openDatabase(measurements = [secondMeasurement, priyaMeasurement, firstMeasurement]) {
+  return openTestDatabase([alex, priya], measurements);
 }
 
 it('returns every field of a measurement with its sync state', async () => {
   const database = await openDatabase();
 
-  const measurement = await database.read((reader) => getMeasurement(reader, first.id));
+  const measurement = await database.read((reader) => getMeasurement(reader, firstMeasurement.id));
 
-  expect(measurement).toEqual({ ...first, syncState: 'pending', syncError: null });
+  expect(measurement).toEqual({ ...firstMeasurement, syncState: 'pending', syncError: null });
 });
 
 it('finds the latest measurement by takenAt, not by insertion order', async () => {
   const database = await openDatabase();
 
-  const latest = await database.read((reader) => getLatestMeasurement(reader, alex.id));
+  const latestMeasurement = await database.read((reader) => getLatestMeasurement(reader, alex.id));
 
-  expect(latest?.id).toBe(second.id);
+  expect(latestMeasurement?.id).toBe(secondMeasurement.id);
 });
 
 it('finds the previous measurement within the same profile', async () => {
   const database = await openDatabase();
 
-  const previous = await database.read((reader) => getPreviousMeasurement(reader, second));
+  const previousMeasurement = await database.read((reader) =>
+    getPreviousMeasurement(reader, secondMeasurement),
+  );
 
-  expect(previous?.id).toBe(first.id);
+  expect(previousMeasurement?.id).toBe(firstMeasurement.id);
 });
 
 it('finds no measurement before the first one', async () => {
   const database = await openDatabase();
 
-  expect(await database.read((reader) => getPreviousMeasurement(reader, first))).toBeNull();
+  expect(
+    await database.read((reader) => getPreviousMeasurement(reader, firstMeasurement)),
+  ).toBeNull();
 });
 
 it('counts the measurements of one profile', async () => {
@@ -63,17 +65,17 @@ it('counts the measurements of one profile', async () => {
 });
 
 it('stores the same local date and time as getLocalDateTime', async () => {
-  const readingTime = fc.record({
+  const readingTimeArbitrary = fc.record({
     takenAt: fc
       .date({ min: new Date('1990-01-01'), max: new Date('2090-01-01'), noInvalidDate: true })
       .map((date) => date.toISOString()),
     utcOffsetMinutes: fc.integer({ min: -720, max: 840 }),
   });
-  const times = [
+  const readingTimes = [
     { takenAt: '2026-12-31T22:59:59.999Z', utcOffsetMinutes: 60 },
-    ...fc.sample(readingTime, { seed: 1, numRuns: 500 }),
+    ...fc.sample(readingTimeArbitrary, { seed: 1, numRuns: 500 }),
   ];
-  const database = await openDatabase(times.map((time) => buildMeasurement(alex, time)));
+  const database = await openDatabase(readingTimes.map((time) => buildMeasurement(alex, time)));
 
   const rows = await database.read((reader) =>
     reader.getAllAsync(
@@ -82,12 +84,16 @@ it('stores the same local date and time as getLocalDateTime', async () => {
     ),
   );
 
-  expect(rows).toEqual(times.map((time) => ({ value: getLocalDateTime(time) })));
+  expect(rows).toEqual(readingTimes.map((time) => ({ value: getLocalDateTime(time) })));
 });
 
 it.each([
   ['the latest measurement', 'by_time', (reader) => getLatestMeasurement(reader, alex.id)],
-  ['the previous measurement', 'by_time', (reader) => getPreviousMeasurement(reader, second)],
+  [
+    'the previous measurement',
+    'by_time',
+    (reader) => getPreviousMeasurement(reader, secondMeasurement),
+  ],
   ['the last weights', 'by_time', listProfileSummaries],
   [
     'one local date',

@@ -29,16 +29,16 @@ beforeEach(async () => {
   database = await openTestDatabase([alex, priya]);
 });
 
-function insertForAlex(overrides = {}) {
+function insertAlexMeasurement(overrides = {}) {
   const measurement = buildMeasurement(alex, { ...reading, ...overrides });
   return database.write((transaction) => insertMeasurement(transaction, measurement));
 }
 
 const readMeasurement = () => database.read((reader) => getMeasurement(reader, id));
-const countForAlex = () => database.read((reader) => countMeasurements(reader, alex.id));
+const countAlexMeasurements = () => database.read((reader) => countMeasurements(reader, alex.id));
 
 it('gives a moved measurement the indices of a direct reading for its new profile', async () => {
-  await insertForAlex();
+  await insertAlexMeasurement();
   expect(await readMeasurement()).toMatchObject({ bmi: 22.2 });
 
   await database.write((transaction) => moveMeasurement(transaction, id, priya.id));
@@ -57,7 +57,7 @@ it("restores a profile's history and goal when a wrong measurement is moved out"
     await createGoal(transaction, buildGoal(alex));
   });
   const expected = await readAlexData();
-  await insertForAlex({ weightKg: 73 });
+  await insertAlexMeasurement({ weightKg: 73 });
 
   await database.write((transaction) => moveMeasurement(transaction, id, priya.id));
 
@@ -65,7 +65,7 @@ it("restores a profile's history and goal when a wrong measurement is moved out"
 });
 
 it('keeps the composition values of an imported measurement when it is moved', async () => {
-  await insertForAlex({ source: 'import', impedanceOhm: null, fatPct: 25, fatMassKg: 18 });
+  await insertAlexMeasurement({ source: 'import', impedanceOhm: null, fatPct: 25, fatMassKg: 18 });
 
   await database.write((transaction) => moveMeasurement(transaction, id, priya.id));
 
@@ -73,7 +73,7 @@ it('keeps the composition values of an imported measurement when it is moved', a
 });
 
 it('calculates the composition when impedance arrives late', async () => {
-  await insertForAlex({ impedanceOhm: null });
+  await insertAlexMeasurement({ impedanceOhm: null });
 
   await database.write((transaction) => addMeasurementImpedance(transaction, id, 512));
 
@@ -81,7 +81,7 @@ it('calculates the composition when impedance arrives late', async () => {
 });
 
 it('never replaces a stored impedance', async () => {
-  await insertForAlex();
+  await insertAlexMeasurement();
 
   await database.write((transaction) => addMeasurementImpedance(transaction, id, 600));
 
@@ -89,7 +89,7 @@ it('never replaces a stored impedance', async () => {
 });
 
 it('recalculates BMI when a typed weight is edited', async () => {
-  await insertForAlex({ source: 'manual', impedanceOhm: null });
+  await insertAlexMeasurement({ source: 'manual', impedanceOhm: null });
   const changes = { weightKg: 81, takenAt: '2026-04-01T06:00:00.000Z' };
 
   await database.write((transaction) => editManualMeasurement(transaction, id, changes));
@@ -98,7 +98,7 @@ it('recalculates BMI when a typed weight is edited', async () => {
 });
 
 it("refuses to edit the scale's weight", async () => {
-  await insertForAlex();
+  await insertAlexMeasurement();
 
   const edit = database.write((transaction) =>
     editManualMeasurement(transaction, id, { weightKg: 70 }),
@@ -108,27 +108,34 @@ it("refuses to edit the scale's weight", async () => {
 });
 
 it('keeps the first of two measurements with the same id', async () => {
-  await insertForAlex();
+  await insertAlexMeasurement();
 
-  expect(await insertForAlex({ takenAt: '2026-06-01T07:00:00.000Z' })).toBe(false);
+  expect(await insertAlexMeasurement({ takenAt: '2026-06-01T07:00:00.000Z' })).toBe(false);
   expect(await readMeasurement()).toMatchObject(reading);
 });
 
-it('remembers a deleted id and does not save it again', async () => {
-  await insertForAlex();
+it('reports a deleted id as known', async () => {
+  await insertAlexMeasurement();
+
   await database.write((transaction) => deleteMeasurement(transaction, id));
 
   expect(await database.read((reader) => isKnownMeasurementId(reader, id))).toBe(true);
-  expect(await insertForAlex()).toBe(false);
-  expect(await countForAlex()).toBe(0);
+});
+
+it('does not insert a deleted id again', async () => {
+  await insertAlexMeasurement();
+  await database.write((transaction) => deleteMeasurement(transaction, id));
+
+  expect(await insertAlexMeasurement()).toBe(false);
+  expect(await countAlexMeasurements()).toBe(0);
 });
 
 it("inserts and deletes more rows than SQLite's limit of parameters", async () => {
   const measurements = Array.from({ length: 33_000 }, () => buildMeasurement(alex));
 
   const ids = await database.write((transaction) => insertMeasurements(transaction, measurements));
-  expect(await countForAlex()).toBe(33_000);
+  expect(await countAlexMeasurements()).toBe(33_000);
 
   await database.write((transaction) => deleteMeasurements(transaction, ids));
-  expect(await countForAlex()).toBe(0);
+  expect(await countAlexMeasurements()).toBe(0);
 });

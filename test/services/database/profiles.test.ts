@@ -56,8 +56,8 @@ it('keeps the BMI of old measurements when a child grows', async () => {
 
   await database.write((transaction) => updateProfile(transaction, child.id, { heightCm: 134 }));
 
-  const stored = await database.read((reader) => getMeasurement(reader, measurement.id));
-  expect(stored?.bmi).toBe(15.6);
+  const storedMeasurement = await database.read((reader) => getMeasurement(reader, measurement.id));
+  expect(storedMeasurement?.bmi).toBe(15.6);
 });
 
 it('hides the measurements and the goal of a deleted profile', async () => {

@@ -138,9 +138,10 @@ describe('with another phone', () => {
     const pausedPull = api.pauseNextRequest('GET /changes');
 
     await client.write(updateGoal, goal.id, { targetDate: '2026-12-01' });
-    await pausedPull;
+    const resumePull = await pausedPull;
 
     expect(await reconcileReachedAt()).toBe(REACHED_AT);
+    resumePull();
   });
 
   it('does not set reachedAt from a measurement that the server refused', async () => {

@@ -21,16 +21,23 @@ it('adds body fat when the impedance arrives after the weight', async () => {
   ]);
 });
 
-it('holds the typed weight, then the corrected one, then none after a move', async () => {
+it('replaces the sample of an edited weight', async () => {
   const { phone } = await startHealthStoreClient();
-
   const { id } = await phone.addManualMeasurement({ weightKg: 79 });
   expect(phone.listValues('weightKg')).toEqual([79]);
 
   await phone.write(editManualMeasurement, id, { weightKg: 76 });
+
   expect(phone.listValues('weightKg')).toEqual([76]);
+});
+
+it('deletes the sample of an edited weight that is moved to a family member', async () => {
+  const { phone } = await startHealthStoreClient();
+  const { id } = await phone.addManualMeasurement({ weightKg: 79 });
+  await phone.write(editManualMeasurement, id, { weightKg: 76 });
 
   await phone.write(moveMeasurement, id, priya.id);
+
   expect(phone.listValues('weightKg')).toEqual([]);
 });
 

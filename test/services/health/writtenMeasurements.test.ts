@@ -99,9 +99,12 @@ it('ignores a measurement taken before the link was enabled, also when it change
 
 it('ignores the history that a new phone restores with an enabled link', async () => {
   const { api, account } = createSeededApi();
-  const restored = buildCurrentMeasurement({ weightKg: 75, takenAt: '2026-05-31T08:00:00.000Z' });
+  const restoredRow = buildCurrentMeasurement({
+    weightKg: 75,
+    takenAt: '2026-05-31T08:00:00.000Z',
+  });
   account.saveRow('healthLink', account.id, { enabled: true, lastWrittenAt: null });
-  account.saveRow('measurement', restored.id, restored);
+  account.saveRow('measurement', restoredRow.id, restoredRow);
   const phone = new HealthStoreClient(await startClient(api));
   await phone.client.signIn(EMAIL);
   await phone.sync();

@@ -4,13 +4,13 @@ import type { Measurement } from '@/types/measurement';
 import type { WeightUnit } from '@/types/preferences';
 
 import { buildMeasurement, buildProfile } from '../../support/builders';
-import { openSeededDatabase } from './importFixture';
+import { openTestDatabase } from '../../support/openTestDatabase';
 
 const MAY = { firstDate: '2026-05-01', lastDate: '2026-05-31' };
 const profile = buildProfile({ name: '<b>Zoë</b>' });
 
 function openDatabase(history: Partial<Measurement>[]) {
-  return openSeededDatabase(
+  return openTestDatabase(
     [profile],
     history.map((values) => buildMeasurement(profile, values)),
   );
@@ -22,7 +22,7 @@ describe('the CSV', () => {
     return file.content.trim().split('\r\n').length - 1;
   }
 
-  it('holds every row of a history longer than one page', async () => {
+  it('contains every row of a history longer than one page', async () => {
     expect(await countExportedRows(Array(1001).fill({}))).toBe(1001);
   });
 
@@ -61,7 +61,10 @@ describe('the report', () => {
   });
 
   it('escapes the profile name', async () => {
-    expect(await renderReport([{}])).not.toContain(profile.name);
+    const html = await renderReport([{}]);
+
+    expect(html).toContain('&lt;b&gt;Zoë&lt;/b&gt;');
+    expect(html).not.toContain(profile.name);
   });
 
   it('escapes a note', async () => {

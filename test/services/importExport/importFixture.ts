@@ -3,21 +3,10 @@ import { randomUUID } from 'node:crypto';
 import { assignPeople } from '@/domain/importExport/assignPeople';
 import type { Database } from '@/services/database/Database';
 import { selectMeasurements } from '@/services/database/measurementQueries';
-import { insertMeasurements } from '@/services/database/measurements';
 import { listProfiles, MAX_PROFILE_COUNT } from '@/services/database/profiles';
 import { importHistory } from '@/services/importExport/importHistory';
 import { loadHistory } from '@/services/importExport/readHistoryFile';
 import type { ProgressListener } from '@/services/importExport/runStepsAsync';
-import type { Measurement } from '@/types/measurement';
-import type { Profile } from '@/types/profile';
-
-import { openTestDatabase } from '../../support/openTestDatabase';
-
-export async function openSeededDatabase(profiles: Profile[], measurements: Measurement[]) {
-  const database = await openTestDatabase(profiles);
-  await database.write((transaction) => insertMeasurements(transaction, measurements));
-  return database;
-}
 
 /** Imports `text` with the suggested assignments. */
 export async function importText(database: Database, text: string, onProgress?: ProgressListener) {

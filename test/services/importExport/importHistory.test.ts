@@ -114,23 +114,23 @@ it('reports progress after each 500 rows', async () => {
 });
 
 it('adds nothing when it fails halfway', async () => {
-  const importing = importText(database, buildHourlyCsv(1000), (progress) => {
+  const importPromise = importText(database, buildHourlyCsv(1000), (progress) => {
     if (progress < 0.5) return;
     throw new Error('Disk full');
   });
 
-  await expect(importing).rejects.toThrow('Disk full');
+  await expect(importPromise).rejects.toThrow('Disk full');
   expect(await listMeasurements(database)).toEqual([]);
 });
 
 it('keeps a weigh-in that arrives during an import that fails', async () => {
-  const importing = importText(database, buildHourlyCsv(1000), (progress) => {
+  const importPromise = importText(database, buildHourlyCsv(1000), (progress) => {
     if (progress < 0.5) return;
     void saveWeighIn();
     throw new Error('Disk full');
   });
 
-  await expect(importing).rejects.toThrow('Disk full');
+  await expect(importPromise).rejects.toThrow('Disk full');
   expect(await listMeasurements(database)).toMatchObject([{ id: weighIn.id }]);
 });
 

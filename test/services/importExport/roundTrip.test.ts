@@ -12,12 +12,12 @@ import type { Profile } from '@/types/profile';
 
 import { buildMeasurement, buildProfile } from '../../support/builders';
 import { openTestDatabase } from '../../support/openTestDatabase';
-import { importText, listMeasurements, openSeededDatabase } from './importFixture';
+import { importText, listMeasurements } from './importFixture';
 
 const owner = buildProfile();
 
 async function exportCsv(profiles: Profile[], measurements: Measurement[]) {
-  const database = await openSeededDatabase(profiles, measurements);
+  const database = await openTestDatabase(profiles, measurements);
   return (await createCsvExport(database, profiles, null)).content;
 }
 
@@ -55,9 +55,11 @@ it('restores every value of any measurements', async () => {
       .map((values) => buildMeasurement(owner, values))
       .sort((a, b) => a.takenAt.localeCompare(b.takenAt));
 
-    const restored = await importIntoEmptyAccount(await exportCsv([owner], measurements));
+    const restoredMeasurements = await importIntoEmptyAccount(
+      await exportCsv([owner], measurements),
+    );
 
-    expect(restored).toMatchObject(
+    expect(restoredMeasurements).toMatchObject(
       measurements.map((row) => ({ ...row, id: expect.any(String), source: 'import' })),
     );
   });
@@ -84,9 +86,9 @@ it.each(['21:05:00', '9:05:00 PM'])(
       times.map((takenAt) => buildMeasurement(owner, { takenAt })),
     );
 
-    const restored = await importIntoEmptyAccount(text.replace('21:05:00', timeText));
+    const restoredMeasurements = await importIntoEmptyAccount(text.replace('21:05:00', timeText));
 
-    expect(restored.map(({ takenAt }) => takenAt)).toEqual(times);
+    expect(restoredMeasurements.map(({ takenAt }) => takenAt)).toEqual(times);
   },
 );
 
@@ -101,16 +103,16 @@ it.each(['=1+1', '+1', '-2 kg', '@home'])('exports the name and note %s as text'
   });
 });
 
-it('keeps two profiles with the same name apart', async () => {
+it('does not merge two profiles with the same name', async () => {
   const profiles = [owner, buildProfile({ birthDate: '2015-02-03' })];
   const text = await exportCsv(
     profiles,
     profiles.map((profile) => buildMeasurement(profile)),
   );
 
-  const restored = await importIntoEmptyAccount(text);
+  const restoredMeasurements = await importIntoEmptyAccount(text);
 
-  expect(new Set(restored.map(({ profileId }) => profileId)).size).toBe(2);
+  expect(new Set(restoredMeasurements.map(({ profileId }) => profileId)).size).toBe(2);
 });
 
 describe('a family file', () => {
@@ -121,7 +123,7 @@ describe('a family file', () => {
     heightCm: 128,
   } as const;
   let database: Database;
-  let result;
+  let importResult;
 
   beforeEach(async () => {
     const profiles = [owner, buildProfile(childInput)];
@@ -130,15 +132,15 @@ describe('a family file', () => {
       profiles.map((profile) => buildMeasurement(profile)),
     );
     database = await openTestDatabase([owner]);
-    result = await importText(database, text);
+    importResult = await importText(database, text);
   });
 
   it('creates the missing profile', async () => {
     expect(await database.read(listProfiles)).toMatchObject([{ id: owner.id }, childInput]);
   });
 
-  it('loses the created profile on undo', async () => {
-    await undoImport(database, result);
+  it('deletes the created profile on undo', async () => {
+    await undoImport(database, importResult);
 
     expect(await database.read(listProfiles)).toMatchObject([{ id: owner.id }]);
   });
@@ -147,7 +149,7 @@ describe('a family file', () => {
     const [, child] = await database.read(listProfiles);
     await database.write((transaction) => insertMeasurement(transaction, buildMeasurement(child)));
 
-    await undoImport(database, result);
+    await undoImport(database, importResult);
 
     expect(await listMeasurements(database)).toMatchObject([{ profileId: child.id }]);
   });

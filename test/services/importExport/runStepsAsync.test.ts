@@ -12,9 +12,11 @@ it('runs pending timers between slow steps', async () => {
     events.push('last step');
   }
 
-  const running = runStepsAsync(runSlowSteps(), (progress) => events.push(`progress ${progress}`));
+  const runPromise = runStepsAsync(runSlowSteps(), (progress) =>
+    events.push(`progress ${progress}`),
+  );
   await jest.runAllTimersAsync();
-  await running;
+  await runPromise;
 
   expect(events).toEqual(['progress 0.5', 'timer', 'last step']);
 });

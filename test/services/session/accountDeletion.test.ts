@@ -63,7 +63,7 @@ describe('deleteAccount', () => {
 });
 
 describe('a deletion whose response is lost', () => {
-  async function deleteWithLostResponse() {
+  async function deleteAccountWithLostResponse() {
     const { api, account, client } = await startSyncedClient();
     api.dropNextResponse('DELETE /account');
     await attemptDeletion(client);
@@ -75,7 +75,7 @@ describe('a deletion whose response is lost', () => {
     ['a second attempt', attemptDeletion],
     ['a restart', (client: TestClient) => client.restart()],
   ])('deletes the database at the 401 of %s', async (_description, sendRequest) => {
-    const { client } = await deleteWithLostResponse();
+    const { client } = await deleteAccountWithLostResponse();
 
     await sendRequest(client);
     await flushPromises();
@@ -85,7 +85,7 @@ describe('a deletion whose response is lost', () => {
   });
 
   it('deletes a database with unsynced rows once the address belongs to a new account', async () => {
-    const { account, client } = await deleteWithLostResponse();
+    const { account, client } = await deleteAccountWithLostResponse();
     await client.write(insertMeasurement, measurement);
     await syncUntilSignedOut(client);
 

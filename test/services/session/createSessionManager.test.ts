@@ -1,3 +1,5 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
 import { insertMeasurement } from '@/services/database/measurements';
 import { getAccountFileName } from '@/services/database/openAccountDatabase';
 import { listProfiles } from '@/services/database/profiles';
@@ -11,18 +13,24 @@ import { alex, createSeededApi, EMAIL, startClient, startSyncedClient } from '..
 
 const measurement = buildMeasurement(alex);
 
-function flushPromises() {
-  return new Promise(setImmediate);
-}
-
 describe('restoreSession', () => {
-  it('starts signed out on a new installation, discarding a token left in the keychain', async () => {
-    const { api, client: oldInstallation } = await startSyncedClient();
+  describe('on a new installation whose keychain has a token', () => {
+    async function reinstallApp() {
+      const { api, client: previousClient } = await startSyncedClient();
+      return startClient(api, previousClient.tokenStore);
+    }
 
-    const client = await startClient(api, oldInstallation.tokenStore);
+    it('starts signed out', async () => {
+      const client = await reinstallApp();
 
-    expect(client.sessionState).toEqual({ status: 'signedOut', reason: null });
-    expect(await client.tokenStore.getToken()).toBeNull();
+      expect(client.sessionState).toEqual({ status: 'signedOut', reason: null });
+    });
+
+    it('deletes the token', async () => {
+      const client = await reinstallApp();
+
+      expect(await client.tokenStore.getToken()).toBeNull();
+    });
   });
 
   it('reports the stored sync status and then the session, while offline', async () => {
@@ -75,7 +83,7 @@ describe('signOut', () => {
     });
   });
 
-  it('lasts across a restart when done offline', async () => {
+  it('persists across a restart while offline', async () => {
     const { api, client } = await startSyncedClient();
     api.setOffline(true);
 
@@ -139,6 +147,11 @@ describe('a 401 response', () => {
     const { client } = await syncWithExpiredToken();
 
     expect(client.sessionState).toEqual({ status: 'signedOut', reason: 'expired' });
+  });
+
+  it('deletes the token', async () => {
+    const { client } = await syncWithExpiredToken();
+
     expect(await client.tokenStore.getToken()).toBeNull();
   });
 
@@ -160,9 +173,9 @@ describe('a 401 response', () => {
 
   it('keeps the current session when it belongs to an earlier one', async () => {
     const { api, client } = await startSyncedClient();
-    const arrival = api.pauseNextRequest('GET /changes');
+    const pausedRequest = api.pauseNextRequest('GET /changes');
     void client.sync();
-    const resumeRequest = await arrival;
+    const resumeRequest = await pausedRequest;
     await client.sessionManager.signOut();
     await client.signIn(EMAIL);
 
@@ -175,9 +188,9 @@ describe('a 401 response', () => {
 
 it('rejects a response that arrives after its session has ended', async () => {
   const { api, client } = await startSyncedClient();
-  const arrival = api.pauseNextRequest('GET /account');
+  const pausedRequest = api.pauseNextRequest('GET /account');
   const request = client.httpClient.get('/account');
-  const resumeRequest = await arrival;
+  const resumeRequest = await pausedRequest;
   api.failNextRequest('POST /auth/sign-out');
   await client.sessionManager.signOut();
 

@@ -82,7 +82,7 @@ it('sends a failed edit with a later one that another phone has also made', asyn
 });
 
 describe('a failed row', () => {
-  async function startWithFailedRow() {
+  async function startClientWithFailedRow() {
     const fixture = await startSyncedClient();
     await fixture.client.write(insertMeasurement, invalidMeasurement);
     await fixture.client.sync();
@@ -91,7 +91,7 @@ describe('a failed row', () => {
   }
 
   it('is skipped while the queue continues', async () => {
-    const { api, client } = await startWithFailedRow();
+    const { api, client } = await startClientWithFailedRow();
 
     await client.write(insertMeasurement, measurement);
     await client.sync();
@@ -100,7 +100,7 @@ describe('a failed row', () => {
   });
 
   it('is sent again after retryFailedRow', async () => {
-    const { api, client } = await startWithFailedRow();
+    const { api, client } = await startClientWithFailedRow();
 
     await client.write(retryFailedRow, MEASUREMENTS_TABLE, invalidMeasurement.id);
     await client.sync();
@@ -109,7 +109,7 @@ describe('a failed row', () => {
   });
 
   it('is sent with a later edit, whose success clears the failure', async () => {
-    const { account, client } = await startWithFailedRow();
+    const { account, client } = await startClientWithFailedRow();
 
     await client.write(editManualMeasurement, invalidMeasurement.id, { weightKg: 99 });
     await client.sync();
@@ -118,8 +118,8 @@ describe('a failed row', () => {
     expect(client.syncStatus).toMatchObject({ pendingCount: 0, failedCount: 0 });
   });
 
-  it('leaves the outbox when it is deleted', async () => {
-    const { client } = await startWithFailedRow();
+  it('is removed from the outbox when it is deleted', async () => {
+    const { client } = await startClientWithFailedRow();
 
     await client.write(deleteMeasurement, invalidMeasurement.id);
     await client.sync();
@@ -131,7 +131,7 @@ describe('a failed row', () => {
 describe('the measurement of a refused profile', () => {
   const sam = buildProfile({ name: 'Sam' });
 
-  async function startWithRefusedProfile() {
+  async function startClientWithRefusedProfile() {
     const { api, client } = await startSyncedClient();
     api.failNextRequest('PUT /profiles', 409, 'profile_limit_reached');
     await client.write(createProfile, sam);
@@ -141,7 +141,7 @@ describe('the measurement of a refused profile', () => {
   }
 
   it('stays with that profile', async () => {
-    const client = await startWithRefusedProfile();
+    const client = await startClientWithRefusedProfile();
 
     expect(await client.listMeasurements()).toMatchObject([
       { profileId: sam.id, syncState: 'failed' },
@@ -149,7 +149,7 @@ describe('the measurement of a refused profile', () => {
   });
 
   it('syncs once the profile is accepted', async () => {
-    const client = await startWithRefusedProfile();
+    const client = await startClientWithRefusedProfile();
 
     await client.write(retryFailedRow, PROFILES_TABLE, sam.id);
     await client.sync();
@@ -157,8 +157,8 @@ describe('the measurement of a refused profile', () => {
     expect(await client.listMeasurements()).toMatchObject([{ syncState: 'synced' }]);
   });
 
-  it('leaves the outbox when the profile is deleted', async () => {
-    const client = await startWithRefusedProfile();
+  it('is removed from the outbox when the profile is deleted', async () => {
+    const client = await startClientWithRefusedProfile();
 
     await client.write(deleteProfile, sam.id);
     await client.sync();

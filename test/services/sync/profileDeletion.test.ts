@@ -67,14 +67,14 @@ describe('a profile deleted on this phone', () => {
 });
 
 describe('a profile deleted on another phone', () => {
-  async function startAfterDeletion() {
+  async function startClientAfterDeletion() {
     const fixture = await startSyncedClient();
     fixture.account.deleteRow('profile', priya.id);
     return fixture;
   }
 
   it('turns its unsent measurement into an unassigned reading', async () => {
-    const { client } = await startAfterDeletion();
+    const { client } = await startClientAfterDeletion();
 
     await client.write(insertMeasurement, priyaMeasurement);
     await client.sync();
@@ -84,7 +84,7 @@ describe('a profile deleted on another phone', () => {
   });
 
   it('lets that reading be assigned to another profile', async () => {
-    const { account, client } = await startAfterDeletion();
+    const { account, client } = await startClientAfterDeletion();
     await client.write(insertMeasurement, priyaMeasurement);
     await client.sync();
 
@@ -94,7 +94,7 @@ describe('a profile deleted on another phone', () => {
     expect(account.listRows('measurement')).toMatchObject([alexMeasurement]);
   });
 
-  it('returns a measurement moved into it, keeping the other edits', async () => {
+  it('reverts the move of a measurement into it, keeping the other edits', async () => {
     const { api, account, client } = await startSyncedClient();
     account.saveRow('measurement', reading.id, alexMeasurement);
     await client.sync();
@@ -112,7 +112,7 @@ describe('a profile deleted on another phone', () => {
   });
 
   it('discards its unsent goal', async () => {
-    const { client } = await startAfterDeletion();
+    const { client } = await startClientAfterDeletion();
 
     await client.write(createGoal, buildGoal(priya));
     await client.sync();

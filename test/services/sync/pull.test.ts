@@ -20,9 +20,9 @@ describe('restore', () => {
       account.saveRow('measurement', row.id, row);
     }
     const client = await startClient(api);
-    const arrival = api.pauseNextRequest('GET /changes');
+    const pausedRequest = api.pauseNextRequest('GET /changes');
     await client.signIn(EMAIL);
-    const resumeRequest = await arrival;
+    const resumeRequest = await pausedRequest;
     api.setOffline(true);
     resumeRequest();
     await client.sync();
@@ -65,12 +65,20 @@ it('notifies no subscriber of a pull that changes nothing', async () => {
   const { account, client } = await startSyncedClient();
   const listener = jest.fn();
   client.session.database.subscribe(listener);
-  const reportCount = client.reports.length;
   account.deleteRow('measurement', measurement.id);
 
   await client.sync();
 
   expect(listener).not.toHaveBeenCalled();
+});
+
+it('reports no sync status after a pull that changes nothing', async () => {
+  const { account, client } = await startSyncedClient();
+  const reportCount = client.reports.length;
+  account.deleteRow('measurement', measurement.id);
+
+  await client.sync();
+
   expect(client.reports).toHaveLength(reportCount);
 });
 
@@ -97,9 +105,9 @@ it('does not restore a measurement that was deleted during the pull', async () =
   account.saveRow('measurement', measurement.id, measurement);
   await client.sync();
   account.saveRow('measurement', measurement.id, { ...measurement, note: 'Edited elsewhere' });
-  const arrival = api.pauseNextRequest('GET /changes');
+  const pausedRequest = api.pauseNextRequest('GET /changes');
   const attempt = client.sync();
-  const resumeRequest = await arrival;
+  const resumeRequest = await pausedRequest;
 
   await client.write(deleteMeasurement, measurement.id);
   api.setOffline(true);

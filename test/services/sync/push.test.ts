@@ -1,3 +1,5 @@
+import { setImmediate as flushPromises } from 'node:timers/promises';
+
 import { createGoal } from '@/services/database/goals';
 import { updateHealthLink } from '@/services/database/healthLink';
 import { getMeasurement } from '@/services/database/measurementQueries';
@@ -21,7 +23,7 @@ it('sends a local write without requestSync', async () => {
   const { api, client } = await startSyncedClient();
 
   await client.write(insertMeasurement, measurement);
-  await new Promise(setImmediate);
+  await flushPromises();
 
   expect(api.requests).toMatchObject([
     { endpoint: `PUT /measurements/${measurement.id}`, body: { weightKg: 72.4, baseRevision: 0 } },
@@ -75,16 +77,19 @@ it('does not download the rows that it has uploaded', async () => {
 
 it('sends a row with several entries once per batch', async () => {
   const { api, client } = await startSyncedClient();
-  const other = buildMeasurement(priya);
+  const otherMeasurement = buildMeasurement(priya);
   await runOffline(api, client, async () => {
-    await client.write(insertMeasurements, [measurement, other]);
+    await client.write(insertMeasurements, [measurement, otherMeasurement]);
     await client.write(setMeasurementNote, measurement.id, 'After a run');
   });
 
   await client.sync();
 
   expect(api.requests[0].body).toMatchObject({
-    items: [{ id: measurement.id, measurement: { note: 'After a run' } }, { id: other.id }],
+    items: [
+      { id: measurement.id, measurement: { note: 'After a run' } },
+      { id: otherMeasurement.id },
+    ],
   });
 });
 
@@ -128,9 +133,9 @@ it('keeps a measurement that was moved before its old profile was deleted', asyn
 
 it('keeps an edit made while the row is being sent', async () => {
   const { api, account, client } = await startSyncedClient();
-  const arrival = api.pauseNextRequest('PUT /measurements');
+  const pausedRequest = api.pauseNextRequest('PUT /measurements');
   await client.write(insertMeasurement, measurement);
-  const resumeRequest = await arrival;
+  const resumeRequest = await pausedRequest;
 
   await client.write(setMeasurementNote, measurement.id, 'Edited');
   resumeRequest();
@@ -142,9 +147,9 @@ it('keeps an edit made while the row is being sent', async () => {
 
 it('keeps a deletion made while the row is being sent', async () => {
   const { api, account, client } = await startSyncedClient();
-  const arrival = api.pauseNextRequest('PUT /measurements');
+  const pausedRequest = api.pauseNextRequest('PUT /measurements');
   await client.write(insertMeasurement, measurement);
-  const resumeRequest = await arrival;
+  const resumeRequest = await pausedRequest;
 
   await client.write(deleteMeasurement, measurement.id);
   resumeRequest();
@@ -156,13 +161,13 @@ it('keeps a deletion made while the row is being sent', async () => {
 
 it('sends one request at a time', async () => {
   const { api, client } = await startSyncedClient();
-  const arrival = api.pauseNextRequest('PUT /measurements');
+  const pausedRequest = api.pauseNextRequest('PUT /measurements');
   await client.write(insertMeasurement, measurement);
-  const resumeRequest = await arrival;
+  const resumeRequest = await pausedRequest;
 
   void client.sync();
   await client.write(insertMeasurement, buildMeasurement(priya));
-  await new Promise(setImmediate);
+  await flushPromises();
 
   expect(api.requests).toHaveLength(1);
   resumeRequest();

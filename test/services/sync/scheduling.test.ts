@@ -60,9 +60,9 @@ it('cancels the backoff timer on requestSync', async () => {
 
 it('sends a write made during a pull without waiting for a timer', async () => {
   const { api, account, client } = await startSyncedClient();
-  const arrival = api.pauseNextRequest('GET /changes');
+  const pausedRequest = api.pauseNextRequest('GET /changes');
   void client.sync();
-  const resumeRequest = await arrival;
+  const resumeRequest = await pausedRequest;
 
   await client.write(insertMeasurement, measurement);
   resumeRequest();

@@ -10,13 +10,13 @@ import { buildMeasurement, buildProfile } from '../../support/builders';
 import type { TestClient } from '../../support/TestClient';
 import { alex, priya, runOffline, startSyncedClient } from './syncFixture';
 
-const backedUp = buildMeasurement(alex);
+const backedUpRow = buildMeasurement(alex);
 const sam = buildProfile({ name: 'Sam' });
 
-/** Syncs `makeChanges`, then restores the server from a backup that has only `backedUp`. */
+/** Syncs `makeChanges`, then restores the server from a backup that has only `backedUpRow`. */
 async function rollBackChanges(makeChanges: (client: TestClient) => Promise<unknown>) {
   const { api, account, client } = await startSyncedClient();
-  await client.write(insertMeasurement, backedUp);
+  await client.write(insertMeasurement, backedUpRow);
   await client.sync();
   const backup = account.createBackup();
   await makeChanges(client);
@@ -39,19 +39,19 @@ it('uploads a lost measurement after its lost profile', async () => {
 
 it('repeats a lost move', async () => {
   const { account, client } = await rollBackChanges((phone) =>
-    phone.write(moveMeasurement, backedUp.id, priya.id),
+    phone.write(moveMeasurement, backedUpRow.id, priya.id),
   );
 
   await client.sync();
 
   expect(account.listRows('measurement')).toMatchObject([
-    buildMeasurement(priya, { id: backedUp.id }),
+    buildMeasurement(priya, { id: backedUpRow.id }),
   ]);
 });
 
 it('repeats a lost deletion', async () => {
   const { account, client } = await rollBackChanges((phone) =>
-    phone.write(deleteMeasurement, backedUp.id),
+    phone.write(deleteMeasurement, backedUpRow.id),
   );
 
   await client.sync();

@@ -1,10 +1,8 @@
 import { selectMeasurements } from '@/services/database/measurementQueries';
 
-import { advanceTime, createFixture, START_TIME, startController } from './weighInFixture';
+import { advanceTime, createWeighInFixture, START_TIME, startController } from './weighInFixture';
 
-afterEach(() => jest.useRealTimers());
-
-function spyOnAccess(database) {
+function spyOnDatabaseAccess(database) {
   const spies = [jest.spyOn(database, 'read'), jest.spyOn(database, 'write')];
   return () => spies.flatMap((spy) => spy.mock.calls).length;
 }
@@ -21,24 +19,24 @@ function failWrites(database) {
 }
 
 it('runs no SQL for unstable frames', async () => {
-  const fixture = await createFixture();
-  const getAccessCount = spyOnAccess(fixture.database);
+  const fixture = await createWeighInFixture();
+  const getAccessCount = spyOnDatabaseAccess(fixture.database);
   await fixture.emitFrame({ stable: false });
 
   expect(getAccessCount()).toBe(0);
 });
 
 it('runs no SQL during the repeats', async () => {
-  const fixture = await createFixture();
+  const fixture = await createWeighInFixture();
   await fixture.stepOn({ hasRealTiming: true });
-  const getAccessCount = spyOnAccess(fixture.database);
+  const getAccessCount = spyOnDatabaseAccess(fixture.database);
   await advanceTime(20 * 60_000);
 
   expect(getAccessCount()).toBe(0);
 });
 
 it('reports a failed write once', async () => {
-  const fixture = await createFixture();
+  const fixture = await createWeighInFixture();
   failWrites(fixture.database);
   await fixture.stepOn();
 
@@ -46,7 +44,7 @@ it('reports a failed write once', async () => {
 });
 
 it('saves the weigh-in with its late impedance when writes succeed again', async () => {
-  const fixture = await createFixture();
+  const fixture = await createWeighInFixture();
   const writeSpy = failWrites(fixture.database);
   await fixture.emitFrame({ frameKey: 'A', impedanceOhm: null });
   await fixture.emitFrame({ frameKey: 'A' });
@@ -59,20 +57,20 @@ it('saves the weigh-in with its late impedance when writes succeed again', async
 });
 
 it('offers a weigh-in after a restart if its write never succeeded', async () => {
-  const fixture = await createFixture();
+  const fixture = await createWeighInFixture();
   const writeSpy = failWrites(fixture.database);
   await fixture.emitFrame({ frameKey: 'A' });
   await fixture.controller.stop();
   writeSpy.mockRestore();
-  const restarted = await startController(fixture.database, fixture.scaleLink, '');
+  const restartedFixture = await startController(fixture.database, fixture.scaleLink, '');
   await fixture.emitFrame({ frameKey: 'A', isLoadRemoved: true });
   await advanceTime(2000);
 
-  expect(restarted.getState().offeredReading).toMatchObject({ weightKg: 72.4 });
+  expect(restartedFixture.getState().offeredReading).toMatchObject({ weightKg: 72.4 });
 });
 
 it('commits the queued weigh-ins before a database operation that directly follows stop', async () => {
-  const { controller, database, scaleLink } = await createFixture();
+  const { controller, database, scaleLink } = await createWeighInFixture();
   scaleLink.emitFrame({ weightKg: 72.4, stable: true, impedanceOhm: 512 });
   scaleLink.emitFrame({ weightKg: 73.4, stable: true, impedanceOhm: 512 });
 

@@ -1,14 +1,13 @@
 import { setPairedScale } from '@/services/database/pairedScale';
 
 import { buildScale } from '../../support/builders';
-import { advanceTime, createFixture } from './weighInFixture';
+import { advanceTime, createWeighInFixture } from './weighInFixture';
 
 let fixture;
 
 beforeEach(async () => {
-  fixture = await createFixture();
+  fixture = await createWeighInFixture();
 });
-afterEach(() => jest.useRealTimers());
 
 describe('connection', () => {
   async function pairScale(scale) {
@@ -92,7 +91,7 @@ describe('composition measurement', () => {
     expect(fixture.getState().isMeasuringComposition).toBe(true);
   });
 
-  it('starts again when a reading in socks is repeated barefoot within 30 s', async () => {
+  it('starts again when a reading without impedance is repeated within 30 s', async () => {
     await fixture.emitFrame({ frameKey: 'A', impedanceOhm: null });
     await advanceTime(20_000);
     await fixture.emitFrame({ stable: false });

@@ -1,12 +1,10 @@
 import { insertMeasurement } from '@/services/database/measurements';
 
 import { buildMeasurement } from '../../support/builders';
-import { advanceTime, buildMember, createFixture } from './weighInFixture';
-
-afterEach(() => jest.useRealTimers());
+import { advanceTime, buildMember, createWeighInFixture } from './weighInFixture';
 
 it('never offers the result that a waking scale replays', async () => {
-  const fixture = await createFixture();
+  const fixture = await createWeighInFixture();
   await fixture.stepOn({ hasRealTiming: true });
 
   expect(fixture.onStateChange.mock.calls.filter(([state]) => state.offeredReading)).toEqual([]);
@@ -17,7 +15,7 @@ describe('a result taken without the phone', () => {
   let fixture;
 
   beforeEach(async () => {
-    fixture = await createFixture([member]);
+    fixture = await createWeighInFixture([member]);
     fixture.scaleLink.broadcastResult({ weightKg: 71.5 });
     await advanceTime(5000);
   });
@@ -43,7 +41,7 @@ describe('a result taken without the phone', () => {
     expect(fixture.getState().offeredReading).toMatchObject({ weightKg: 71.5 });
   });
 
-  it('is offered after a restart although the scale has gone to sleep', async () => {
+  it('is offered after a restart although the scale has stopped advertising', async () => {
     fixture.scaleLink.stopPlayback();
     await fixture.restartController();
     await advanceTime(5000);

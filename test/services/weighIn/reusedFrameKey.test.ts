@@ -2,13 +2,11 @@ import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
 
 import { deleteMeasurement, insertMeasurements } from '@/services/database/measurements';
 
-import { advanceTime, buildMember, createFixture } from './weighInFixture';
+import { advanceTime, buildMember, createWeighInFixture } from './weighInFixture';
 
 const member = buildMember(72);
 
-afterEach(() => jest.useRealTimers());
-
-/** Every weigh-in has the same key, as on a scale whose clock is stuck. */
+/** Every weigh-in has the same key, as on a scale whose clock does not advance. */
 async function emitWeighIn(phone, overrides = {}) {
   await phone.emitFrame({ weightKg: 60, stable: false });
   await phone.emitFrame({ frameKey: 'A', ...overrides });
@@ -24,8 +22,8 @@ describe('a frame key of the previous day', () => {
   let otherPhone;
 
   beforeEach(async () => {
-    phone = await createFixture([member]);
-    otherPhone = await createFixture([member]);
+    phone = await createWeighInFixture([member]);
+    otherPhone = await createWeighInFixture([member]);
     await emitWeighIn(phone, { impedanceOhm: null });
     await copyMeasurements(phone, otherPhone);
     await advanceTime(millisecondsInDay);
@@ -79,7 +77,7 @@ describe('a frame key of the previous day', () => {
 });
 
 it('keeps both unassigned readings of two weigh-ins with one frame key', async () => {
-  const phone = await createFixture([buildMember(90)]);
+  const phone = await createWeighInFixture([buildMember(90)]);
   await emitWeighIn(phone);
   await advanceTime(millisecondsInHour);
   await emitWeighIn(phone);
@@ -88,8 +86,8 @@ it('keeps both unassigned readings of two weigh-ins with one frame key', async (
 });
 
 it('keeps one record if another phone syncs it before the stable frame arrives', async () => {
-  const phone = await createFixture([member]);
-  const otherPhone = await createFixture([member]);
+  const phone = await createWeighInFixture([member]);
+  const otherPhone = await createWeighInFixture([member]);
   await emitWeighIn(otherPhone);
   await copyMeasurements(otherPhone, phone);
   await advanceTime(10_000);

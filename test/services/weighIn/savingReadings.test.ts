@@ -1,14 +1,12 @@
 import { BASE_INDEX_KEYS, INDEX_KEYS } from '@/constants/metrics';
 import { deleteMeasurement } from '@/services/database/measurements';
 
-import { advanceTime, createFixture } from './weighInFixture';
+import { advanceTime, createWeighInFixture } from './weighInFixture';
 
 const REPEAT_DURATION_MS = 20 * 60_000;
 
-afterEach(() => jest.useRealTimers());
-
 it('saves one measurement with ten base indices for unstable frames and a stable frame', async () => {
-  const fixture = await createFixture();
+  const fixture = await createWeighInFixture();
   await fixture.stepOn();
 
   const measurements = await fixture.listScaleMeasurements();
@@ -17,7 +15,7 @@ it('saves one measurement with ten base indices for unstable frames and a stable
 });
 
 it('ignores a second stable reading within 30 s and 0.2 kg', async () => {
-  const fixture = await createFixture();
+  const fixture = await createWeighInFixture();
   await fixture.stepOn();
   await fixture.stepOn({ weightKg: 72.5 });
 
@@ -25,7 +23,7 @@ it('ignores a second stable reading within 30 s and 0.2 kg', async () => {
 });
 
 it('stores only weight and BMI without impedance', async () => {
-  const fixture = await createFixture();
+  const fixture = await createWeighInFixture();
   await fixture.stepOn({ impedanceOhm: null });
 
   const [measurement] = await fixture.listScaleMeasurements();
@@ -33,7 +31,7 @@ it('stores only weight and BMI without impedance', async () => {
 });
 
 it('saves the weight before the impedance arrives', async () => {
-  const fixture = await createFixture();
+  const fixture = await createWeighInFixture();
   await fixture.emitFrame({ frameKey: 'A', impedanceOhm: null, isImpedancePending: true });
 
   expect(fixture.onMeasurementSaved).toHaveBeenCalledWith(
@@ -43,7 +41,7 @@ it('saves the weight before the impedance arrives', async () => {
 });
 
 it('saves one complete record for a replay, late impedance and 20 minutes of repeats', async () => {
-  const fixture = await createFixture();
+  const fixture = await createWeighInFixture();
   await fixture.stepOn({ weightKg: 73, impedanceOhm: 498, hasRealTiming: true });
   await advanceTime(REPEAT_DURATION_MS);
 
@@ -53,7 +51,7 @@ it('saves one complete record for a replay, late impedance and 20 minutes of rep
 });
 
 it('adds an impedance that arrives after a restart', async () => {
-  const fixture = await createFixture();
+  const fixture = await createWeighInFixture();
   await fixture.emitFrame({ frameKey: 'A', impedanceOhm: null });
   await fixture.restartController();
   await fixture.emitFrame({ frameKey: 'A', isLoadRemoved: true });
@@ -62,7 +60,7 @@ it('adds an impedance that arrives after a restart', async () => {
 });
 
 it('saves a frame once that is repeated after 45 s and after a restart', async () => {
-  const fixture = await createFixture();
+  const fixture = await createWeighInFixture();
   await fixture.emitFrame({ frameKey: 'A' });
   await advanceTime(45_000);
   await fixture.emitFrame({ frameKey: 'A' });
@@ -73,7 +71,7 @@ it('saves a frame once that is repeated after 45 s and after a restart', async (
 });
 
 it('does not restore a deleted record when its frame is repeated', async () => {
-  const fixture = await createFixture();
+  const fixture = await createWeighInFixture();
   await fixture.emitFrame({ frameKey: 'A' });
   const [{ id }] = await fixture.listScaleMeasurements();
   await fixture.database.write((transaction) => deleteMeasurement(transaction, id));
@@ -84,8 +82,8 @@ it('does not restore a deleted record when its frame is repeated', async () => {
   expect(await fixture.listScaleMeasurements()).toEqual([]);
 });
 
-it('ignores a few stable kilograms that follow a weigh-in', async () => {
-  const fixture = await createFixture();
+it('ignores a stable weight under 10 kg that follows a weigh-in', async () => {
+  const fixture = await createWeighInFixture();
   await fixture.emitFrame({ weightKg: 78.4 });
   await advanceTime(8000);
   await fixture.emitFrame({ weightKg: 4.2, impedanceOhm: null });
@@ -96,7 +94,7 @@ it('ignores a few stable kilograms that follow a weigh-in', async () => {
 
 it('derives the same id on two phones', async () => {
   const ids = [];
-  for (const phone of [await createFixture(), await createFixture()]) {
+  for (const phone of [await createWeighInFixture(), await createWeighInFixture()]) {
     await phone.emitFrame({ frameKey: 'A' });
     ids.push((await phone.listScaleMeasurements())[0].id);
   }

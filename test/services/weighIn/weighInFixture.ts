@@ -19,6 +19,8 @@ const SCALE = buildScale();
 
 type FamilyMember = Profile & { lastWeightKg?: number };
 
+afterEach(() => jest.useRealTimers());
+
 export function buildMember(lastWeightKg?: number, overrides: Partial<Profile> = {}): FamilyMember {
   return { ...buildProfile(overrides), lastWeightKg };
 }
@@ -76,7 +78,7 @@ export async function startController(
 }
 
 /** Starts a controller on a `FakeScaleLink`, with the first of `members` selected. */
-export async function createFixture(members = [buildMember()]) {
+export async function createWeighInFixture(members = [buildMember()]) {
   const database = await openPairedDatabase(members);
   const scaleLink = new FakeScaleLink();
   const fixture = {
