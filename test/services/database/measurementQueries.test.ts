@@ -8,7 +8,6 @@ import {
   getPreviousMeasurement,
   selectMeasurements,
 } from '@/services/database/measurementQueries';
-import { insertMeasurements } from '@/services/database/measurements';
 import { listProfileSummaries } from '@/services/database/profiles';
 
 import { buildMeasurement, buildProfile } from '../../support/builders';
