@@ -2,9 +2,11 @@ import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
 
 import type { DatabaseProvider } from '@/services/device/DatabaseProvider';
 
+import { createSqlConnection } from './createSqlConnection';
+
 export function createSqliteDatabaseProvider(): DatabaseProvider {
   return {
-    openDatabase: (fileName) => openDatabaseAsync(fileName),
+    openDatabase: async (fileName) => createSqlConnection(await openDatabaseAsync(fileName)),
     deleteDatabase: (fileName) => deleteDatabaseAsync(fileName),
   };
 }
