@@ -4,6 +4,7 @@ import { CREATE_HEALTH_DATA } from './003-create-health-data';
 import { CREATE_ACCOUNT_SETTINGS } from './004-create-account-settings';
 import { CREATE_PULL_STATE } from './005-create-pull-state';
 import { CREATE_HEALTH_STORE } from './006-create-health-store';
+import { CREATE_COVERING_INDEX } from './007-create-covering-index';
 
 // Append only: each file records how many migrations of its list it has applied.
 
@@ -16,4 +17,5 @@ export const ACCOUNT_MIGRATIONS = [
   CREATE_ACCOUNT_SETTINGS,
   CREATE_PULL_STATE,
   CREATE_HEALTH_STORE,
+  CREATE_COVERING_INDEX,
 ];
