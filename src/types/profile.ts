@@ -20,3 +20,5 @@ export interface Profile extends ProfileInput {
   /** ISO 8601 timestamp in UTC. */
   createdAt: string;
 }
+
+export type ProfileWithoutPhoto = Omit<Profile, 'photoThumb'>;

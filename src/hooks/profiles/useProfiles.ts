@@ -32,18 +32,21 @@ export function useProfiles(): WithSyncState<Profile>[] {
   return useProfilesQuery().data ?? [];
 }
 
+function getOwner([owner]: Profile[]): Profile {
+  if (owner === undefined) throw new Error('The account must have at least one profile');
+  return owner;
+}
+
 /** Must not be called before Profile Setup is complete. */
 export function useOwnerProfile(): Profile {
-  const [owner] = useProfiles();
-  if (owner === undefined) throw new Error('useOwnerProfile requires an account with a profile');
-  return owner;
+  return getOwner(useProfiles());
 }
 
 /** Falls back to the owner when no profile is selected or the selected one was deleted. */
 export function useSelectedProfile(): Profile {
   const selectedProfileId = useSelectedProfileIdQuery().data;
-  const owner = useOwnerProfile();
-  return useProfiles().find((profile) => profile.id === selectedProfileId) ?? owner;
+  const profiles = useProfiles();
+  return profiles.find((profile) => profile.id === selectedProfileId) ?? getOwner(profiles);
 }
 
 /** Returns a stable function that selects a profile at once and stores the selection. */
@@ -55,6 +58,7 @@ export function useSelectProfile(): (profileId: string) => void {
 
   return useCallback(
     (profileId) => {
+      if (queryClient.getQueryData([SELECTED_PROFILE_ID_KEY]) === profileId) return;
       queryClient.setQueryData([SELECTED_PROFILE_ID_KEY], profileId);
       storeSelection(profileId);
     },

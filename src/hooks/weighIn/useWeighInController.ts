@@ -10,13 +10,13 @@ import { WeighInController } from '@/services/weighIn/WeighInController';
 import { showErrorToast } from '@/store/toastStore';
 import { openChooser, useWeighInStore } from '@/store/weighInStore';
 import type { Measurement } from '@/types/measurement';
-import type { Profile } from '@/types/profile';
+import type { ProfileWithoutPhoto } from '@/types/profile';
 
 const WRITE_FAILED_MESSAGE = 'Kinscale can’t save right now and keeps trying. Is your phone full?';
 
 /** Runs the session's `WeighInController` and publishes its state in `useWeighInStore`. */
 export function useWeighInController(
-  onMeasurementSaved: (measurement: Measurement, profile: Profile) => void,
+  onMeasurementSaved: (measurement: Measurement, profile: ProfileWithoutPhoto) => void,
 ): void {
   const { database } = useSession();
   const queryClient = useQueryClient();

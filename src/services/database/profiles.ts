@@ -1,4 +1,4 @@
-import type { Profile, ProfileInput } from '@/types/profile';
+import type { ProfileWithoutPhoto, Profile, ProfileInput } from '@/types/profile';
 import type { WithSyncState } from '@/types/sync';
 
 import type { SqlReader, Transaction } from './Database';
@@ -8,20 +8,19 @@ import { PROFILES_TABLE } from './tableNames';
 
 export const MAX_PROFILE_COUNT = 16;
 
-export type ProfileSummary = WithSyncState<Profile> & {
+const OWNER_FIRST = 'ORDER BY is_owner DESC, created_at, profiles.id';
+
+interface ProfileWeight extends ProfileWithoutPhoto {
   lastWeightKg: number | null;
   /** ISO 8601 timestamp in UTC. */
   lastTakenAt: string | null;
-};
+}
+
+export type ProfileSummary = WithSyncState<Profile> & ProfileWeight;
 
 /** Returns the owner first, then the other profiles in order of creation. */
 export function listProfiles(reader: SqlReader): Promise<WithSyncState<Profile>[]> {
-  return selectRowsWithSyncState(
-    reader,
-    PROFILES_TABLE,
-    'ORDER BY is_owner DESC, created_at, id',
-    [],
-  );
+  return selectRowsWithSyncState(reader, PROFILES_TABLE, OWNER_FIRST, []);
 }
 
 export async function getProfile(
@@ -32,25 +31,27 @@ export async function getProfile(
   return rows[0] ?? null;
 }
 
+/** Reads no photo, so its result stays small. Has the order of `listProfiles`. */
+export async function listProfileWeights(reader: SqlReader): Promise<ProfileWeight[]> {
+  const rows = await reader.getAllAsync<ProfileWeight>(
+    `SELECT profiles.id AS id, name, sex, birth_date AS birthDate, height_cm AS heightCm, activity,
+       is_owner AS isOwner, created_at AS createdAt,
+       weight_kg AS lastWeightKg, taken_at AS lastTakenAt
+     FROM profiles LEFT JOIN measurements ON measurements.id = (
+       SELECT id FROM measurements WHERE profile_id = profiles.id
+       ORDER BY taken_at DESC, id DESC LIMIT 1
+     )
+     ${OWNER_FIRST}`,
+    [],
+  );
+  return rows.map((row) => ({ ...row, isOwner: Boolean(row.isOwner) }));
+}
+
 /** Returns each profile with its latest weight, in the order of `listProfiles`. */
 export async function listProfileSummaries(reader: SqlReader): Promise<ProfileSummary[]> {
   const profiles = await listProfiles(reader);
-  const latestRows = await reader.getAllAsync<{ id: string; weightKg: number; takenAt: string }>(
-    `SELECT profiles.id AS id, weight_kg AS weightKg, taken_at AS takenAt
-     FROM profiles CROSS JOIN measurements ON measurements.id = (
-       SELECT id FROM measurements WHERE profile_id = profiles.id
-       ORDER BY taken_at DESC, id DESC LIMIT 1
-     )`,
-    [],
-  );
-  return profiles.map((profile) => {
-    const latest = latestRows.find((row) => row.id === profile.id);
-    return {
-      ...profile,
-      lastWeightKg: latest?.weightKg ?? null,
-      lastTakenAt: latest?.takenAt ?? null,
-    };
-  });
+  const weights = await listProfileWeights(reader);
+  return profiles.map((profile, index) => ({ ...profile, ...(weights[index] as ProfileWeight) }));
 }
 
 /** The account's first profile becomes its owner. Throws at `MAX_PROFILE_COUNT` profiles. */

@@ -16,7 +16,7 @@ import {
 import type { ScaleLink } from '@/services/device/ScaleLink';
 import { mergeUnassignedReadings } from '@/services/sync/mergeUnassignedReadings';
 import type { Measurement } from '@/types/measurement';
-import type { Profile } from '@/types/profile';
+import type { ProfileWithoutPhoto } from '@/types/profile';
 import type { Unsubscribe } from '@/types/subscription';
 
 import { loadDetectionState } from './detectionHistory';
@@ -39,7 +39,7 @@ interface WeighInControllerOptions {
   /** Receives every state that follows `INITIAL_WEIGH_IN_STATE`. */
   onStateChange(state: WeighInState): void;
   /** Follows profile matching and `assignReading`. */
-  onMeasurementSaved(measurement: Measurement, profile: Profile): void;
+  onMeasurementSaved(measurement: Measurement, profile: ProfileWithoutPhoto): void;
   /** A new reading needs the chooser. It is already in `pendingAssignments`. */
   onReadingUnassigned(readingId: string): void;
   /** A database operation failed. It is retried until it succeeds. */

@@ -4,17 +4,17 @@ import type { Transaction } from '@/services/database/Database';
 import { createSyncedRows } from '@/services/database/localChanges';
 import { isKnownMeasurementId } from '@/services/database/measurementQueries';
 import { addMeasurementImpedance } from '@/services/database/measurements';
-import { listProfileSummaries } from '@/services/database/profiles';
+import { listProfileWeights } from '@/services/database/profiles';
 import { MEASUREMENTS_TABLE } from '@/services/database/tableNames';
 import {
   addUnassignedReadingImpedance,
   insertUnassignedReading,
 } from '@/services/database/unassignedReadings';
 import type { Measurement, Reading } from '@/types/measurement';
-import type { Profile } from '@/types/profile';
+import type { ProfileWithoutPhoto } from '@/types/profile';
 
 export type SaveOutcome =
-  | { type: 'matched'; measurement: Measurement; profile: Profile }
+  | { type: 'matched'; measurement: Measurement; profile: ProfileWithoutPhoto }
   | { type: 'unassigned'; readingId: string }
   | { type: 'alreadyKnown' };
 
@@ -39,7 +39,7 @@ export async function saveReading(
     return { type: 'alreadyKnown' };
   }
 
-  const profiles = await listProfileSummaries(transaction);
+  const profiles = await listProfileWeights(transaction);
   const profile = findOnlyCandidate(rankProfiles(profiles, reading.weightKg, selectedProfileId));
   if (profile === null) {
     await insertUnassignedReading(transaction, reading, new Date());
