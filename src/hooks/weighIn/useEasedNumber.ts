@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { Easing, useReducedMotion } from 'react-native-reanimated';
 
 import { clampNumber } from '@/domain/units/rounding';
@@ -15,19 +15,23 @@ export function useEasedNumber(target: number | null, isFinal: boolean): number 
   const isImmediate = useReducedMotion() || isFinal;
   const [endValue, setEndValue] = useState(target ?? 0);
   const [value, setValue] = useState(0);
-  const getCurrentValue = useEffectEvent(() => value);
+  const valueRef = useRef(0);
   if (target !== null && target !== endValue) setEndValue(target);
   if (isImmediate && value !== endValue) setValue(endValue);
 
   useEffect(() => {
-    if (isImmediate) return undefined;
-    const startValue = getCurrentValue();
+    if (isImmediate) {
+      valueRef.current = endValue;
+      return undefined;
+    }
+    const startValue = valueRef.current;
     const startMs = Date.now();
     let requestId = requestAnimationFrame(updateValue);
 
     function updateValue(): void {
       const progress = clampNumber((Date.now() - startMs) / DURATION_MS, 0, 1);
-      setValue(endValue + (startValue - endValue) * (1 - easeOut(progress)));
+      valueRef.current = endValue + (startValue - endValue) * (1 - easeOut(progress));
+      setValue(valueRef.current);
       if (progress < 1) requestId = requestAnimationFrame(updateValue);
     }
 
