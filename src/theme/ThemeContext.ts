@@ -28,3 +28,9 @@ export function createStylesHook<Styles extends StyleSheet.NamedStyles<Styles>>(
     return useTheme().isDark ? darkStyles : lightStyles;
   };
 }
+
+/** Returns a `{ color }` style for each role. */
+export const useTextColorStyles = createStylesHook(({ colors }) => {
+  const entries = Object.entries(colors).map(([role, color]) => [role, { color }]);
+  return Object.fromEntries(entries) as Record<ColorRole, TextStyle>;
+});

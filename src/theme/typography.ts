@@ -2,7 +2,7 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import type { TextStyle } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 export const FONT_SOURCES = { Inter_400Regular, Inter_500Medium, Inter_600SemiBold, Inter_700Bold };
 
@@ -14,7 +14,7 @@ export const FONT_FAMILY = {
   bold: 'Inter_700Bold',
 } as const;
 
-export const TYPOGRAPHY = {
+export const TYPOGRAPHY = StyleSheet.create({
   dial: { fontFamily: FONT_FAMILY.bold, fontSize: 64, lineHeight: 74, letterSpacing: -2.5 },
   display: { fontFamily: FONT_FAMILY.bold, fontSize: 40, lineHeight: 48, letterSpacing: -1.4 },
   title: { fontFamily: FONT_FAMILY.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.7 },
@@ -29,6 +29,6 @@ export const TYPOGRAPHY = {
   caption: { fontFamily: FONT_FAMILY.regular, fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: FONT_FAMILY.semibold, fontSize: 12, lineHeight: 16 },
   tiny: { fontFamily: FONT_FAMILY.medium, fontSize: 11, lineHeight: 14 },
-} satisfies Record<string, TextStyle>;
+});
 
 export type TextVariant = keyof typeof TYPOGRAPHY;

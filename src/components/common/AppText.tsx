@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
-import { Text, type TextProps } from 'react-native';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { TYPOGRAPHY, useTheme, type ColorRole, type TextVariant } from '@/theme';
+import { TYPOGRAPHY, useTextColorStyles, type ColorRole, type TextVariant } from '@/theme';
 
 const LARGE_FONT_SIZE = 24;
 
@@ -11,21 +11,26 @@ interface AppTextProps extends TextProps {
   align?: 'center' | 'right';
 }
 
-export const AppText = ({
+export const AppText = memo(function AppText({
   variant = 'body',
   color = 'text',
   align,
   style,
   ...textProps
-}: AppTextProps): ReactElement => {
-  const { colors } = useTheme();
+}: AppTextProps): ReactElement {
+  const colorStyles = useTextColorStyles();
   const typography = TYPOGRAPHY[variant];
 
   return (
     <Text
       maxFontSizeMultiplier={typography.fontSize >= LARGE_FONT_SIZE ? 1.15 : 1.6}
-      style={[typography, { color: colors[color], textAlign: align }, style]}
+      style={[typography, colorStyles[color], align && styles[align], style]}
       {...textProps}
     />
   );
-};
+});
+
+const styles = StyleSheet.create({
+  center: { textAlign: 'center' },
+  right: { textAlign: 'right' },
+});

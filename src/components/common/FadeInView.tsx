@@ -14,6 +14,7 @@ interface FadeInViewProps extends ViewProps {
   /** A change repeats the animation without mounting the children again. */
   animationKey?: string;
   delayMs?: number;
+  initialOpacity?: number;
   /** The distance that the view rises while it fades in. */
   offsetY?: number;
 }
@@ -22,13 +23,14 @@ interface FadeInViewProps extends ViewProps {
 export const FadeInView = ({
   animationKey,
   delayMs = 0,
+  initialOpacity = 0,
   offsetY = 12,
   style,
   ...viewProps
 }: FadeInViewProps): ReactElement => {
   const progress = useSharedValue(0);
   const animatedStyle = useAnimatedStyle(() => ({
-    opacity: progress.get(),
+    opacity: initialOpacity + progress.get() * (1 - initialOpacity),
     transform: [{ translateY: (1 - progress.get()) * offsetY }],
   }));
 

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 
-import { MIN_TOUCH_SIZE, RADIUS, createStylesHook, useTheme, type ColorRole } from '@/theme';
+import { MIN_TOUCH_SIZE, RADIUS, createStylesHook, type ColorRole } from '@/theme';
 import type { IconComponent } from '@/types/icon';
 
+import { AppIcon } from './AppIcon';
 import { Touchable } from './Touchable';
 
 interface IconButtonProps {
@@ -16,7 +17,7 @@ interface IconButtonProps {
 }
 
 export const IconButton = ({
-  icon: Icon,
+  icon,
   label,
   onPress,
   variant = 'outlined',
@@ -24,7 +25,6 @@ export const IconButton = ({
   isDisabled = false,
 }: IconButtonProps): ReactElement => {
   const styles = useStyles();
-  const { colors } = useTheme();
 
   return (
     <Touchable
@@ -33,7 +33,7 @@ export const IconButton = ({
       onPress={() => onPress()}
       style={[styles.button, variant === 'outlined' && styles.outlined]}
     >
-      <Icon size={20} color={colors[color]} />
+      <AppIcon icon={icon} size={20} color={color} />
     </Touchable>
   );
 };

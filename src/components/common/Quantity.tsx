@@ -1,4 +1,4 @@
-import { Fragment, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement } from 'react';
 import { Text, type StyleProp, type TextStyle } from 'react-native';
 
 import type { QuantityPart } from '@/domain/units/createUnitFormatter';
@@ -17,6 +17,23 @@ interface QuantityProps {
   style?: StyleProp<TextStyle>;
 }
 
+interface UnitTextProps {
+  text: string;
+  /** The variant of the number. */
+  variant: TextVariant;
+  color: ColorRole;
+}
+
+const UnitText = memo(function UnitText({ text, variant, color }: UnitTextProps): ReactElement {
+  const style: TextStyle = {
+    color: useTheme().colors[color],
+    fontFamily: FONT_FAMILY.medium,
+    fontSize: Math.max(MIN_UNIT_FONT_SIZE, TYPOGRAPHY[variant].fontSize * UNIT_FONT_RATIO),
+    letterSpacing: 0,
+  };
+  return <Text style={style}>{text}</Text>;
+});
+
 /** A large number with a small unit. Its text content is "72.4 kg" or "18.2 %". */
 export const Quantity = ({
   parts,
@@ -24,24 +41,19 @@ export const Quantity = ({
   color = 'text',
   unitColor = 'textMuted',
   style,
-}: QuantityProps): ReactElement => {
-  const unitStyle: TextStyle = {
-    color: useTheme().colors[unitColor],
-    fontFamily: FONT_FAMILY.medium,
-    fontSize: Math.max(MIN_UNIT_FONT_SIZE, TYPOGRAPHY[variant].fontSize * UNIT_FONT_RATIO),
-    letterSpacing: 0,
-  };
-
-  return (
-    <AppText variant={variant} color={color} style={style}>
-      {parts.map(({ value, unit }, index) => (
-        <Fragment key={unit}>
-          {value}
-          {unit ? (
-            <Text style={unitStyle}>{index < parts.length - 1 ? ` ${unit} ` : ` ${unit}`}</Text>
-          ) : null}
-        </Fragment>
-      ))}
-    </AppText>
-  );
-};
+}: QuantityProps): ReactElement => (
+  <AppText variant={variant} color={color} style={style}>
+    {parts.map(({ value, unit }, index) => (
+      <Fragment key={unit}>
+        {value}
+        {unit ? (
+          <UnitText
+            text={index < parts.length - 1 ? ` ${unit} ` : ` ${unit}`}
+            variant={variant}
+            color={unitColor}
+          />
+        ) : null}
+      </Fragment>
+    ))}
+  </AppText>
+);

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 
-import type { Band } from '@/domain/bodyComposition/getBand';
+import type { Band, BandLevel } from '@/domain/bodyComposition/getBand';
 import { calculateMarkerPosition, listBandLevels } from '@/domain/measurements/bandScale';
 import { BRAND_COLORS, RADIUS, createStylesHook } from '@/theme';
 
@@ -11,6 +11,10 @@ interface BandBarProps {
   value: number | null;
   band: Band | null;
 }
+
+const Segment = memo(function Segment({ level }: { level: BandLevel }): ReactElement {
+  return <View style={[useStyles().segment, { backgroundColor: BRAND_COLORS.bandBar[level] }]} />;
+});
 
 /** Decorative: the band's word always accompanies it. Without a band it is an empty track. */
 export const BandBar = ({ value, band }: BandBarProps): ReactElement => {
@@ -27,10 +31,7 @@ export const BandBar = ({ value, band }: BandBarProps): ReactElement => {
   return (
     <View style={styles.bar}>
       {listBandLevels(band.range).map((level) => (
-        <View
-          key={level}
-          style={[styles.segment, { backgroundColor: BRAND_COLORS.bandBar[level] }]}
-        />
+        <Segment key={level} level={level} />
       ))}
       <View style={[styles.marker, { left: `${calculateMarkerPosition(value, band) * 100}%` }]} />
     </View>

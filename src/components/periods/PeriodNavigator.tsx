@@ -2,12 +2,13 @@ import Calendar from 'lucide-react-native/icons/calendar';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
+import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
 import { Touchable } from '@/components/common/Touchable';
 import { Sheet } from '@/components/overlay/Sheet';
 import { formatPeriod } from '@/domain/statistics/periodText';
 import type { Period } from '@/hooks/periods/usePeriod';
-import { MIN_TOUCH_SIZE, SPACING, useTheme } from '@/theme';
+import { MIN_TOUCH_SIZE, SPACING } from '@/theme';
 
 import { MeasurementCalendar } from './MeasurementCalendar';
 import { StepperRow } from './StepperRow';
@@ -20,7 +21,6 @@ interface PeriodNavigatorProps {
 export const PeriodNavigator = memo(function PeriodNavigator({
   period,
 }: PeriodNavigatorProps): ReactElement {
-  const { colors } = useTheme();
   const [isCalendarVisible, setIsCalendarVisible] = useState(false);
   const { unit, range, selectableRange, today } = period;
   const title = formatPeriod(unit, range, today);
@@ -51,7 +51,7 @@ export const PeriodNavigator = memo(function PeriodNavigator({
           onPress={() => setIsCalendarVisible(true)}
           style={[styles.title, styles.shrinkable]}
         >
-          <Calendar size={16} color={colors.text} />
+          <AppIcon icon={Calendar} size={16} color="text" />
           <AppText variant="bodyStrong" align="center" style={styles.shrinkable}>
             {title}
           </AppText>
