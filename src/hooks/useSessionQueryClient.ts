@@ -1,9 +1,12 @@
-import { QueryClient } from '@tanstack/react-query';
+import { notifyManager, QueryClient } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 
 import type { Database } from '@/services/database/Database';
 
 import { invalidateDatabaseQueries } from './useDatabaseQuery';
+
+// The default, a timeout, lets a frame pass between a query's result and its render.
+notifyManager.setScheduler(queueMicrotask);
 
 /** Returns the query cache of one session. Each commit to `database` invalidates its readers. */
 export function useSessionQueryClient(database: Database): QueryClient {

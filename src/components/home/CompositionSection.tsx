@@ -16,15 +16,20 @@ import type { Measurement, MetricKey } from '@/types/measurement';
 import type { Profile } from '@/types/profile';
 
 import { MetricTile } from './MetricTile';
+import { DIMMED_OPACITY } from './WeighInDimmer';
 
-const STAGGER_DELAY_MS = 30;
+const STAGGER_DELAY_MS = 40;
+const COLUMN_COUNT = 2;
+const TILE_ROWS = Array.from({ length: BASE_INDEX_KEYS.length / COLUMN_COUNT }, (_, rowIndex) =>
+  BASE_INDEX_KEYS.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
+);
 
 interface CompositionSectionProps {
   measurement: Measurement;
   profile: Profile;
 }
 
-/** The ten base indices as tiles. A tile fades in for each new measurement and for a late value. */
+/** The ten base indices as tiles. They fade in for each new measurement and for a late impedance. */
 export const CompositionSection = ({
   measurement,
   profile,
@@ -52,19 +57,24 @@ export const CompositionSection = ({
         <NoEstimateNotice measurement={measurement} profile={profile} />
       )}
       <View style={styles.grid}>
-        {BASE_INDEX_KEYS.map((key, index) => (
+        {TILE_ROWS.map((keys, rowIndex) => (
           <FadeInView
-            key={key}
-            animationKey={`${measurement.id}:${measurement[key]}`}
-            delayMs={index * STAGGER_DELAY_MS}
-            style={styles.cell}
+            key={rowIndex}
+            animationKey={`${measurement.id}:${measurement.impedanceOhm}`}
+            delayMs={rowIndex * STAGGER_DELAY_MS}
+            initialOpacity={DIMMED_OPACITY}
+            offsetY={SPACING.xs}
+            style={styles.row}
           >
-            <MetricTile
-              metricKey={key}
-              value={measurement[key]}
-              band={getBand(key, measurement, demographics)}
-              onPress={() => setSelectedKey(key)}
-            />
+            {keys.map((key) => (
+              <MetricTile
+                key={key}
+                metricKey={key}
+                value={measurement[key]}
+                band={getBand(key, measurement, demographics)}
+                onPress={() => setSelectedKey(key)}
+              />
+            ))}
           </FadeInView>
         ))}
       </View>
@@ -83,6 +93,6 @@ export const CompositionSection = ({
 const styles = StyleSheet.create({
   // Offsets the padding of the button's touch target.
   header: { marginVertical: -SPACING.sm, marginRight: -SPACING.sm },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  cell: { flexBasis: '40%', flexGrow: 1 },
+  grid: { gap: SPACING.sm },
+  row: { flexDirection: 'row', gap: SPACING.sm },
 });

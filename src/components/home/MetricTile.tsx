@@ -70,7 +70,7 @@ export const MetricTile = ({ metricKey, value, band, onPress }: MetricTileProps)
 };
 
 const styles = StyleSheet.create({
-  button: { flexGrow: 1 },
+  button: { flex: 1 },
   card: {
     flexGrow: 1,
     justifyContent: 'space-between',
