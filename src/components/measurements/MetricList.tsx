@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
@@ -18,12 +18,15 @@ import { MetricSheet } from './MetricSheet';
 interface MetricListProps extends MeasurementComparison {
   title: string;
   metricKeys: readonly MetricKey[];
+  /** The other rows follow in a later render. */
+  initialRowCount: number;
   profile: Profile;
 }
 
 export const MetricList = ({
   title,
   metricKeys,
+  initialRowCount,
   measurement,
   previousMeasurement,
   profile,
@@ -31,6 +34,7 @@ export const MetricList = ({
   const formatter = useUnitFormatter();
   const timePhrases = useTimePhrases();
   const [selectedKey, setSelectedKey] = useState<MetricKey | null>(null);
+  const rowCount = useDeferredValue(metricKeys.length, initialRowCount);
   const demographics = getDemographics(profile, measurement);
 
   function formatChange(key: MetricKey): string | null {
@@ -54,7 +58,7 @@ export const MetricList = ({
         ) : null}
       </View>
       <ListGroup>
-        {metricKeys.map((key) => (
+        {metricKeys.slice(0, rowCount).map((key) => (
           <MetricRow
             key={key}
             metricKey={key}

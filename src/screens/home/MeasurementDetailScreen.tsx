@@ -18,6 +18,8 @@ const BASE_SECTION = {
   metricKeys: ['weightKg', ...BASE_INDEX_KEYS],
 } as const;
 const DETAILED_SECTION = { title: 'Detailed indices', metricKeys: DETAILED_INDEX_KEYS };
+/** Fills the screen of a large phone below the summary. */
+const INITIAL_ROW_COUNT = 6;
 
 export const MeasurementDetailScreen = ({
   route,
@@ -42,10 +44,11 @@ export const MeasurementDetailScreen = ({
           <MeasurementSyncNotice measurement={measurement} />
           <MeasurementSummary measurement={measurement} profile={profile} />
           <NoEstimateNotice measurement={measurement} profile={profile} />
-          {sections.map((section) => (
+          {sections.map((section, index) => (
             <MetricList
               key={section.title}
               {...section}
+              initialRowCount={index === 0 ? INITIAL_ROW_COUNT : 0}
               measurement={measurement}
               previousMeasurement={previousMeasurement}
               profile={profile}
