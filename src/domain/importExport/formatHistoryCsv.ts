@@ -44,5 +44,6 @@ function toCells(measurement: Measurement, profile: Profile): Cell[] {
 /** Returns one terminated line per element of the non-empty `measurements`. */
 export function formatCsvLines(measurements: readonly Measurement[], profile: Profile): string {
   const rows = measurements.map((measurement) => toCells(measurement, profile));
-  return Papa.unparse(rows, { newline: LINE_END }) + LINE_END;
+  // Unlike +, join copies into one flat string, which releases a string fragment per cell.
+  return [Papa.unparse(rows, { newline: LINE_END }), LINE_END].join('');
 }

@@ -2,7 +2,7 @@ import type { Assignment } from '@/domain/importExport/assignPeople';
 import { createImportedMeasurement } from '@/domain/importExport/createImportedMeasurement';
 import type { StoredWeight } from '@/domain/importExport/DuplicateIndex';
 import { planImport, type ProfileRows } from '@/domain/importExport/planImport';
-import { ROWS_PER_STEP, scaleProgress, type Steps } from '@/domain/importExport/steps';
+import { ROWS_PER_STEP, scaleProgress } from '@/domain/importExport/steps';
 import { summarizePlan, type PlanSummary } from '@/domain/importExport/summarizePlan';
 import type { Database, SqlReader, Transaction } from '@/services/database/Database';
 import { listStoredWeights } from '@/services/database/historyQueries';
@@ -13,8 +13,8 @@ import type { Profile } from '@/types/profile';
 
 import { runStepsAsync, type ProgressListener } from './runStepsAsync';
 
-const PROGRESS_AFTER_PLAN = 0.05;
-const PROGRESS_AFTER_IDS = 0.1;
+const PROGRESS_AFTER_PLAN = 0.1;
+const ID_COUNTER_LENGTH = 8;
 
 /** What an import added, which is also what its undo removes. */
 export interface ImportResult {
@@ -62,16 +62,17 @@ async function resolveProfile(
 }
 
 /**
- * The ids are random, because a deletion is final and derived ids could not be imported again after
- * an undo. They are sorted, so that each insert touches few pages of SQLite's id indexes.
+ * Returns UUIDs that count up in their last digits, so that each insert touches few pages of
+ * SQLite's id indexes. They are not derived from the rows: a deletion is final, so derived ids could
+ * not be imported again after an undo.
  */
-function* createSortedIds(idCount: number, createUuid: () => string): Steps<string[]> {
-  const ids: string[] = [];
-  while (ids.length < idCount) {
-    ids.push(createUuid());
-    if (ids.length % ROWS_PER_STEP === 0) yield ids.length / idCount;
-  }
-  return ids.sort();
+function createIdSequence(randomUuid: string): () => string {
+  const prefix = randomUuid.slice(0, -ID_COUNTER_LENGTH);
+  let idCount = 0;
+  return () => {
+    idCount += 1;
+    return prefix + String(idCount).padStart(ID_COUNTER_LENGTH, '0');
+  };
 }
 
 /**
@@ -92,12 +93,7 @@ export function importHistory(
       PROGRESS_AFTER_PLAN,
     );
     const plan = await runStepsAsync(planningSteps, onProgress);
-    const idSteps = scaleProgress(
-      createSortedIds(plan.newCount, createUuid),
-      PROGRESS_AFTER_PLAN,
-      PROGRESS_AFTER_IDS,
-    );
-    const unusedIds = await runStepsAsync(idSteps, onProgress);
+    const createId = createIdSequence(createUuid());
     const result: ImportResult = {
       measurementIds: [],
       createdProfileIds: [],
@@ -112,13 +108,12 @@ export function importHistory(
 
       for (let startIndex = 0; startIndex < rows.length; startIndex += ROWS_PER_STEP) {
         const chunk = rows.slice(startIndex, startIndex + ROWS_PER_STEP);
-        const ids = unusedIds.splice(0, chunk.length);
-        const measurements = chunk.map((row, index) =>
-          createImportedMeasurement(row, profile, ids[index] as string),
+        const measurements = chunk.map((row) =>
+          createImportedMeasurement(row, profile, createId()),
         );
         result.measurementIds.push(...(await insertMeasurements(transaction, measurements)));
         const insertedFraction = result.measurementIds.length / plan.newCount;
-        onProgress?.(PROGRESS_AFTER_IDS + insertedFraction * (1 - PROGRESS_AFTER_IDS));
+        onProgress?.(PROGRESS_AFTER_PLAN + insertedFraction * (1 - PROGRESS_AFTER_PLAN));
       }
     }
     return result;
