@@ -1,13 +1,14 @@
 import {
   keepPreviousData,
   useQuery,
+  type FetchQueryOptions,
   type Query,
   type QueryClient,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
 
-import type { SqlReader } from '@/services/database/Database';
+import type { Database, SqlReader } from '@/services/database/Database';
 
 import { useSession } from './useSession';
 
@@ -17,31 +18,41 @@ declare module '@tanstack/react-query' {
   }
 }
 
-interface DatabaseQueryOptions<Data> {
+export interface DatabaseQuery<Data> {
   queryKey: QueryKey;
   /** The query runs again after each commit that changes one of these tables. */
   tableNames: readonly string[];
   read: (reader: SqlReader) => Promise<Data>;
+}
+
+interface DatabaseQueryOptions<Data> extends DatabaseQuery<Data> {
   /** Keeps the data of the previous `queryKey` until the new data arrives. */
   keepsPreviousData?: boolean;
   isEnabled?: boolean;
 }
 
-/** Reads from the account's SQLite database. */
-export function useDatabaseQuery<Data>({
-  queryKey,
-  tableNames,
-  read,
-  keepsPreviousData = false,
-  isEnabled = true,
-}: DatabaseQueryOptions<Data>): UseQueryResult<Data> {
-  const { database } = useSession();
-
-  return useQuery({
+export function createQueryOptions<Data>(
+  database: Database,
+  { queryKey, tableNames, read }: DatabaseQuery<Data>,
+): FetchQueryOptions<Data> {
+  return {
     queryKey,
     queryFn: () => database.read(read),
     meta: { tableNames },
     staleTime: Infinity,
+  };
+}
+
+/** Reads from the account's SQLite database. */
+export function useDatabaseQuery<Data>({
+  keepsPreviousData = false,
+  isEnabled = true,
+  ...query
+}: DatabaseQueryOptions<Data>): UseQueryResult<Data> {
+  const { database } = useSession();
+
+  return useQuery({
+    ...createQueryOptions(database, query),
     placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     enabled: isEnabled,
   });

@@ -39,7 +39,7 @@ const LabelledDate = ({ label, date }: { label: string; date: string | null }): 
 /** The forecast date beside the target date, or the reason that there is no forecast. */
 export const GoalForecastCard = ({ goal }: GoalForecastCardProps): ReactElement | null => {
   const today = useToday();
-  const trend = useWeightTrend();
+  const trend = useWeightTrend(goal.profileId);
   if (trend === undefined) return null;
 
   const forecast = forecastGoal(goal, trend, today);

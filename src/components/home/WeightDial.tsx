@@ -58,7 +58,7 @@ export const WeightDial = ({ comparison, hasReadFailed }: WeightDialProps): Reac
                 weightKg={measurement.weightKg}
               />
             ) : null}
-            <TrendBadge />
+            <TrendBadge profileId={measurement.profileId} />
             <SyncBadge syncState={measurement.syncState} />
           </>
         }

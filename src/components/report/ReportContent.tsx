@@ -7,23 +7,25 @@ import { ErrorCard } from '@/components/common/ErrorCard';
 import { EmptyPeriod } from '@/components/periods/EmptyPeriod';
 import type { ReportEntry } from '@/domain/statistics/reportRows';
 import type { Period } from '@/hooks/periods/usePeriod';
-import { useReportRows } from '@/hooks/report/useReportRows';
+import { useReportEntriesQuery } from '@/hooks/report/useReportEntriesQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { SPACING } from '@/theme';
+import type { Profile } from '@/types/profile';
 
 import { ReportSkeleton } from './ReportSkeleton';
 import { ReportTable } from './ReportTable';
 
 interface ReportContentProps {
+  profile: Profile;
   period: Period;
 }
 
 /** The table of `period`, or its loading, error or empty state. */
-export const ReportContent = ({ period }: ReportContentProps): ReactElement => {
+export const ReportContent = ({ profile, period }: ReportContentProps): ReactElement => {
   const navigation = useAppNavigation();
   const paddingBottom = useBottomInset();
-  const { rows, isError, retryQuery } = useReportRows(period.range);
+  const { data: entries, isError, refetch } = useReportEntriesQuery(profile.id, period);
   const scrollViewRef = useRef<ScrollView>(null);
 
   useEffect(() => {
@@ -40,8 +42,8 @@ export const ReportContent = ({ period }: ReportContentProps): ReactElement => {
   );
 
   function renderState(): ReactElement {
-    if (isError) return <ErrorCard onRetry={retryQuery} />;
-    if (rows === undefined) return <ReportSkeleton />;
+    if (isError) return <ErrorCard onRetry={() => void refetch()} />;
+    if (entries === undefined) return <ReportSkeleton />;
     return (
       <Card hasPadding={false}>
         <EmptyPeriod icon={CalendarSearch} period={period} />
@@ -49,14 +51,21 @@ export const ReportContent = ({ period }: ReportContentProps): ReactElement => {
     );
   }
 
-  if (isError || !rows?.length) {
+  if (isError || !entries?.length) {
     return (
       <ScrollView contentContainerStyle={[styles.state, { paddingBottom }]}>
         {renderState()}
       </ScrollView>
     );
   }
-  return <ReportTable rows={rows} onOpenEntry={handleOpenEntry} scrollViewRef={scrollViewRef} />;
+  return (
+    <ReportTable
+      entries={entries}
+      profile={profile}
+      onOpenEntry={handleOpenEntry}
+      scrollViewRef={scrollViewRef}
+    />
+  );
 };
 
 const styles = StyleSheet.create({

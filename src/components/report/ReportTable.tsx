@@ -3,21 +3,23 @@ import { ScrollView, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { Button } from '@/components/common/Button';
-import type { ReportEntry, ReportRow } from '@/domain/statistics/reportRows';
+import type { ReportEntry } from '@/domain/statistics/reportRows';
 import { useColumnScroll } from '@/hooks/report/useColumnScroll';
+import { useRowGroups } from '@/hooks/report/useRowGroups';
 import { useTableLayout } from '@/hooks/report/useTableLayout';
-import { useVisibleRows } from '@/hooks/report/useVisibleRows';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { RADIUS, SPACING, createStylesHook } from '@/theme';
+import type { Profile } from '@/types/profile';
 
 import { OverflowShadow } from './OverflowShadow';
+import { RowGroupValues } from './RowGroupValues';
 import { RowLabel } from './RowLabel';
-import { RowValues } from './RowValues';
 import { TableHeader } from './TableHeader';
 import { TableLegend } from './TableLegend';
 
 interface ReportTableProps {
-  rows: ReportRow[];
+  entries: ReportEntry[];
+  profile: Profile;
   onOpenEntry: (entry: ReportEntry) => void;
   /** Receives the vertical scroll view. */
   scrollViewRef: Ref<ScrollView>;
@@ -28,16 +30,17 @@ interface ReportTableProps {
  * neither moves. For screen readers, each label is a button that speaks its whole row.
  */
 export const ReportTable = memo(function ReportTable({
-  rows,
+  entries,
+  profile,
   onOpenEntry,
   scrollViewRef,
 }: ReportTableProps): ReactElement {
   const styles = useStyles();
   const layout = useTableLayout();
   const paddingBottom = useBottomInset();
-  const { visibleRows, hasMoreRows, showMoreRows } = useVisibleRows(rows);
+  const { rowGroups, hasMoreRows, showMoreRows } = useRowGroups(entries, profile);
   const { scrollX, remainingScrollX, handleScroll } = useColumnScroll();
-  const listsMeasurements = rows[0]?.entry.kind === 'measurement';
+  const listsMeasurements = entries[0]?.kind === 'measurement';
 
   return (
     <View style={styles.table}>
@@ -50,14 +53,8 @@ export const ReportTable = memo(function ReportTable({
       <ScrollView ref={scrollViewRef} bounces={false} contentContainerStyle={{ paddingBottom }}>
         <View style={styles.body}>
           <View style={[styles.labelColumn, { width: layout.labelColumnWidth }]}>
-            {visibleRows.map((row, rowIndex) => (
-              <RowLabel
-                key={rowIndex}
-                row={row}
-                layout={layout}
-                hasSeparator={rowIndex > 0}
-                onOpenEntry={onOpenEntry}
-              />
+            {rowGroups.flat().map((row, index) => (
+              <RowLabel key={index} row={row} onOpenEntry={onOpenEntry} />
             ))}
           </View>
           <View aria-hidden style={styles.valueColumns}>
@@ -68,12 +65,11 @@ export const ReportTable = memo(function ReportTable({
               onScroll={handleScroll}
             >
               <View>
-                {visibleRows.map((row, rowIndex) => (
-                  <RowValues
-                    key={rowIndex}
-                    row={row}
+                {rowGroups.map((rows, index) => (
+                  <RowGroupValues
+                    key={index}
+                    rows={rows}
                     layout={layout}
-                    hasSeparator={rowIndex > 0}
                     onOpenEntry={onOpenEntry}
                   />
                 ))}
@@ -93,6 +89,8 @@ const useStyles = createStylesHook(({ colors }) => ({
   table: { flex: 1, paddingHorizontal: SPACING.lg },
   body: {
     flexDirection: 'row',
+    // Hides the top border of the first row.
+    marginTop: -1,
     borderWidth: 1,
     borderTopWidth: 0,
     borderColor: colors.border,

@@ -1,37 +1,29 @@
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
+import { Pressable, type PressableProps } from 'react-native';
 
-import { Touchable } from '@/components/common/Touchable';
-import type { ReportEntry, ReportRow } from '@/domain/statistics/reportRows';
-import type { TableLayout } from '@/hooks/report/useTableLayout';
-import { createStylesHook } from '@/theme';
+import { SPACING, createStylesHook } from '@/theme';
 
-export interface TableRowProps {
-  row: ReportRow;
-  layout: TableLayout;
-  hasSeparator: boolean;
-  onOpenEntry: (entry: ReportEntry) => void;
-}
-
-/** The container of a row's label or of its values. */
-export const RowButton = ({
-  row,
-  layout,
-  hasSeparator,
-  onOpenEntry,
-  style,
-  ...touchableProps
-}: TableRowProps & ComponentProps<typeof Touchable>): ReactElement => {
+/** Rows share their parent's height equally, so they follow the line height of the columns. */
+export const RowButton = (pressableProps: Omit<PressableProps, 'style'>): ReactElement => {
   const styles = useStyles();
 
   return (
-    <Touchable
-      onPress={() => onOpenEntry(row.entry)}
-      style={[style, { height: layout.rowHeight }, hasSeparator && styles.separator]}
-      {...touchableProps}
+    <Pressable
+      role="button"
+      style={({ pressed }) => [styles.row, pressed && styles.pressed]}
+      {...pressableProps}
     />
   );
 };
 
 const useStyles = createStylesHook(({ colors }) => ({
-  separator: { borderTopWidth: 1, borderColor: colors.border },
+  row: {
+    flex: 1,
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    paddingLeft: SPACING.md,
+    borderTopWidth: 1,
+    borderColor: colors.border,
+  },
+  pressed: { backgroundColor: colors.pressedOverlay },
 }));

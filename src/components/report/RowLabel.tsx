@@ -2,11 +2,11 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
-import type { ReportRow } from '@/domain/statistics/reportRows';
+import type { ReportEntry, ReportRow } from '@/domain/statistics/reportRows';
 import { MAX_TABLE_FONT_SCALE } from '@/hooks/report/useTableLayout';
-import { RADIUS, SPACING, TONE_ROLES, useTheme } from '@/theme';
+import { RADIUS, TONE_ROLES, useTheme } from '@/theme';
 
-import { RowButton, type TableRowProps } from './RowButton';
+import { RowButton } from './RowButton';
 
 interface RowCaptionProps {
   row: ReportRow;
@@ -39,18 +39,20 @@ const RowCaption = ({ row: { entry } }: RowCaptionProps): ReactElement | null =>
   );
 };
 
-/** A row's day or time, above its sync badge or its number of measurements. */
-export const RowLabel = memo(function RowLabel(props: TableRowProps): ReactElement {
-  const { row } = props;
+interface RowLabelProps {
+  row: ReportRow;
+  onOpenEntry: (entry: ReportEntry) => void;
+}
 
+/** A row's day or time, above its sync badge or its number of measurements. */
+export const RowLabel = memo(function RowLabel({ row, onOpenEntry }: RowLabelProps): ReactElement {
   return (
     <RowButton
-      {...props}
       aria-label={row.spokenText}
       accessibilityHint={
         row.entry.kind === 'measurement' ? 'Opens the measurement' : 'Opens the day'
       }
-      style={styles.button}
+      onPress={() => onOpenEntry(row.entry)}
     >
       <AppText variant="label" maxFontSizeMultiplier={MAX_TABLE_FONT_SCALE} style={styles.label}>
         {row.label}
@@ -61,7 +63,6 @@ export const RowLabel = memo(function RowLabel(props: TableRowProps): ReactEleme
 });
 
 const styles = StyleSheet.create({
-  button: { alignItems: 'flex-start', justifyContent: 'center', paddingLeft: SPACING.md },
   label: { fontSize: 14 },
   badge: { marginLeft: -7, paddingHorizontal: 5, paddingVertical: 1, borderRadius: RADIUS.full },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { G, Line, Text } from 'react-native-svg';
+import { G, Path, Text } from 'react-native-svg';
 
 import type { ChartGeometry } from '@/domain/statistics/chartGeometry';
 import { FONT_FAMILY, useTheme } from '@/theme';
@@ -16,16 +16,15 @@ export const ChartAxes = ({
   geometry: { plot, valueTicks, timeTicks },
 }: ChartAxesProps): ReactElement => {
   const { colors } = useTheme();
+  const gridPath = valueTicks.map(({ y }) => `M${plot.left},${y}H${plot.right}`).join('');
 
   return (
     <G fill={colors.textMuted} fontFamily={FONT_FAMILY.regular} fontSize={11}>
+      <Path d={gridPath} stroke={colors.border} />
       {valueTicks.map(({ y, label }, index) => (
-        <G key={index}>
-          <Line x1={plot.left} x2={plot.right} y1={y} y2={y} stroke={colors.border} />
-          <Text x={plot.right + VALUE_LABEL_OFFSET.x} y={y + VALUE_LABEL_OFFSET.y}>
-            {label}
-          </Text>
-        </G>
+        <Text key={index} x={plot.right + VALUE_LABEL_OFFSET.x} y={y + VALUE_LABEL_OFFSET.y}>
+          {label}
+        </Text>
       ))}
       {timeTicks.map(({ x, label }, index) => (
         <Text key={index} x={x} y={plot.bottom + TIME_LABEL_OFFSET_Y} textAnchor="middle">

@@ -55,7 +55,11 @@ export const ChartCard = ({
             width={width}
             onDraggingChange={onDraggingChange}
           />
-          <ChartLegend series={series} hasGoal={goalKg !== null} />
+          <ChartLegend
+            bucketSize={series.bucketSize}
+            hasTrend={series.trendPoints.length > 1}
+            hasGoal={goalKg !== null}
+          />
         </>
       )}
     </Card>

@@ -3,14 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 
 import { AppText } from '@/components/common/AppText';
-import type { ChartSeries } from '@/domain/statistics/chartGeometry';
 import { AVERAGE_LABELS } from '@/domain/statistics/chartText';
+import type { BucketSize } from '@/domain/statistics/series';
 import { SPACING, useTheme } from '@/theme';
 
 import { getLineStyles, type LineKind } from './lineStyles';
 
 interface ChartLegendProps {
-  series: ChartSeries;
+  bucketSize: BucketSize;
+  hasTrend: boolean;
   hasGoal: boolean;
 }
 
@@ -26,13 +27,14 @@ const LegendItem = ({ kind, label }: { kind: LineKind; label: string }): ReactEl
 );
 
 export const ChartLegend = memo(function ChartLegend({
-  series,
+  bucketSize,
+  hasTrend,
   hasGoal,
 }: ChartLegendProps): ReactElement {
   return (
     <View aria-hidden style={styles.legend}>
-      <LegendItem kind="average" label={AVERAGE_LABELS[series.bucketSize]} />
-      {series.trendPoints.length > 1 ? <LegendItem kind="trend" label="Trend" /> : null}
+      <LegendItem kind="average" label={AVERAGE_LABELS[bucketSize]} />
+      {hasTrend ? <LegendItem kind="trend" label="Trend" /> : null}
       {hasGoal ? <LegendItem kind="goal" label="Goal" /> : null}
     </View>
   );

@@ -9,15 +9,20 @@ import { GoalLine } from './GoalLine';
 import { getLineStyles } from './lineStyles';
 
 const AREA_GRADIENT_ID = 'statsChartArea';
+const AREA_GRADIENT = (
+  <Defs>
+    <LinearGradient id={AREA_GRADIENT_ID} x1="0" y1="0" x2="0" y2="1">
+      <Stop offset="0" stopColor={BRAND_COLORS.activeTick} stopOpacity={0.32} />
+      <Stop offset="1" stopColor={BRAND_COLORS.activeTick} stopOpacity={0} />
+    </LinearGradient>
+  </Defs>
+);
+/** More markers would merge into the line. */
+const MAX_MARKER_COUNT = 40;
 
 interface ChartPlotProps {
   geometry: ChartGeometry;
   goalKg: number | null;
-}
-
-function getPointRadius(pointCount: number): number {
-  if (pointCount <= 12) return 3.5;
-  return pointCount <= 40 ? 2.5 : 1.25;
 }
 
 /** The static part of the chart, which does not render again while the user drags. */
@@ -27,23 +32,19 @@ export const ChartPlot = memo(function ChartPlot({
 }: ChartPlotProps): ReactElement {
   const theme = useTheme();
   const lineStyles = getLineStyles(theme);
-  const radius = getPointRadius(geometry.points.length);
+  const markers = geometry.points.length > MAX_MARKER_COUNT ? [] : geometry.points;
+  const radius = markers.length <= 12 ? 3.5 : 2.5;
 
   return (
     <Svg width="100%" height="100%">
-      <Defs>
-        <LinearGradient id={AREA_GRADIENT_ID} x1="0" y1="0" x2="0" y2="1">
-          <Stop offset="0" stopColor={BRAND_COLORS.activeTick} stopOpacity={0.32} />
-          <Stop offset="1" stopColor={BRAND_COLORS.activeTick} stopOpacity={0} />
-        </LinearGradient>
-      </Defs>
+      {AREA_GRADIENT}
       <ChartAxes geometry={geometry} />
       <Path d={geometry.areaPath} fill={`url(#${AREA_GRADIENT_ID})`} />
       <Path d={geometry.trendPath} {...lineStyles.trend} />
       <Path d={geometry.gapPath} {...lineStyles.gap} />
       <Path d={geometry.linePath} {...lineStyles.average} />
       {goalKg === null ? null : <GoalLine geometry={geometry} goalKg={goalKg} />}
-      {geometry.points.map(({ x, y }, index) => (
+      {markers.map(({ x, y }, index) => (
         <Circle
           key={index}
           testID="chart-point"

@@ -3,7 +3,6 @@ import { ScrollView, StyleSheet } from 'react-native';
 
 import { ErrorCard } from '@/components/common/ErrorCard';
 import { useGoalStatusQuery } from '@/hooks/goals/useGoalStatusQuery';
-import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
 import type { Period } from '@/hooks/periods/usePeriod';
 import { useChartSeriesQuery } from '@/hooks/stats/useChartSeriesQuery';
 import { useWeightTrend } from '@/hooks/stats/useWeightTrend';
@@ -17,16 +16,17 @@ import { StatsSkeleton } from './StatsSkeleton';
 import { WeeklyRateCard } from './WeeklyRateCard';
 
 interface StatsContentProps {
+  profileId: string;
   metricKey: MetricKey;
   period: Period;
 }
 
 /** The chart and its summaries, or their loading or error state. */
-export const StatsContent = ({ metricKey, period }: StatsContentProps): ReactElement => {
+export const StatsContent = ({ profileId, metricKey, period }: StatsContentProps): ReactElement => {
   const paddingBottom = useBottomInset();
-  const { data: series, isError, refetch } = useChartSeriesQuery(metricKey, period);
-  const goalStatus = useGoalStatusQuery(useSelectedProfile().id).data;
-  const trend = useWeightTrend();
+  const { data: series, isError, refetch } = useChartSeriesQuery(profileId, metricKey, period);
+  const goalStatus = useGoalStatusQuery(profileId).data;
+  const trend = useWeightTrend(profileId);
   const [isDraggingChart, setIsDraggingChart] = useState(false);
 
   function renderCards(): ReactElement {

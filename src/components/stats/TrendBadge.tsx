@@ -5,10 +5,14 @@ import { formatNumber } from '@/domain/units/numberFormatting';
 import { useWeightTrend } from '@/hooks/stats/useWeightTrend';
 import { useUnitFormatter } from '@/hooks/useUnitFormatter';
 
-/** The selected profile's trend weight, for the dial. Renders nothing without a trend. */
-export const TrendBadge = (): ReactElement | null => {
+interface TrendBadgeProps {
+  profileId: string;
+}
+
+/** The profile's trend weight, for the dial. Renders nothing without a trend. */
+export const TrendBadge = ({ profileId }: TrendBadgeProps): ReactElement | null => {
   const formatter = useUnitFormatter();
-  const trendKg = useWeightTrend()?.trendKg ?? null;
+  const trendKg = useWeightTrend(profileId)?.trendKg ?? null;
   if (trendKg === null) return null;
 
   // The dial shows the unit already; only stones and pounds are ambiguous without theirs.

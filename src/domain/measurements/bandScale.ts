@@ -7,6 +7,9 @@ const OPEN_SEGMENT_FRACTION = 0.35;
 // Keeps the marker's centre off the gaps between segments and the ends of the bar.
 const SEGMENT_INSET = 0.08;
 
+/** Precedes a value, so that its level does not depend on colour. */
+export const BAND_ARROWS: Record<BandLevel, string> = { low: '↓ ', normal: '', high: '↑ ' };
+
 /** Returns the levels that a band bar shows as equally wide segments, lowest first. */
 export function listBandLevels({ minimum, maximum }: NormalRange): BandLevel[] {
   if (minimum === null) return ['normal', 'high'];

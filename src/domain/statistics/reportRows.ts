@@ -21,7 +21,6 @@ export type ReportEntry = { date: string; values: MetricValues; syncState: SyncS
 );
 
 interface ReportCell {
-  metricKey: MetricKey;
   text: string;
   /** `normal` also for a value without a band. */
   level: BandLevel;
@@ -32,7 +31,7 @@ interface ReportCell {
 export interface ReportRow {
   entry: ReportEntry;
   label: string;
-  cells: ReportCell[];
+  cells: Record<MetricKey, ReportCell>;
   /** The whole row, for screen readers. */
   spokenText: string;
 }
@@ -54,7 +53,6 @@ function createCell(
   const quantityText = joinQuantityParts(parts);
   const levelText = level === 'normal' ? '' : ` ${level}`;
   return {
-    metricKey,
     level,
     // The column header has the unit, but stones and pounds need theirs to be told apart.
     text: parts.length > 1 ? quantityText : parts.map(({ value }) => value).join(),
@@ -68,9 +66,10 @@ export function createReportRow(
   { profile, formatter, uses24HourClock }: ReportContext,
 ): ReportRow {
   const ageYears = calculateAgeYears(profile.birthDate, entry.date);
-  const cells = METRIC_KEYS.map((metricKey) =>
-    createCell(metricKey, entry.values, { sex: profile.sex, ageYears }, formatter),
-  );
+  const cells = {} as ReportRow['cells'];
+  for (const key of METRIC_KEYS) {
+    cells[key] = createCell(key, entry.values, { sex: profile.sex, ageYears }, formatter);
+  }
   const label =
     entry.kind === 'measurement'
       ? formatClockTime(parseClockTime(entry.clockTime), uses24HourClock)
@@ -78,7 +77,7 @@ export function createReportRow(
   const spokenParts = [
     entry.kind === 'measurement' ? label : formatSpokenDate(entry.date),
     entry.syncState === 'synced' ? null : 'not synced',
-    ...cells.map(({ spokenText }) => spokenText),
+    ...METRIC_KEYS.map((key) => cells[key].spokenText),
   ];
   return { entry, label, cells, spokenText: spokenParts.filter(Boolean).join(', ') };
 }

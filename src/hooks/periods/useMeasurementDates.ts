@@ -5,9 +5,8 @@ import { listAverages } from '@/services/database/measurementAverages';
 import { getHistoryRange } from '@/services/database/measurementDates';
 import { MEASUREMENTS_TABLE } from '@/services/database/tableNames';
 
-/** Returns the dates of the selected profile's first and last measurement; undefined until loaded. */
-export function useHistoryRange(): DateRange | null | undefined {
-  const profileId = useSelectedProfile().id;
+/** Returns the dates of the profile's first and last measurement; undefined until loaded. */
+export function useHistoryRange(profileId: string): DateRange | null | undefined {
   return useFocusedDatabaseQuery({
     queryKey: ['historyRange', profileId],
     tableNames: [MEASUREMENTS_TABLE],

@@ -8,6 +8,7 @@ import type { MetricKey } from '@/types/measurement';
 
 export const MAX_TABLE_FONT_SCALE = 1.4;
 
+const FONT_SIZE = 14;
 const ROW_HEIGHT = 44;
 const LABEL_COLUMN_WIDTH = 80;
 const THREE_DIGIT_COLUMN_WIDTH = 58;
@@ -16,6 +17,7 @@ const FOUR_DIGIT_UNITS = ['lb', 'kcal'];
 const WEIGHT_COLUMN_WIDTHS = { kg: 62, lb: 64, st: 110 };
 
 export interface TableLayout {
+  fontSize: number;
   rowHeight: number;
   labelColumnWidth: number;
   getColumnWidth(metricKey: MetricKey): number;
@@ -31,14 +33,15 @@ function getUnscaledColumnWidth(metricKey: MetricKey, formatter: UnitFormatter):
 /** Cell sizes are explicit, because the header, the labels and the values are separate views. */
 export function useTableLayout(): TableLayout {
   const formatter = useUnitFormatter();
-  const scale = clampNumber(useWindowDimensions().fontScale, 1, MAX_TABLE_FONT_SCALE);
+  const fontScale = clampNumber(useWindowDimensions().fontScale, 1, MAX_TABLE_FONT_SCALE);
 
   return useMemo(
     () => ({
-      rowHeight: Math.round(ROW_HEIGHT * scale),
-      labelColumnWidth: LABEL_COLUMN_WIDTH * scale,
-      getColumnWidth: (metricKey) => getUnscaledColumnWidth(metricKey, formatter) * scale,
+      fontSize: FONT_SIZE * fontScale,
+      rowHeight: Math.round(ROW_HEIGHT * fontScale),
+      labelColumnWidth: LABEL_COLUMN_WIDTH * fontScale,
+      getColumnWidth: (metricKey) => getUnscaledColumnWidth(metricKey, formatter) * fontScale,
     }),
-    [scale, formatter],
+    [fontScale, formatter],
   );
 }

@@ -1,10 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useCallback } from 'react';
 
+import { METRIC_KEYS } from '@/constants/metrics';
 import type { ChartSeries } from '@/domain/statistics/chartGeometry';
 import type { BucketSize } from '@/domain/statistics/series';
-import type { Period } from '@/hooks/periods/usePeriod';
-import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
-import { useFocusedDatabaseQuery } from '@/hooks/useFocusedDatabaseQuery';
+import type { Period, PeriodSelection } from '@/hooks/periods/usePeriod';
+import type { DatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { usePrefetchingQuery } from '@/hooks/usePrefetchingQuery';
 import { MEASUREMENTS_TABLE } from '@/services/database/tableNames';
 import { readChartSeries } from '@/services/statistics/readChartSeries';
 import type { MetricKey } from '@/types/measurement';
@@ -17,18 +19,32 @@ const BUCKET_SIZES: Record<Period['unit'], BucketSize> = {
   all: 'month',
 };
 
-/** Reads the selected profile's chart. Keeps the previous chart until the new one is loaded. */
-export function useChartSeriesQuery(
+function createQuery(
+  profileId: string,
   metricKey: MetricKey,
-  { unit, range }: Period,
-): UseQueryResult<ChartSeries> {
-  const profileId = useSelectedProfile().id;
+  { unit, range }: PeriodSelection,
+): DatabaseQuery<ChartSeries> {
   const selection = { metricKey, range, bucketSize: BUCKET_SIZES[unit] };
-
-  return useFocusedDatabaseQuery({
+  return {
     queryKey: ['chartSeries', profileId, selection],
     tableNames: [MEASUREMENTS_TABLE],
     read: (reader) => readChartSeries(reader, profileId, selection),
-    keepsPreviousData: true,
-  });
+  };
+}
+
+export function useChartSeriesQuery(
+  profileId: string,
+  metricKey: MetricKey,
+  period: Period,
+): UseQueryResult<ChartSeries> {
+  const listNextQueries = useCallback(
+    () => [
+      ...period
+        .listNextSelections()
+        .map((selection) => createQuery(profileId, metricKey, selection)),
+      ...METRIC_KEYS.map((key) => createQuery(profileId, key, period)),
+    ],
+    [profileId, metricKey, period],
+  );
+  return usePrefetchingQuery(createQuery(profileId, metricKey, period), listNextQueries);
 }

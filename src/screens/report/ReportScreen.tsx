@@ -1,25 +1,22 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { ShareReportButton } from '@/components/importExport/ShareReportButton';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
 import { PeriodNavigator } from '@/components/periods/PeriodNavigator';
+import { PeriodSelector } from '@/components/periods/PeriodSelector';
 import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
 import { ReportContent } from '@/components/report/ReportContent';
 import { usePeriod } from '@/hooks/periods/usePeriod';
 import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
 import { SPACING } from '@/theme';
 
-const PERIOD_OPTIONS = [
-  { value: 'day', label: 'Day' },
-  { value: 'month', label: 'Month' },
-] as const;
+const PERIOD_UNITS = ['day', 'month'] as const;
 
 export const ReportScreen = (): ReactElement => {
   const profile = useSelectedProfile();
-  const period = usePeriod();
+  const period = usePeriod(profile.id, PERIOD_UNITS);
 
   return (
     <Screen
@@ -33,19 +30,14 @@ export const ReportScreen = (): ReactElement => {
             />
             <ProfileSwitcher />
           </TabHeader>
-          <SegmentedControl
-            label="Period"
-            options={PERIOD_OPTIONS}
-            value={period.unit}
-            onChange={period.selectUnit}
-          />
+          <PeriodSelector period={period} />
           <View style={styles.navigator}>
             <PeriodNavigator period={period} />
           </View>
         </>
       }
     >
-      <ReportContent key={profile.id} period={period} />
+      <ReportContent key={profile.id} profile={profile} period={period} />
     </Screen>
   );
 };

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
-import { SegmentedControl } from '@/components/common/SegmentedControl';
 import { Screen } from '@/components/layout/Screen';
 import { TabHeader } from '@/components/layout/TabHeader';
+import { PeriodSelector } from '@/components/periods/PeriodSelector';
 import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
 import { MetricChips } from '@/components/stats/MetricChips';
 import { StatsContent } from '@/components/stats/StatsContent';
@@ -10,17 +10,11 @@ import { usePeriod } from '@/hooks/periods/usePeriod';
 import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
 import type { MetricKey } from '@/types/measurement';
 
-const PERIOD_OPTIONS = [
-  { value: 'day', label: 'Day' },
-  { value: 'week', label: 'Week' },
-  { value: 'month', label: 'Month' },
-  { value: 'year', label: 'Year' },
-  { value: 'all', label: 'All' },
-] as const;
+const PERIOD_UNITS = ['day', 'week', 'month', 'year', 'all'] as const;
 
 export const StatsScreen = (): ReactElement => {
   const profile = useSelectedProfile();
-  const period = usePeriod();
+  const period = usePeriod(profile.id, PERIOD_UNITS);
   const [metricKey, setMetricKey] = useState<MetricKey>('weightKg');
 
   return (
@@ -31,17 +25,12 @@ export const StatsScreen = (): ReactElement => {
           <TabHeader title="Stats">
             <ProfileSwitcher />
           </TabHeader>
-          <SegmentedControl
-            label="Period"
-            options={PERIOD_OPTIONS}
-            value={period.unit}
-            onChange={period.selectUnit}
-          />
+          <PeriodSelector period={period} />
           <MetricChips value={metricKey} onChange={setMetricKey} />
         </>
       }
     >
-      <StatsContent key={profile.id} metricKey={metricKey} period={period} />
+      <StatsContent key={profile.id} profileId={profile.id} metricKey={metricKey} period={period} />
     </Screen>
   );
 };

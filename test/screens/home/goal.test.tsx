@@ -161,6 +161,16 @@ describe('with a goal from 80 to 70 kg', () => {
     expect(screen.getByLabelText('Target date: 1 Sep 2026')).toBeOnTheScreen();
   });
 
+  it('keeps the forecast when another profile weighs in', async () => {
+    app.addMeasurement(app.addProfile({ name: 'Priya' }), { weightKg: 58 });
+    await app.syncNow();
+
+    await emitWeighIn(app, 58.2);
+    await screen.findByText('Saved to Priya');
+
+    expect(screen.getByLabelText('Forecast: 26 Jun 2026')).toBeOnTheScreen();
+  });
+
   it('follows the weight unit', async () => {
     await setWeightUnit('lb');
 

@@ -1,9 +1,10 @@
 import { METRIC_BASIS_LABELS, METRICS } from '@/constants/metrics';
+import { BAND_ARROWS } from '@/domain/measurements/bandScale';
 import { formatCalendarDate, formatClockTime } from '@/domain/time/dateFormatting';
 import { getLocalDate, toWallClockDate } from '@/domain/time/localTime';
 import type { Measurement, MetricKey } from '@/types/measurement';
 
-import { BAND_ARROWS, getMeasurementBand } from './bands';
+import { getMeasurementBand } from './bands';
 import { escapeHtml } from './escapeHtml';
 import type { ReportData } from './ReportData';
 
