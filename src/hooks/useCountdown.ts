@@ -1,6 +1,5 @@
+import { millisecondsInSecond } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
-
-const MS_PER_SECOND = 1_000;
 
 /** Returns the seconds that remain of `durationSeconds`, counted from mount. */
 export function useCountdown(durationSeconds: number): number {
@@ -8,12 +7,12 @@ export function useCountdown(durationSeconds: number): number {
 
   useEffect(() => {
     // Timers pause in the background, so the deadline is compared with the clock.
-    const deadlineMs = Date.now() + durationSeconds * MS_PER_SECOND;
+    const deadlineMs = Date.now() + durationSeconds * millisecondsInSecond;
     const timer = setInterval(() => {
-      const seconds = Math.max(0, Math.round((deadlineMs - Date.now()) / MS_PER_SECOND));
+      const seconds = Math.max(0, Math.round((deadlineMs - Date.now()) / millisecondsInSecond));
       setRemainingSeconds(seconds);
       if (seconds === 0) clearInterval(timer);
-    }, MS_PER_SECOND);
+    }, millisecondsInSecond);
     return () => clearInterval(timer);
   }, [durationSeconds]);
 

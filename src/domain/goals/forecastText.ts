@@ -1,9 +1,9 @@
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 
 import { toEpochDay } from '@/domain/statistics/series';
-import { DAYS_PER_WEEK } from '@/domain/statistics/weightTrend';
 import { formatCount } from '@/domain/units/numberFormatting';
 
 import type { GoalForecast, NoForecastReason } from './goalForecast';
@@ -43,7 +43,7 @@ export function formatForecastMonth(forecastDate: string, today: string): string
 }
 
 function formatDuration(dayCount: number): string {
-  const weekCount = Math.round(dayCount / DAYS_PER_WEEK);
+  const weekCount = Math.round(dayCount / daysInWeek);
   return weekCount > MAX_DISPLAYED_WEEKS
     ? formatCount(Math.round(dayCount / DAYS_PER_MONTH), 'month')
     : formatCount(weekCount, 'week');
@@ -61,7 +61,7 @@ export function describeForecast(
   if (targetDate === null) return { title: onTrackTitle, subtitle: 'Based on the last 4 weeks.' };
 
   const delayDays = toEpochDay(forecast.date) - toEpochDay(targetDate);
-  if (Math.abs(delayDays) < DAYS_PER_WEEK) {
+  if (Math.abs(delayDays) < daysInWeek) {
     return { title: onTrackTitle, subtitle: 'Within a week of your target date.' };
   }
   const duration = formatDuration(Math.abs(delayDays));

@@ -1,5 +1,7 @@
+import { daysInWeek } from 'date-fns/constants';
+
 import { addCalendarDays } from '@/domain/statistics/series';
-import { DAYS_PER_WEEK, type WeightTrend } from '@/domain/statistics/weightTrend';
+import { type WeightTrend } from '@/domain/statistics/weightTrend';
 import { roundHalfUp } from '@/domain/units/rounding';
 
 import { isLossGoal, type GoalWeights } from './goalProgress';
@@ -22,7 +24,7 @@ export function forecastGoal(
     return { date: null, reason: roundHalfUp(weeklyRateKg, 1) === 0 ? 'steady' : 'movingAway' };
   }
 
-  const remainingDays = Math.round(((goal.targetKg - trendKg) / weeklyRateKg) * DAYS_PER_WEEK);
+  const remainingDays = Math.round(((goal.targetKg - trendKg) / weeklyRateKg) * daysInWeek);
   if (remainingDays > MAX_FORECAST_DAYS) return { date: null, reason: 'tooSlow' };
   return { date: addCalendarDays(today, Math.max(remainingDays, 1)) };
 }

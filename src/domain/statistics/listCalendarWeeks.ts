@@ -1,6 +1,7 @@
+import { daysInWeek } from 'date-fns/constants';
+
 import { getPeriodRange, type DateRange, type WeekStart } from './periods';
 import { addCalendarDays } from './series';
-import { DAYS_PER_WEEK } from './weightTrend';
 
 /** Enough for every month, so that the calendar's height is constant. */
 const WEEK_COUNT = 6;
@@ -9,8 +10,8 @@ const WEEK_COUNT = 6;
 export function listCalendarWeeks(month: DateRange, weekStartsOn: WeekStart): string[][] {
   const { firstDate } = getPeriodRange('week', month.firstDate, weekStartsOn);
   return Array.from({ length: WEEK_COUNT }, (_week, weekIndex) =>
-    Array.from({ length: DAYS_PER_WEEK }, (_day, dayIndex) =>
-      addCalendarDays(firstDate, weekIndex * DAYS_PER_WEEK + dayIndex),
+    Array.from({ length: daysInWeek }, (_day, dayIndex) =>
+      addCalendarDays(firstDate, weekIndex * daysInWeek + dayIndex),
     ),
   );
 }

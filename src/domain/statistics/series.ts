@@ -1,4 +1,5 @@
-const MS_PER_DAY = 86_400_000;
+import { millisecondsInDay } from 'date-fns/constants';
+
 const CALENDAR_DATE_LENGTH = 'yyyy-MM-dd'.length;
 
 /** The interval of local time that one point averages. */
@@ -16,12 +17,12 @@ export interface SeriesPoint {
  * length, so the phone's time zone and daylight saving do not affect the result.
  */
 export function toEpochDay(date: string): number {
-  return Date.parse(date.length > CALENDAR_DATE_LENGTH ? `${date}:00Z` : date) / MS_PER_DAY;
+  return Date.parse(date.length > CALENDAR_DATE_LENGTH ? `${date}:00Z` : date) / millisecondsInDay;
 }
 
 /** Adds the integer `dayCount` to the `yyyy-MM-dd` date. */
 export function addCalendarDays(date: string, dayCount: number): string {
-  const shiftedDate = new Date((toEpochDay(date) + dayCount) * MS_PER_DAY);
+  const shiftedDate = new Date((toEpochDay(date) + dayCount) * millisecondsInDay);
   return shiftedDate.toISOString().slice(0, CALENDAR_DATE_LENGTH);
 }
 

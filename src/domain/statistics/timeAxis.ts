@@ -1,3 +1,4 @@
+import { daysInWeek, monthsInYear } from 'date-fns/constants';
 import { eachMonthOfInterval } from 'date-fns/eachMonthOfInterval';
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
@@ -6,10 +7,8 @@ import { parseClockTime, toCalendarDate } from '@/domain/time/localTime';
 
 import type { DateRange } from './periods';
 import { addCalendarDays, toEpochDay, type BucketSize } from './series';
-import { DAYS_PER_WEEK } from './weightTrend';
 
 const HOUR_TICK_TIMES = ['00:00', '06:00', '12:00', '18:00'];
-const MONTHS_PER_YEAR = 12;
 const MONTH_STEPS = [1, 2, 3, 6, 12, 24, 60, 120];
 const MAX_TICK_COUNT = 5;
 const MAX_SHORT_TICK_COUNT = 6;
@@ -35,14 +34,14 @@ function createHourAxis({ firstDate }: DateRange, uses24HourClock: boolean): Tim
 }
 
 function getDayTickPattern({ firstDate, lastDate }: DateRange, dayCount: number): string {
-  if (dayCount <= DAYS_PER_WEEK) return 'EEE';
+  if (dayCount <= daysInWeek) return 'EEE';
   return lastDate.startsWith(firstDate.slice(0, 'yyyy-MM'.length)) ? 'd' : 'd MMM';
 }
 
 function createDayAxis(range: DateRange): TimeAxis {
   const dayCount = toEpochDay(range.lastDate) - toEpochDay(range.firstDate) + 1;
-  const stepWeeks = Math.ceil(dayCount / DAYS_PER_WEEK / MAX_TICK_COUNT);
-  const stepDays = dayCount <= DAYS_PER_WEEK ? 1 : stepWeeks * DAYS_PER_WEEK;
+  const stepWeeks = Math.ceil(dayCount / daysInWeek / MAX_TICK_COUNT);
+  const stepDays = dayCount <= daysInWeek ? 1 : stepWeeks * daysInWeek;
   const pattern = getDayTickPattern(range, dayCount);
   const ticks = Array.from({ length: Math.ceil(dayCount / stepDays) }, (_, index) => {
     const date = addCalendarDays(range.firstDate, index * stepDays);
@@ -57,7 +56,7 @@ function createMonthAxis({ firstDate, lastDate }: DateRange): TimeAxis {
   const step = MONTH_STEPS.find((candidate) => candidate >= minimumStep) ?? minimumStep;
   const spansYears = !lastDate.startsWith(firstDate.slice(0, 'yyyy'.length));
   const ticks = months
-    .filter((month) => (month.getFullYear() * MONTHS_PER_YEAR + month.getMonth()) % step === 0)
+    .filter((month) => (month.getFullYear() * monthsInYear + month.getMonth()) % step === 0)
     .map((month) => ({
       date: toCalendarDate(month),
       label: format(month, spansYears && month.getMonth() === 0 ? 'yyyy' : 'MMM'),

@@ -10,7 +10,7 @@ const DECIMAL_STEPS = [0.1, 0.2, 0.5, 1, 2, 5, 10, 20, 50, 100, 200, 500, 1000, 
 const STONE_STEPS = [1, 2, 4, 7, 14, 28, 70, 140, 280];
 const MAX_INTERVAL_COUNT = 5;
 const PADDING_RATIO = 0.12;
-/** The axis spans at least this share of the values, so that noise does not fill the chart. */
+/** The axis spans at least this fraction of the values, so that noise does not fill the chart. */
 const MIN_SPAN_RATIO = 0.025;
 const MIN_SPAN_RESOLUTION_STEPS = 8;
 /** A goal further from the values than this many spans would flatten the line. */

@@ -1,7 +1,7 @@
+import { daysInWeek } from 'date-fns/constants';
+
 import { addCalendarDays, calculateMean, toEpochDay, type SeriesPoint } from './series';
 import { calculateTrend } from './trend';
-
-export const DAYS_PER_WEEK = 7;
 
 const RATE_WINDOW_DAYS = 28;
 const MIN_RATE_DAY_COUNT = 4;
@@ -29,7 +29,7 @@ function calculateWeeklyRate(dailyWeights: readonly SeriesPoint[], today: string
     samples.map(({ epochDay, weightKg }) => (epochDay - meanEpochDay) * (weightKg - meanWeightKg)),
   );
   const variance = calculateMean(epochDays.map((epochDay) => (epochDay - meanEpochDay) ** 2));
-  return (covariance / variance) * DAYS_PER_WEEK;
+  return (covariance / variance) * daysInWeek;
 }
 
 /** Returns the trend weight and weekly rate on `today`. `dailyWeights` is chronological. */

@@ -1,9 +1,8 @@
+import { daysInWeek } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { format } from 'date-fns/format';
 import { isSameYear } from 'date-fns/isSameYear';
 import { parseISO } from 'date-fns/parseISO';
-
-const DAYS_PER_WEEK = 7;
 
 /** Formats a `yyyy-MM-dd` date as "14 Mar 1996". */
 export function formatCalendarDate(calendarDate: string): string {
@@ -19,6 +18,6 @@ export function formatRelativeDay(date: Date, now: Date): string {
   const elapsedDays = differenceInCalendarDays(now, date);
   if (elapsedDays === 0) return 'Today';
   if (elapsedDays === 1) return 'Yesterday';
-  if (elapsedDays > 1 && elapsedDays < DAYS_PER_WEEK) return format(date, 'EEEE');
+  if (elapsedDays > 1 && elapsedDays < daysInWeek) return format(date, 'EEEE');
   return format(date, isSameYear(date, now) ? 'd MMM' : 'd MMM yyyy');
 }

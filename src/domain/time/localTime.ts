@@ -1,9 +1,8 @@
+import { millisecondsInMinute } from 'date-fns/constants';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
 
 import type { Reading } from '@/types/measurement';
-
-const MS_PER_MINUTE = 60_000;
 
 export type ReadingTime = Pick<Reading, 'takenAt' | 'utcOffsetMinutes'>;
 
@@ -19,7 +18,7 @@ export function toReadingTime(date: Date): ReadingTime {
 
 /** Returns `yyyy-MM-ddTHH:mm:ss` in the time zone in which the reading was taken. */
 export function getLocalDateTime({ takenAt, utcOffsetMinutes }: ReadingTime): string {
-  const shiftedMs = Date.parse(takenAt) + utcOffsetMinutes * MS_PER_MINUTE;
+  const shiftedMs = Date.parse(takenAt) + utcOffsetMinutes * millisecondsInMinute;
   return new Date(shiftedMs).toISOString().slice(0, 'yyyy-MM-ddTHH:mm:ss'.length);
 }
 
