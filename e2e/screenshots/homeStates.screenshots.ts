@@ -1,4 +1,4 @@
-import { MAX_PROFILE_COUNT } from '@/services/database/profiles';
+import { MAX_PROFILE_COUNT } from '@/domain/profiles/profileLimits';
 
 import { buildMeasurement } from '../../test/support/builders';
 import { captureScreen } from '../support/captureScreen';

@@ -2,7 +2,7 @@ import type { BaseIndexKey, DetailedIndexKey, IndexKey, MetricKey } from '@/type
 
 export type MetricBasis = 'measured' | 'calculated' | 'estimate' | 'roughEstimate';
 
-export interface MetricDescriptor {
+interface MetricDescriptor {
   label: string;
   /** For table headers. */
   shortLabel: string;

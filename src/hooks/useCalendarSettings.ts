@@ -1,7 +1,7 @@
 import { useCalendars } from 'expo-localization';
 
 /** 0 is Sunday, as in date-fns. */
-export type WeekdayIndex = 0 | 1 | 2 | 3 | 4 | 5 | 6;
+type WeekdayIndex = 0 | 1 | 2 | 3 | 4 | 5 | 6;
 
 // expo-localization numbers weekdays from 1 (Sunday).
 const MONDAY = 2;

@@ -4,6 +4,7 @@ import { useCallback, useRef, type ReactElement } from 'react';
 import type { FlatList } from 'react-native';
 
 import { Button } from '@/components/common/Button';
+import { LoadErrorCard } from '@/components/common/LoadErrorCard';
 import { StateCard } from '@/components/common/StateCard';
 import type { PagedQuery } from '@/hooks/community/usePagedQuery';
 import { usePublishListener } from '@/hooks/community/usePublishListener';
@@ -11,7 +12,6 @@ import { useAppNavigation } from '@/hooks/useAppNavigation';
 import type { Post } from '@/services/community/types';
 
 import { ContentSkeleton } from './ContentSkeleton';
-import { LoadErrorCard } from './LoadErrorCard';
 import { PagedList } from './PagedList';
 import { PostCard } from './PostCard';
 

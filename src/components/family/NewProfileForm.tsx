@@ -2,10 +2,10 @@ import Weight from 'lucide-react-native/icons/weight';
 import type { ReactElement } from 'react';
 
 import { Notice } from '@/components/common/Notice';
+import { MAX_PROFILE_COUNT } from '@/domain/profiles/profileLimits';
 import { useCreateProfile } from '@/hooks/profiles/useCreateProfile';
 import { useProfiles } from '@/hooks/profiles/useProfiles';
 import { useUnitFormatter } from '@/hooks/useUnitFormatter';
-import { MAX_PROFILE_COUNT } from '@/services/database/profiles';
 import { playHaptic } from '@/services/haptics';
 import { showToast } from '@/store/toastStore';
 import { assignReading, useWeighInStore } from '@/store/weighInStore';

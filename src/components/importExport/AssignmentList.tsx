@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 
 import { ListGroup } from '@/components/common/ListGroup';
 import type { Assignment, TargetId } from '@/domain/importExport/assignPeople';
+import { MAX_PROFILE_COUNT } from '@/domain/profiles/profileLimits';
 import { useProfiles } from '@/hooks/profiles/useProfiles';
-import { MAX_PROFILE_COUNT } from '@/services/database/profiles';
 
 import { AssignmentRow } from './AssignmentRow';
 

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Badge } from '@/components/common/Badge';
 import { Button } from '@/components/common/Button';
 import { ListRow } from '@/components/common/ListRow';
+import { OptionSheet, toProfileOption, type SheetOption } from '@/components/form/OptionSheet';
 import { PROFILE_LIMIT_TEXT } from '@/components/profiles/profileLimitText';
 import { getTargetId, type Assignment, type TargetId } from '@/domain/importExport/assignPeople';
 import type { FilePerson } from '@/domain/importExport/prepareHistory';
@@ -15,8 +16,6 @@ import { formatCount } from '@/domain/units/numberFormatting';
 import { useProfiles } from '@/hooks/profiles/useProfiles';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useUnitFormatter } from '@/hooks/useUnitFormatter';
-
-import { OptionSheet, toProfileOption, type SheetOption } from './OptionSheet';
 
 const NEW_PROFILE_OPTION: SheetOption = {
   id: 'new',

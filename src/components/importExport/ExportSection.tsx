@@ -4,13 +4,13 @@ import { useState, type ReactElement } from 'react';
 
 import { ListGroup } from '@/components/common/ListGroup';
 import { SectionHeader } from '@/components/common/SectionHeader';
+import { toProfileOption } from '@/components/form/OptionSheet';
 import { getRecentMonthsRange } from '@/domain/importExport/dateRanges';
 import { toCalendarDate } from '@/domain/time/localTime';
 import { useProfiles, useSelectedProfile } from '@/hooks/profiles/useProfiles';
 
 import { ExportActions } from './ExportActions';
 import { OptionRow } from './OptionRow';
-import { toProfileOption } from './OptionSheet';
 
 const FAMILY_OPTION = { id: 'family', title: 'Whole family', icon: Users };
 const PERIOD_OPTIONS = [

@@ -8,6 +8,7 @@ import { ListGroup } from '@/components/common/ListGroup';
 import { ListRow } from '@/components/common/ListRow';
 import { Notice } from '@/components/common/Notice';
 import { StateCard } from '@/components/common/StateCard';
+import { ROW_AVATAR_SIZE } from '@/components/form/OptionSheet';
 import { OfflineBanner } from '@/components/layout/OfflineBanner';
 import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
 import { ProfileAvatar } from '@/components/profiles/ProfileAvatar';
@@ -18,7 +19,6 @@ import type { ImportResult } from '@/services/importExport/importHistory';
 import { useSyncStore } from '@/store/syncStore';
 
 import { ImportLayout } from './ImportLayout';
-import { ROW_AVATAR_SIZE } from './OptionSheet';
 
 interface ImportOutcomeProps {
   result: ImportResult;

@@ -1,9 +1,8 @@
 import { useState, type ReactElement } from 'react';
 
 import { ListRow } from '@/components/common/ListRow';
+import { OptionSheet, type SheetOption } from '@/components/form/OptionSheet';
 import type { IconComponent } from '@/types/icon';
-
-import { OptionSheet, type SheetOption } from './OptionSheet';
 
 interface OptionRowProps {
   title: string;

@@ -4,9 +4,9 @@ import type { ReactElement } from 'react';
 
 import { ListRow } from '@/components/common/ListRow';
 import { PROFILE_LIMIT_TEXT } from '@/components/profiles/profileLimitText';
+import { MAX_PROFILE_COUNT } from '@/domain/profiles/profileLimits';
 import { useProfiles } from '@/hooks/profiles/useProfiles';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { MAX_PROFILE_COUNT } from '@/services/database/profiles';
 import type { RootStackParamList } from '@/types/navigation';
 
 interface AddProfileRowProps {

@@ -2,8 +2,8 @@ import ShoppingBag from 'lucide-react-native/icons/shopping-bag';
 import type { ReactElement } from 'react';
 
 import { ErrorCard } from '@/components/common/ErrorCard';
+import { LoadErrorCard } from '@/components/common/LoadErrorCard';
 import { StateCard } from '@/components/common/StateCard';
-import { LoadErrorCard } from '@/components/community/LoadErrorCard';
 import { hasErrorCode } from '@/services/api/hasErrorCode';
 
 interface NoProductsCardProps {

@@ -4,7 +4,7 @@ import { BleErrorCode, BleManager, State } from 'react-native-ble-plx';
 import type { BleError, Device } from 'react-native-ble-plx';
 
 import type { ScaleAvailability, ScaleLink } from '@/services/device/ScaleLink';
-import { RestartableTimer } from '@/services/weighIn/RestartableTimer';
+import { RestartableTimer } from '@/services/RestartableTimer';
 import type { DiscoveredScale, ScaleFrame } from '@/types/scale';
 import type { Unsubscribe } from '@/types/subscription';
 

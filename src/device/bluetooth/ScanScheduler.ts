@@ -5,7 +5,7 @@ import {
   BODY_COMPOSITION_SERVICE_UUID,
   WEIGHT_SCALE_SERVICE_UUID,
 } from '@/domain/scale/decodeScaleFrame';
-import { RestartableTimer } from '@/services/weighIn/RestartableTimer';
+import { RestartableTimer } from '@/services/RestartableTimer';
 
 const SERVICE_UUIDS = [BODY_COMPOSITION_SERVICE_UUID, WEIGHT_SCALE_SERVICE_UUID];
 

@@ -1,10 +1,10 @@
+import { ADULT_AGE_YEARS } from '@/domain/profiles/profileLimits';
 import { clampNumber, roundHalfUp } from '@/domain/units/rounding';
 import type { Sex } from '@/types/profile';
 
 import { calculateHeightSquared, CM_PER_METER } from './bmi';
 import type { Body, CompositionEstimate, Demographics } from './CompositionEstimator';
 import { estimateVisceralFatGrams } from './estimateVisceralFatGrams';
-import { ADULT_AGE_YEARS } from './noEstimateReason';
 
 const MIN_PLAUSIBLE_FAT_PCT: Record<Sex, number> = { male: 2, female: 7 };
 const MAX_PLAUSIBLE_FAT_PCT = 65;

@@ -1,4 +1,5 @@
 import { METRICS } from '@/constants/metrics';
+import { ADULT_AGE_YEARS } from '@/domain/profiles/profileLimits';
 import { roundHalfUp } from '@/domain/units/rounding';
 import type { MetricKey, MetricValues } from '@/types/measurement';
 
@@ -6,7 +7,6 @@ import { calculateHeightSquared, deriveHeightCm } from './bmi';
 import type { Body, Demographics } from './CompositionEstimator';
 import { calculateBmrKcal } from './energy';
 import { BONE_FRACTION } from './estimateComposition';
-import { ADULT_AGE_YEARS } from './noEstimateReason';
 import {
   getBmiLimits,
   getFatPctLimits,

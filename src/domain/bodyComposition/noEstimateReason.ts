@@ -1,6 +1,5 @@
+import { ADULT_AGE_YEARS } from '@/domain/profiles/profileLimits';
 import type { Measurement } from '@/types/measurement';
-
-export const ADULT_AGE_YEARS = 18;
 
 const MAX_AGE_YEARS = 100;
 const MIN_IMPEDANCE_OHM = 250;

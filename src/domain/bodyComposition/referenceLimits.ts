@@ -1,7 +1,7 @@
+import { ADULT_AGE_YEARS } from '@/domain/profiles/profileLimits';
 import type { Sex } from '@/types/profile';
 
 import type { Demographics } from './CompositionEstimator';
-import { ADULT_AGE_YEARS } from './noEstimateReason';
 
 /** Inclusive limits. */
 export type Limits = readonly [minimum: number, maximum: number];

@@ -1,6 +1,6 @@
 import { calculateBmi } from '@/domain/bodyComposition/bmi';
-import { ADULT_AGE_YEARS } from '@/domain/bodyComposition/noEstimateReason';
 import { calculateAgeYears } from '@/domain/profiles/calculateAgeYears';
+import { ADULT_AGE_YEARS } from '@/domain/profiles/profileLimits';
 import { formatNumber } from '@/domain/units/numberFormatting';
 import type { Profile } from '@/types/profile';
 

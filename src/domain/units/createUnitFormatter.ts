@@ -8,7 +8,7 @@ import { roundHalfUp } from './rounding';
 
 export const MISSING_VALUE_TEXT = '—';
 
-export type UnitSettings = Pick<DeviceSettings, 'weightUnit' | 'heightUnit'>;
+type UnitSettings = Pick<DeviceSettings, 'weightUnit' | 'heightUnit'>;
 
 /** One number with its unit. A weight in stone has two parts; every other value has one. */
 export interface QuantityPart {

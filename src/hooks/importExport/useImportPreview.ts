@@ -9,9 +9,9 @@ import {
 } from '@/domain/importExport/assignPeople';
 import type { FilePerson } from '@/domain/importExport/prepareHistory';
 import type { PlanSummary } from '@/domain/importExport/summarizePlan';
+import { MAX_PROFILE_COUNT } from '@/domain/profiles/profileLimits';
 import { useProfiles, useSelectedProfile } from '@/hooks/profiles/useProfiles';
 import { useSession } from '@/hooks/useSession';
-import { MAX_PROFILE_COUNT } from '@/services/database/profiles';
 import { previewImport } from '@/services/importExport/importHistory';
 
 export interface ImportPreviewState {

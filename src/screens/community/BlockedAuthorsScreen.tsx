@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
+import { LoadErrorCard } from '@/components/common/LoadErrorCard';
 import { StateCard } from '@/components/common/StateCard';
 import { BlockedAuthorRow } from '@/components/community/BlockedAuthorRow';
 import { ContentSkeleton } from '@/components/community/ContentSkeleton';
-import { LoadErrorCard } from '@/components/community/LoadErrorCard';
 import { PagedList } from '@/components/community/PagedList';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';

@@ -2,9 +2,9 @@ import EyeOff from 'lucide-react-native/icons/eye-off';
 import { Fragment, type ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
+import { LoadErrorCard } from '@/components/common/LoadErrorCard';
 import { StateCard } from '@/components/common/StateCard';
 import { ContentSkeleton } from '@/components/community/ContentSkeleton';
-import { LoadErrorCard } from '@/components/community/LoadErrorCard';
 import { PostMenu } from '@/components/community/PostMenu';
 import { PostThread } from '@/components/community/PostThread';
 import { Screen } from '@/components/layout/Screen';

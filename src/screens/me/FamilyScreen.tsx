@@ -9,9 +9,9 @@ import { FamilyMemberCard } from '@/components/family/FamilyMemberCard';
 import { ProfileLimitNote } from '@/components/family/ProfileLimitNote';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
+import { MAX_PROFILE_COUNT } from '@/domain/profiles/profileLimits';
 import { useFamilyMembers } from '@/hooks/family/useFamilyMembers';
 import { useProfiles } from '@/hooks/profiles/useProfiles';
-import { MAX_PROFILE_COUNT } from '@/services/database/profiles';
 import { RADIUS } from '@/theme';
 import type { StackScreenProps } from '@/types/navigation';
 

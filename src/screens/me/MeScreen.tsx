@@ -16,10 +16,10 @@ import { TabHeader } from '@/components/layout/TabHeader';
 import { OwnerCard } from '@/components/me/OwnerCard';
 import { SettingRow } from '@/components/me/SettingRow';
 import { APPEARANCE_LABELS, HEIGHT_UNIT_SYMBOLS } from '@/constants/settingOptions';
+import { MAX_PROFILE_COUNT } from '@/domain/profiles/profileLimits';
 import { useAccountSettingLabels } from '@/hooks/me/useAccountSettingLabels';
 import { useProfiles } from '@/hooks/profiles/useProfiles';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { MAX_PROFILE_COUNT } from '@/services/database/profiles';
 import { useSettingsStore } from '@/store/settingsStore';
 
 export const MeScreen = (): ReactElement => {

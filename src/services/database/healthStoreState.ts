@@ -4,7 +4,7 @@ import { getHealthLink, updateHealthLink } from './healthLink';
 export const HEALTH_STORE_STATE_TABLE = 'health_store_state';
 
 /** This phone's counterpart of the synced `HealthLink`. Both fields are ISO 8601 timestamps. */
-export interface HealthStoreState {
+interface HealthStoreState {
   /** When this phone found the link enabled; null while it is disabled. */
   linkedAt: string | null;
   lastWrittenAt: string | null;

@@ -1,3 +1,4 @@
+import { MAX_PROFILE_COUNT } from '@/domain/profiles/profileLimits';
 import type { ProfileWithoutPhoto, Profile, ProfileInput } from '@/types/profile';
 import type { WithSyncState } from '@/types/sync';
 
@@ -5,8 +6,6 @@ import type { SqlReader, Transaction } from './Database';
 import { createSyncedRows, deleteSyncedRows, updateSyncedRow } from './localChanges';
 import { selectRowsWithSyncState } from './syncedRowQueries';
 import { PROFILES_TABLE } from './tableNames';
-
-export const MAX_PROFILE_COUNT = 16;
 
 const OWNER_FIRST = 'ORDER BY is_owner DESC, created_at, profiles.id';
 

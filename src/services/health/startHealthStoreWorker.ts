@@ -4,8 +4,8 @@ import type { Database } from '@/services/database/Database';
 import { updateLinkedAt } from '@/services/database/healthStoreState';
 import { HEALTH_LINK_TABLE, MEASUREMENTS_TABLE } from '@/services/database/tableNames';
 import type { HealthSink } from '@/services/device/HealthSink';
+import { RestartableTimer } from '@/services/RestartableTimer';
 import { getRetryDelayMs } from '@/services/sync/getRetryDelayMs';
-import { RestartableTimer } from '@/services/weighIn/RestartableTimer';
 
 import { processHealthQueue } from './processHealthQueue';
 

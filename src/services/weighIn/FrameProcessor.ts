@@ -3,13 +3,13 @@ import { detectWeighIn } from '@/domain/scale/detectWeighIn';
 import { isFreshDuplicate } from '@/domain/scale/frameRules';
 import { isKnownMeasurementId } from '@/services/database/measurementQueries';
 import type { ScaleLink } from '@/services/device/ScaleLink';
+import { RestartableTimer } from '@/services/RestartableTimer';
 import type { ScaleFrame } from '@/types/scale';
 import type { Unsubscribe } from '@/types/subscription';
 
 import { saveDetectionHistory } from './detectionHistory';
 import { LiveStateTracker } from './LiveStateTracker';
 import { deriveReadingId, resolveNewReadingId, resolveSavedReadingId } from './readingIds';
-import { RestartableTimer } from './RestartableTimer';
 import { addMissingImpedance, saveReading } from './saveReading';
 import type { SaveOutcome } from './saveReading';
 import { createScaleReading } from './scaleReadings';

@@ -1,7 +1,7 @@
 import { hasLoad } from '@/domain/scale/frameRules';
+import { RestartableTimer } from '@/services/RestartableTimer';
 import type { ScaleFrame } from '@/types/scale';
 
-import { RestartableTimer } from './RestartableTimer';
 import { IDLE_LIVE_STATE } from './WeighInState';
 import type { LiveState } from './WeighInState';
 

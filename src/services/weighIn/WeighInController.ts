@@ -14,6 +14,7 @@ import {
   deleteUnassignedReading,
 } from '@/services/database/unassignedReadings';
 import type { ScaleLink } from '@/services/device/ScaleLink';
+import { RestartableTimer } from '@/services/RestartableTimer';
 import { mergeUnassignedReadings } from '@/services/sync/mergeUnassignedReadings';
 import type { Measurement } from '@/types/measurement';
 import type { ProfileWithoutPhoto } from '@/types/profile';
@@ -23,7 +24,6 @@ import { loadDetectionState } from './detectionHistory';
 import { FrameProcessor } from './FrameProcessor';
 import { getConnectionState } from './getConnectionState';
 import { listPendingAssignments } from './pendingAssignments';
-import { RestartableTimer } from './RestartableTimer';
 import type { SaveOutcome } from './saveReading';
 import { INITIAL_WEIGH_IN_STATE } from './WeighInState';
 import type { PendingAssignment, WeighInState } from './WeighInState';

@@ -4,7 +4,7 @@ import type { UnassignedReading } from '@/services/database/unassignedReadings';
 import type { ScaleAvailability } from '@/services/device/ScaleLink';
 import type { Reading } from '@/types/measurement';
 
-export type OfflineCause = 'notPaired' | Exclude<ScaleAvailability, 'ready' | 'initializing'>;
+type OfflineCause = 'notPaired' | Exclude<ScaleAvailability, 'ready' | 'initializing'>;
 
 export interface ConnectionState {
   /** `searching` is the normal state while the scale is asleep. */

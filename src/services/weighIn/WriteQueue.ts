@@ -1,6 +1,5 @@
 import type { Database, Transaction } from '@/services/database/Database';
-
-import { RestartableTimer } from './RestartableTimer';
+import { RestartableTimer } from '@/services/RestartableTimer';
 
 const RETRY_DELAY_MS = 3000;
 

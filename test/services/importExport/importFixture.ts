@@ -1,9 +1,10 @@
 import { randomUUID } from 'node:crypto';
 
 import { assignPeople } from '@/domain/importExport/assignPeople';
+import { MAX_PROFILE_COUNT } from '@/domain/profiles/profileLimits';
 import type { Database } from '@/services/database/Database';
 import { selectMeasurements } from '@/services/database/measurementQueries';
-import { listProfiles, MAX_PROFILE_COUNT } from '@/services/database/profiles';
+import { listProfiles } from '@/services/database/profiles';
 import { importHistory } from '@/services/importExport/importHistory';
 import { loadHistory } from '@/services/importExport/readHistoryFile';
 import type { ProgressListener } from '@/services/importExport/runStepsAsync';

@@ -2,8 +2,8 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactElement } from 'react';
 
-import { Button } from '@/components/common/Button';
-import { StateCard } from '@/components/common/StateCard';
+import { Button } from './Button';
+import { StateCard } from './StateCard';
 
 interface LoadErrorCardProps {
   /** Completes the sentence "We couldn’t load …". */

@@ -2,10 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { ListGroup } from '@/components/common/ListGroup';
 import type { RowContentProps } from '@/components/common/RowContent';
-import { RadioRow } from '@/components/form/RadioRow';
 import { Sheet } from '@/components/overlay/Sheet';
 import { ProfileAvatar } from '@/components/profiles/ProfileAvatar';
 import type { Profile } from '@/types/profile';
+
+import { RadioRow } from './RadioRow';
 
 /** Equals the size of an `IconTile`, so that the titles of both kinds of row align. */
 export const ROW_AVATAR_SIZE = 36;
