@@ -1,11 +1,8 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 
-import { ListGroup } from '@/components/common/ListGroup';
-import { RadioRow } from '@/components/form/RadioRow';
+import { OptionSheet, toProfileOption } from '@/components/form/OptionSheet';
 import { SelectField } from '@/components/form/SelectField';
-import { Sheet } from '@/components/overlay/Sheet';
-import { ProfileAvatar } from '@/components/profiles/ProfileAvatar';
 import { useProfiles } from '@/hooks/profiles/useProfiles';
 import type { Profile } from '@/types/profile';
 
@@ -26,9 +23,9 @@ export const ProfileField = ({
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   if (profiles.length === 1 && !isDeleted) return null;
 
-  function handleSelect(profile: Profile): void {
-    onChange(profile);
-    setIsSheetVisible(false);
+  function handleSelect(profileId: string): void {
+    const profile = profiles.find(({ id }) => id === profileId);
+    if (profile) onChange(profile);
   }
 
   return (
@@ -40,23 +37,14 @@ export const ProfileField = ({
         error={isDeleted ? `${value.name}’s profile was deleted. Choose another one.` : undefined}
         onPress={() => setIsSheetVisible(true)}
       />
-      <Sheet
+      <OptionSheet
         title="Whose weight?"
+        options={profiles.map(toProfileOption)}
+        selectedId={value.id}
+        onSelect={handleSelect}
         isVisible={isSheetVisible}
         onClose={() => setIsSheetVisible(false)}
-      >
-        <ListGroup role="radiogroup">
-          {profiles.map((profile) => (
-            <RadioRow
-              key={profile.id}
-              title={profile.name}
-              leading={<ProfileAvatar profile={profile} size={36} />}
-              isSelected={profile.id === value.id}
-              onSelect={() => handleSelect(profile)}
-            />
-          ))}
-        </ListGroup>
-      </Sheet>
+      />
     </>
   );
 };

@@ -2,13 +2,9 @@ import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 
 import { Button } from '@/components/common/Button';
-import { ListGroup } from '@/components/common/ListGroup';
-import { RadioRow } from '@/components/form/RadioRow';
-import { Sheet } from '@/components/overlay/Sheet';
+import { OptionSheet, toProfileOption } from '@/components/form/OptionSheet';
 import { useProfiles, useSelectedProfile, useSelectProfile } from '@/hooks/profiles/useProfiles';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-
-import { ProfileAvatar } from './ProfileAvatar';
 
 interface ProfileSwitcherSheetProps {
   isVisible: boolean;
@@ -24,19 +20,17 @@ export const ProfileSwitcherSheet = ({
   const selectedProfile = useSelectedProfile();
   const selectProfile = useSelectProfile();
 
-  function handleSelect(profileId: string): void {
-    selectProfile(profileId);
-    onClose();
-  }
-
   function handleManageFamily(): void {
     onClose();
     navigation.navigate('Family');
   }
 
   return (
-    <Sheet
+    <OptionSheet
       title="Switch profile"
+      options={profiles.map(toProfileOption)}
+      selectedId={selectedProfile.id}
+      onSelect={selectProfile}
       isVisible={isVisible}
       onClose={onClose}
       footer={
@@ -47,18 +41,6 @@ export const ProfileSwitcherSheet = ({
           onPress={handleManageFamily}
         />
       }
-    >
-      <ListGroup role="radiogroup">
-        {profiles.map((profile) => (
-          <RadioRow
-            key={profile.id}
-            title={profile.name}
-            leading={<ProfileAvatar profile={profile} size={40} />}
-            isSelected={profile.id === selectedProfile.id}
-            onSelect={() => handleSelect(profile.id)}
-          />
-        ))}
-      </ListGroup>
-    </Sheet>
+    />
   );
 };
