@@ -8,6 +8,8 @@ import { AppText } from './AppText';
 import { RowContent, type RowContentProps } from './RowContent';
 import { Touchable } from './Touchable';
 
+export const CHEVRON_SIZE = 18;
+
 interface ListRowProps extends RowContentProps {
   value?: string;
   onPress?: () => void;
@@ -32,7 +34,7 @@ export const ListRow = ({
         </AppText>
       ) : null}
       {children}
-      {hasChevron ? <ChevronRight size={18} color={colors.textMuted} /> : null}
+      {hasChevron ? <ChevronRight size={CHEVRON_SIZE} color={colors.textMuted} /> : null}
     </RowContent>
   );
 

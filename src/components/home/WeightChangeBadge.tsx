@@ -5,8 +5,6 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
 import { Badge } from '@/components/common/Badge';
-import { METRICS } from '@/constants/metrics';
-import { formatNumber } from '@/domain/units/numberFormatting';
 import { useUnitFormatter } from '@/hooks/useUnitFormatter';
 import type { IconComponent } from '@/types/icon';
 
@@ -26,7 +24,6 @@ export const WeightChangeBadge = ({
 }: WeightChangeBadgeProps): ReactElement => {
   const formatter = useUnitFormatter();
   const change = formatter.calculateChange('weightKg', previousWeightKg, weightKg);
-  const magnitudeText = formatNumber(Math.abs(change), METRICS.weightKg.decimals);
 
   return (
     <View
@@ -35,7 +32,7 @@ export const WeightChangeBadge = ({
       aria-label={`Change ${formatter.formatChange('weightKg', previousWeightKg, weightKg)}`}
     >
       <Badge
-        label={`${magnitudeText} ${formatter.getDisplayUnit('weightKg')}`}
+        label={formatter.formatWeightMagnitude(change)}
         tone="onBrand"
         icon={getDirectionIcon(change)}
       />

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { IconTile } from '@/components/common/IconTile';
-import { ListRow } from '@/components/common/ListRow';
+import { CHEVRON_SIZE, ListRow } from '@/components/common/ListRow';
 import { formatNumber } from '@/domain/units/numberFormatting';
 import type { Tone } from '@/theme';
 import type { IconComponent } from '@/types/icon';
@@ -31,5 +31,5 @@ export const CountRow = ({ title, icon, tone, count, onPress }: CountRowProps): 
 );
 
 const styles = StyleSheet.create({
-  chevronSpacer: { width: 18 },
+  chevronSpacer: { width: CHEVRON_SIZE },
 });

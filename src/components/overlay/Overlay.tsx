@@ -7,7 +7,7 @@ import { useModalQueue } from '@/hooks/useModalQueue';
 import { useTheme } from '@/theme';
 
 interface OverlayProps {
-  /** Read by screen readers. */
+  /** The dialog's accessible name. iOS and Android read the heading of its content instead. */
   label: string;
   isVisible: boolean;
   /** Called for a tap on the backdrop and for the Android back button. */

@@ -1,5 +1,4 @@
 import type { UnitFormatter } from '@/domain/units/createUnitFormatter';
-import { formatNumber } from '@/domain/units/numberFormatting';
 import { clampNumber, roundHalfUp, toHundredths } from '@/domain/units/rounding';
 import type { Goal } from '@/types/goal';
 
@@ -31,5 +30,5 @@ export function formatRemainingWeight(
   if (meetsTarget(goal, currentKg)) return 'Goal reached';
   const change = formatter.calculateChange('weightKg', currentKg, goal.targetKg);
   if (change === 0) return 'Almost there';
-  return `${formatNumber(Math.abs(change), 1)} ${formatter.getDisplayUnit('weightKg')} to go`;
+  return `${formatter.formatWeightMagnitude(change)} to go`;
 }

@@ -1,6 +1,6 @@
 import { METRICS } from '@/constants/metrics';
 import type { UnitFormatter } from '@/domain/units/createUnitFormatter';
-import { formatCount, formatNumber } from '@/domain/units/numberFormatting';
+import { formatCount } from '@/domain/units/numberFormatting';
 
 import type { ChartSeries } from './chartGeometry';
 import { summarizeSeries, type BucketSize } from './series';
@@ -38,6 +38,5 @@ export function describeChart(
 export function describeWeeklyRate(weeklyRateKg: number, formatter: UnitFormatter): string {
   const rate = formatter.toDisplayValue('weightKg', weeklyRateKg);
   if (rate === 0) return 'Holding steady';
-  const amount = `${formatNumber(Math.abs(rate), 1)} ${formatter.getDisplayUnit('weightKg')}`;
-  return `${rate < 0 ? 'Down' : 'Up'} ${amount} a week`;
+  return `${rate < 0 ? 'Down' : 'Up'} ${formatter.formatWeightMagnitude(rate)} a week`;
 }

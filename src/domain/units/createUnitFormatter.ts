@@ -31,6 +31,8 @@ export interface UnitFormatter extends UnitSettings {
   getChangeParts(key: MetricKey, previousValue: number, value: number): QuantityPart[];
   /** Returns "+0.3 kg", "−0.2%" or "0.0 lb". */
   formatChange(key: MetricKey, previousValue: number, value: number): string;
+  /** Returns "0.3 kg" for a `displayedChange` of ±0.3, which is in the display unit. */
+  formatWeightMagnitude(displayedChange: number): string;
   formatHeight(heightCm: number): string;
 }
 
@@ -97,6 +99,8 @@ export function createUnitFormatter({ weightUnit, heightUnit }: UnitSettings): U
     getChangeParts,
     formatChange: (key, previousValue, value) =>
       joinQuantityParts(getChangeParts(key, previousValue, value)),
+    formatWeightMagnitude: (displayedChange) =>
+      `${formatNumber(Math.abs(displayedChange), METRICS.weightKg.decimals)} ${getDisplayUnit('weightKg')}`,
     formatHeight,
   };
 }
