@@ -44,17 +44,21 @@ function isPermissionRejection(error: unknown): boolean {
 }
 
 export function createPhotoPicker(): PhotoPicker {
+  // Android's `denied` status also follows an expired one-time grant, which must be asked again.
+  let hasRefusedCamera = false;
+
   return {
     async isSourceDenied(source) {
       // The system gallery picker needs no permission.
       if (source === 'gallery') return false;
-      const { status } = await ImagePicker.getCameraPermissionsAsync();
-      return status === ImagePicker.PermissionStatus.DENIED;
+      const { granted, canAskAgain } = await ImagePicker.getCameraPermissionsAsync();
+      return !granted && (hasRefusedCamera || !canAskAgain);
     },
 
     async pickPhotos(source, options) {
-      if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
-        return { status: 'denied' };
+      if (source === 'camera') {
+        hasRefusedCamera = !(await ImagePicker.requestCameraPermissionsAsync()).granted;
+        if (hasRefusedCamera) return { status: 'denied' };
       }
       try {
         const result = await launchPicker(source, options);

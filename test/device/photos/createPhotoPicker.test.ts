@@ -109,17 +109,27 @@ describe('camera', () => {
     expect(await picker.pickPhotos('camera', OPTIONS)).toEqual({ status: 'denied' });
   });
 
+  it('is denied after a refusal, although Android would ask again', async () => {
+    const permission = { status: 'denied', granted: false, canAskAgain: true };
+    imagePicker.requestCameraPermissionsAsync.mockResolvedValue(permission);
+    imagePicker.getCameraPermissionsAsync.mockResolvedValue(permission);
+
+    await picker.pickPhotos('camera', OPTIONS);
+
+    expect(await picker.isSourceDenied('camera')).toBe(true);
+  });
+
   it.each([
     { status: 'granted', canAskAgain: true, expected: false },
     { status: 'undetermined', canAskAgain: true, expected: false },
-    { status: 'denied', canAskAgain: true, expected: true },
+    { status: 'denied', canAskAgain: true, expected: false },
     { status: 'denied', canAskAgain: false, expected: true },
   ])(
     'has isSourceDenied $expected when status is $status and canAskAgain is $canAskAgain',
     async ({ expected, ...permission }) => {
       imagePicker.getCameraPermissionsAsync.mockResolvedValue(permission);
 
-      expect(await picker.isSourceDenied('camera')).toBe(expected);
+      expect(await createPhotoPicker().isSourceDenied('camera')).toBe(expected);
     },
   );
 });
