@@ -1,6 +1,7 @@
 import { expect, test as baseTest } from '@playwright/test';
 
 import { AppDriver } from './AppDriver';
+import { recordStatements } from './interceptQueries';
 import { TestAccount } from './TestAccount';
 
 // Chromium logs every failed request itself, also those that a test causes.
@@ -18,6 +19,7 @@ export const test = baseTest.extend<{ app: AppDriver; account: TestAccount }>({
       if (isWarningOrError && !FAILED_REQUEST_PATTERN.test(message.text()))
         unexpectedMessages.push(message.text());
     });
+    await page.addInitScript(recordStatements);
     await provide(new AppDriver(page));
     expect(unexpectedMessages).toEqual([]);
   },
