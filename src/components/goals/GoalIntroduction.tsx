@@ -1,15 +1,12 @@
 import Flag from 'lucide-react-native/icons/flag';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { DialCard } from '@/components/brand/DialCard';
 import { AppText } from '@/components/common/AppText';
 import { Quantity } from '@/components/common/Quantity';
 import { InsightCard } from '@/components/stats/InsightCard';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { useUnitFormatter } from '@/hooks/useUnitFormatter';
-
-/** In a shorter window, the dial would move the target field under the footer. */
-const MIN_DIAL_WINDOW_HEIGHT = 640;
 
 interface GoalIntroductionProps {
   latestWeightKg: number | null;
@@ -18,7 +15,7 @@ interface GoalIntroductionProps {
 /** Shown above the form while the profile has no goal. */
 export const GoalIntroduction = ({ latestWeightKg }: GoalIntroductionProps): ReactElement => {
   const formatter = useUnitFormatter();
-  const hasDial = useWindowDimensions().height >= MIN_DIAL_WINDOW_HEIGHT;
+  const hasDial = !useIsShortWindow();
   const prompt =
     hasDial || latestWeightKg === null
       ? 'Aim lower or higher.'

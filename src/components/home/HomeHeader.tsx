@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
+import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
 import { IconButton } from '@/components/common/IconButton';
 import { ProfileSwitcher } from '@/components/profiles/ProfileSwitcher';
@@ -11,14 +12,18 @@ import { getGreeting } from '@/domain/measurements/timePhrases';
 import { useCurrentTime } from '@/hooks/useClock';
 import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { SPACING, useTheme } from '@/theme';
+import { SPACING } from '@/theme';
 
 // The header width, at the default text size, below which "Good afternoon" is truncated.
 const MIN_GREETING_WIDTH = 320;
+const CHEVRON = (
+  <View>
+    <AppIcon icon={ChevronDown} size={18} color="text" />
+  </View>
+);
 
 export const HomeHeader = memo(function HomeHeader(): ReactElement {
   const navigation = useAppNavigation();
-  const { colors } = useTheme();
   const profile = useSelectedProfile();
   const now = useCurrentTime();
   const { fontScale } = useWindowDimensions();
@@ -33,16 +38,21 @@ export const HomeHeader = memo(function HomeHeader(): ReactElement {
     >
       <ProfileSwitcher style={styles.flexible}>
         <View style={styles.flexible}>
-          <AppText variant="caption" color="textMuted" numberOfLines={1}>
-            {isNarrow ? 'Hello' : getGreeting(now)}
-          </AppText>
-          <View style={styles.nameRow}>
-            <AppText variant="section" numberOfLines={1} style={styles.name}>
+          <View style={styles.line}>
+            <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.text}>
+              {isNarrow ? 'Hello' : getGreeting(now)}
+            </AppText>
+            {isNarrow ? CHEVRON : null}
+          </View>
+          <View style={styles.line}>
+            <AppText
+              variant={isNarrow ? 'bodyStrong' : 'section'}
+              numberOfLines={1}
+              style={styles.text}
+            >
               {profile.name}
             </AppText>
-            <View>
-              <ChevronDown size={18} color={colors.text} />
-            </View>
+            {isNarrow ? null : CHEVRON}
           </View>
         </View>
       </ProfileSwitcher>
@@ -59,6 +69,6 @@ export const HomeHeader = memo(function HomeHeader(): ReactElement {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   flexible: { flex: 1 },
-  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  name: { flexShrink: 1 },
+  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  text: { flexShrink: 1 },
 });

@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Card } from '@/components/common/Card';
@@ -14,6 +14,10 @@ import { useUnitFormatter } from '@/hooks/useUnitFormatter';
 import { SPACING, useTheme } from '@/theme';
 import type { MetricKey } from '@/types/measurement';
 
+/** In a narrower window, a long label wraps and misaligns the values of its row. */
+const MIN_FULL_LABEL_WIDTH = 360;
+const NARROW_LABELS: Partial<Record<MetricKey, string>> = { subcutaneousFatPct: 'Subcut. fat' };
+
 interface MetricTileProps {
   metricKey: MetricKey;
   value: number | null;
@@ -26,12 +30,14 @@ const TileHeading = memo(function TileHeading({
 }: Pick<MetricTileProps, 'metricKey'>): ReactElement {
   const { colors } = useTheme();
   const Icon = METRIC_ICONS[metricKey];
+  const { width, fontScale } = useWindowDimensions();
+  const narrowLabel = width < MIN_FULL_LABEL_WIDTH * fontScale ? NARROW_LABELS[metricKey] : null;
 
   return (
     <View style={styles.heading}>
       <Icon size={15} color={colors.textMuted} />
       <AppText variant="caption" color="textMuted" style={styles.label}>
-        {METRICS[metricKey].label}
+        {narrowLabel ?? METRICS[metricKey].label}
       </AppText>
     </View>
   );
@@ -82,6 +88,8 @@ const styles = StyleSheet.create({
   label: { flex: 1 },
   result: {
     minHeight: 33,
+    flexGrow: 1,
+    alignContent: 'flex-start',
     marginTop: 2,
     flexDirection: 'row',
     flexWrap: 'wrap',

@@ -9,6 +9,7 @@ import { TrendBadge } from '@/components/stats/TrendBadge';
 import type { MeasurementComparison } from '@/hooks/measurements/useMeasurementComparison';
 import { useTimePhrases } from '@/hooks/measurements/useTimePhrases';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
+import { useIsShortWindow } from '@/hooks/useIsShortWindow';
 import { selectIsWeighInActive, useWeighInStore } from '@/store/weighInStore';
 
 import { DialFace } from './DialFace';
@@ -26,12 +27,14 @@ interface WeightDialProps {
 export const WeightDial = ({ comparison, hasReadFailed }: WeightDialProps): ReactElement | null => {
   const navigation = useAppNavigation();
   const timePhrases = useTimePhrases();
+  const isShortWindow = useIsShortWindow();
   const isWeighInActive = useWeighInStore(selectIsWeighInActive);
 
   if (isWeighInActive) return <LiveDial />;
   if (hasReadFailed) return null;
   if (comparison === undefined) return <DialCard position={null}>{null}</DialCard>;
   if (comparison === null) {
+    if (isShortWindow) return null;
     return (
       <DialFace
         weightKg={null}

@@ -83,5 +83,11 @@ const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.borderStrong,
   },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
-  footer: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.xs },
+  footer: {
+    gap: SPACING.sm,
+    padding: SPACING.lg,
+    paddingTop: SPACING.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));

@@ -13,6 +13,8 @@ import { MIN_TOUCH_SIZE, SPACING } from '@/theme';
 import { MeasurementCalendar } from './MeasurementCalendar';
 import { StepperRow } from './StepperRow';
 
+const CALENDAR_HINT = 'A dot marks each day with a measurement.';
+
 interface PeriodNavigatorProps {
   period: Period;
 }
@@ -59,7 +61,9 @@ export const PeriodNavigator = memo(function PeriodNavigator({
       </StepperRow>
       <Sheet
         title={`Choose a ${unit}`}
-        subtitle="A dot marks each day with a measurement."
+        subtitle={
+          unit === 'day' ? CALENDAR_HINT : `Tap any day to show its ${unit}. ${CALENDAR_HINT}`
+        }
         isVisible={isCalendarVisible}
         onClose={() => setIsCalendarVisible(false)}
       >

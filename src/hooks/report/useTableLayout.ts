@@ -11,8 +11,8 @@ export const MAX_TABLE_FONT_SCALE = 1.4;
 const FONT_SIZE = 14;
 const ROW_HEIGHT = 44;
 const LABEL_COLUMN_WIDTH = 80;
-const THREE_DIGIT_COLUMN_WIDTH = 58;
-const FOUR_DIGIT_COLUMN_WIDTH = 68;
+const THREE_DIGIT_COLUMN_WIDTH = 62;
+const FOUR_DIGIT_COLUMN_WIDTH = 72;
 const FOUR_DIGIT_UNITS = ['lb', 'kcal'];
 const WEIGHT_COLUMN_WIDTHS = { kg: 62, lb: 64, st: 110 };
 
