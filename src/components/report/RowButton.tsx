@@ -19,6 +19,8 @@ export const RowButton = (pressableProps: Omit<PressableProps, 'style'>): ReactE
 const useStyles = createStylesHook(({ colors }) => ({
   row: {
     flex: 1,
+    // In a scroll view, Yoga would otherwise use the content's height as the flex basis.
+    height: 0,
     alignItems: 'flex-start',
     justifyContent: 'center',
     paddingLeft: SPACING.md,
