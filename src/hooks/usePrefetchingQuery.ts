@@ -2,7 +2,8 @@ import { useIsFocused } from '@react-navigation/native';
 import { useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 
-import { createQueryOptions, useDatabaseQuery, type DatabaseQuery } from './useDatabaseQuery';
+import { createQueryOptions, type DatabaseQuery } from './useDatabaseQuery';
+import { useFocusedDatabaseQuery } from './useFocusedDatabaseQuery';
 import { useSession } from './useSession';
 
 /** Lets the screen draw the result of `query` first. */
@@ -20,7 +21,7 @@ export function usePrefetchingQuery<Data>(
   const { database } = useSession();
   const queryClient = useQueryClient();
   const isFocused = useIsFocused();
-  const result = useDatabaseQuery({ ...query, keepsPreviousData: true, isEnabled: isFocused });
+  const result = useFocusedDatabaseQuery({ ...query, keepsPreviousData: true });
   const { dataUpdatedAt } = result;
 
   useEffect(() => {

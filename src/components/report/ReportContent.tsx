@@ -7,7 +7,7 @@ import { ErrorCard } from '@/components/common/ErrorCard';
 import { EmptyPeriod } from '@/components/periods/EmptyPeriod';
 import type { ReportEntry } from '@/domain/statistics/reportRows';
 import type { Period } from '@/hooks/periods/usePeriod';
-import { useReportEntriesQuery } from '@/hooks/report/useReportEntriesQuery';
+import { useReportRowsQuery } from '@/hooks/report/useReportRowsQuery';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { SPACING } from '@/theme';
@@ -25,7 +25,7 @@ interface ReportContentProps {
 export const ReportContent = ({ profile, period }: ReportContentProps): ReactElement => {
   const navigation = useAppNavigation();
   const paddingBottom = useBottomInset();
-  const { data: entries, isError, refetch } = useReportEntriesQuery(profile.id, period);
+  const { data: rows, isError, refetch } = useReportRowsQuery(profile, period);
   const scrollViewRef = useRef<ScrollView>(null);
 
   useEffect(() => {
@@ -43,7 +43,7 @@ export const ReportContent = ({ profile, period }: ReportContentProps): ReactEle
 
   function renderState(): ReactElement {
     if (isError) return <ErrorCard onRetry={() => void refetch()} />;
-    if (entries === undefined) return <ReportSkeleton />;
+    if (rows === undefined) return <ReportSkeleton />;
     return (
       <Card hasPadding={false}>
         <EmptyPeriod icon={CalendarSearch} period={period} />
@@ -51,7 +51,7 @@ export const ReportContent = ({ profile, period }: ReportContentProps): ReactEle
     );
   }
 
-  if (isError || !entries?.length) {
+  if (isError || !rows?.length) {
     return (
       <ScrollView contentContainerStyle={[styles.state, { paddingBottom }]}>
         {renderState()}
@@ -60,8 +60,8 @@ export const ReportContent = ({ profile, period }: ReportContentProps): ReactEle
   }
   return (
     <ReportTable
-      entries={entries}
-      profile={profile}
+      rows={rows}
+
       onOpenEntry={handleOpenEntry}
       scrollViewRef={scrollViewRef}
     />

@@ -3,13 +3,12 @@ import { ScrollView, View } from 'react-native';
 import Animated from 'react-native-reanimated';
 
 import { Button } from '@/components/common/Button';
-import type { ReportEntry } from '@/domain/statistics/reportRows';
+import type { ReportEntry, ReportRow } from '@/domain/statistics/reportRows';
 import { useColumnScroll } from '@/hooks/report/useColumnScroll';
 import { useRowGroups } from '@/hooks/report/useRowGroups';
 import { useTableLayout } from '@/hooks/report/useTableLayout';
 import { useBottomInset } from '@/hooks/useBottomInset';
 import { RADIUS, SPACING, createStylesHook } from '@/theme';
-import type { Profile } from '@/types/profile';
 
 import { OverflowShadow } from './OverflowShadow';
 import { RowGroupValues } from './RowGroupValues';
@@ -18,8 +17,7 @@ import { TableHeader } from './TableHeader';
 import { TableLegend } from './TableLegend';
 
 interface ReportTableProps {
-  entries: ReportEntry[];
-  profile: Profile;
+  rows: ReportRow[];
   onOpenEntry: (entry: ReportEntry) => void;
   /** Receives the vertical scroll view. */
   scrollViewRef: Ref<ScrollView>;
@@ -30,17 +28,16 @@ interface ReportTableProps {
  * neither moves. For screen readers, each label is a button that speaks its whole row.
  */
 export const ReportTable = memo(function ReportTable({
-  entries,
-  profile,
+  rows,
   onOpenEntry,
   scrollViewRef,
 }: ReportTableProps): ReactElement {
   const styles = useStyles();
   const layout = useTableLayout();
   const paddingBottom = useBottomInset();
-  const { rowGroups, hasMoreRows, showMoreRows } = useRowGroups(entries, profile);
+  const { rowGroups, hasMoreRows, showMoreRows } = useRowGroups(rows);
   const { scrollX, remainingScrollX, handleScroll } = useColumnScroll();
-  const listsMeasurements = entries[0]?.kind === 'measurement';
+  const listsMeasurements = rows[0]?.entry.kind === 'measurement';
 
   return (
     <View style={styles.table}>

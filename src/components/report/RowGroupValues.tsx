@@ -10,7 +10,7 @@ import { RowButton } from './RowButton';
 import { ValueColumn } from './ValueColumn';
 
 /** Fills the screen of a large phone. */
-const IMMEDIATE_COLUMN_COUNT = 6;
+const IMMEDIATE_COLUMN_COUNT = 5;
 const NO_ROWS: ReportRow[] = [];
 
 interface RowGroupValuesProps {
@@ -19,13 +19,15 @@ interface RowGroupValuesProps {
   onOpenEntry: (entry: ReportEntry) => void;
 }
 
-/** Fills the columns to the right of the screen in a later render. */
+/** Updates the columns to the right of the screen in a later render. */
 export const RowGroupValues = memo(function RowGroupValues({
   rows,
   layout,
   onOpenEntry,
 }: RowGroupValuesProps): ReactElement {
-  const isComplete = useDeferredValue(rows, NO_ROWS) === rows;
+  const deferredRows = useDeferredValue(rows, NO_ROWS);
+  // A column with more lines would change the height of the group.
+  const laterRows = deferredRows.length === rows.length ? deferredRows : NO_ROWS;
 
   return (
     <View style={styles.group}>
@@ -33,7 +35,7 @@ export const RowGroupValues = memo(function RowGroupValues({
         <ValueColumn
           key={metricKey}
           metricKey={metricKey}
-          rows={isComplete || index < IMMEDIATE_COLUMN_COUNT ? rows : NO_ROWS}
+          rows={index < IMMEDIATE_COLUMN_COUNT ? rows : laterRows}
           layout={layout}
         />
       ))}

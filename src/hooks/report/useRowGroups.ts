@@ -1,15 +1,12 @@
 import { useDeferredValue, useMemo, useState } from 'react';
 
-import { createReportRow, type ReportEntry, type ReportRow } from '@/domain/statistics/reportRows';
-import { useCalendarSettings } from '@/hooks/useCalendarSettings';
-import { useUnitFormatter } from '@/hooks/useUnitFormatter';
-import type { Profile } from '@/types/profile';
+import type { ReportRow } from '@/domain/statistics/reportRows';
 
 /** A whole month. Only a day with many imported measurements has more rows. */
 const PAGE_SIZE = 31;
 /** Fills the screen of a large phone. */
-const GROUP_SIZE = 16;
-const NO_ENTRIES: ReportEntry[] = [];
+const GROUP_SIZE = 15;
+const NO_GROUPS: ReportRow[][] = [];
 
 interface RowGroups {
   rowGroups: ReportRow[][];
@@ -17,36 +14,21 @@ interface RowGroups {
   showMoreRows(): void;
 }
 
-/** Formats `entries` from `startIndex` to `endIndex` (exclusive), in groups of `GROUP_SIZE`. */
-function useFormattedGroups(
-  entries: ReportEntry[],
-  profile: Profile,
-  startIndex: number,
-  endIndex: number,
-): ReportRow[][] {
-  const formatter = useUnitFormatter();
-  const { uses24HourClock } = useCalendarSettings();
-
-  return useMemo(() => {
-    const rows = entries
-      .slice(startIndex, endIndex)
-      .map((entry) => createReportRow(entry, { profile, formatter, uses24HourClock }));
-    return Array.from({ length: Math.ceil(rows.length / GROUP_SIZE) }, (_, index) =>
-      rows.slice(index * GROUP_SIZE, (index + 1) * GROUP_SIZE),
-    );
-  }, [entries, startIndex, endIndex, profile, formatter, uses24HourClock]);
+function splitIntoGroups(rows: ReportRow[]): ReportRow[][] {
+  return Array.from({ length: Math.ceil(rows.length / GROUP_SIZE) }, (_, index) =>
+    rows.slice(index * GROUP_SIZE, (index + 1) * GROUP_SIZE),
+  );
 }
 
 /** Bounds the number of rendered rows, and updates those below the screen in a later render. */
-export function useRowGroups(entries: ReportEntry[], profile: Profile): RowGroups {
+export function useRowGroups(rows: ReportRow[]): RowGroups {
   const [rowLimit, setRowLimit] = useState(PAGE_SIZE);
-  const deferredEntries = useDeferredValue(entries, NO_ENTRIES);
-  const firstGroups = useFormattedGroups(entries, profile, 0, GROUP_SIZE);
-  const laterGroups = useFormattedGroups(deferredEntries, profile, GROUP_SIZE, rowLimit);
+  const groups = useMemo(() => splitIntoGroups(rows.slice(0, rowLimit)), [rows, rowLimit]);
+  const deferredGroups = useDeferredValue(groups, NO_GROUPS);
 
   return {
-    rowGroups: entries.length > GROUP_SIZE ? [...firstGroups, ...laterGroups] : firstGroups,
-    hasMoreRows: entries.length > rowLimit,
+    rowGroups: [...groups.slice(0, 1), ...deferredGroups.slice(1, groups.length)],
+    hasMoreRows: rows.length > rowLimit,
     showMoreRows: () => setRowLimit(rowLimit + PAGE_SIZE),
   };
 }
