@@ -7,6 +7,7 @@ import {
   enqueuePriorityModal,
   selectHasModal,
   useModalQueueStore,
+  waitUntilFirst,
 } from '@/store/modalQueueStore';
 
 /** An upper bound of the platform's dismissal animation. An unmounted modal reports no end. */
@@ -40,6 +41,7 @@ export function useModalQueue(isRequested: boolean): boolean {
  */
 export async function presentSystemModal<Result>(present: () => Promise<Result>): Promise<Result> {
   enqueuePriorityModal(SYSTEM_MODAL_ID);
+  await waitUntilFirst(SYSTEM_MODAL_ID);
   try {
     return await present();
   } finally {

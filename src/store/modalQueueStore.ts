@@ -28,3 +28,15 @@ export function dequeueModal(modalId: string): void {
     modalIds: modalIds.filter((_, index) => index !== modalIds.indexOf(modalId)),
   }));
 }
+
+/** Resolves when `modalId` is the first in the queue. */
+export async function waitUntilFirst(modalId: string): Promise<void> {
+  if (useModalQueueStore.getState().modalIds[0] === modalId) return;
+  return new Promise((resolve) => {
+    const unsubscribe = useModalQueueStore.subscribe(({ modalIds }) => {
+      if (modalIds[0] !== modalId) return;
+      unsubscribe();
+      resolve();
+    });
+  });
+}
