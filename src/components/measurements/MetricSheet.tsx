@@ -32,7 +32,7 @@ const ACTIVITY_PHRASES: Record<ActivityLevel, string> = {
   athlete: 'if you train hard most days',
 };
 
-/** An import calculates these, and copies every other value from the file. */
+/** An import calculates these, and takes every other value from the file. */
 const IMPORT_CALCULATED_KEYS: readonly MetricKey[] = ['bmi', 'leanMassKg'];
 
 interface MetricSheetProps {
@@ -54,8 +54,10 @@ export const MetricSheet = ({
   const { label, basis } = METRICS[metricKey];
   const { description, method, bandSource } = METRIC_EXPLANATIONS[metricKey];
   const value = measurement[metricKey];
+  // With an impedance, the values are Kinscale's own estimates.
   const isImportedValue =
     measurement.source === 'import' &&
+    measurement.impedanceOhm === null &&
     value !== null &&
     !IMPORT_CALCULATED_KEYS.includes(metricKey);
   const band = getBand(metricKey, measurement, getDemographics(profile, measurement));

@@ -45,20 +45,20 @@ function isPermissionRejection(error: unknown): boolean {
 
 export function createPhotoPicker(): PhotoPicker {
   // Android's `denied` status also follows an expired one-time grant, which must be asked again.
-  let hasRefusedCamera = false;
+  let wasCameraDenied = false;
 
   return {
     async isSourceDenied(source) {
       // The system gallery picker needs no permission.
       if (source === 'gallery') return false;
       const { granted, canAskAgain } = await ImagePicker.getCameraPermissionsAsync();
-      return !granted && (hasRefusedCamera || !canAskAgain);
+      return !granted && (wasCameraDenied || !canAskAgain);
     },
 
     async pickPhotos(source, options) {
       if (source === 'camera') {
-        hasRefusedCamera = !(await ImagePicker.requestCameraPermissionsAsync()).granted;
-        if (hasRefusedCamera) return { status: 'denied' };
+        wasCameraDenied = !(await ImagePicker.requestCameraPermissionsAsync()).granted;
+        if (wasCameraDenied) return { status: 'denied' };
       }
       try {
         const result = await launchPicker(source, options);

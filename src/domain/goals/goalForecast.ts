@@ -1,7 +1,7 @@
 import { daysInWeek } from 'date-fns/constants';
 
 import { addCalendarDays } from '@/domain/statistics/series';
-import { type WeightTrend } from '@/domain/statistics/weightTrend';
+import type { WeightTrend } from '@/domain/statistics/weightTrend';
 import { roundHalfUp } from '@/domain/units/rounding';
 
 import { isLossGoal, type GoalWeights } from './goalProgress';

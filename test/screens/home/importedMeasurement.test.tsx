@@ -8,7 +8,7 @@ it.each([
   ['Body fat', 'From the file that you imported.'],
   ['BMI', /Quetelet’s index/],
 ])('explains %s of an imported measurement with %p', async (label, expectedText) => {
-  addWeight('2026-05-01T07:00', 72, { source: 'import' });
+  addWeight('2026-05-01T07:00', 72, { source: 'import', impedanceOhm: null, fatPct: 20 });
   await launchHome(app);
   await pressButton('Details');
 

@@ -18,7 +18,7 @@ beforeEach(async () => {
 
 afterEach(() => jest.restoreAllMocks());
 
-it('shows the previous month without waiting for a query', async () => {
+it('shows the previous month from the cache', async () => {
   jest.spyOn(reportService, 'readReportEntries').mockRejectedValue(new Error('I/O error'));
 
   await pressButton('Previous month');
