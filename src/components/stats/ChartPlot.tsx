@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import Svg, { Circle, Defs, LinearGradient, Path, Stop } from 'react-native-svg';
+import Svg, { Defs, LinearGradient, Path, Stop } from 'react-native-svg';
 
 import type { ChartGeometry } from '@/domain/statistics/chartGeometry';
 import { BRAND_COLORS, useTheme } from '@/theme';
@@ -7,6 +7,7 @@ import { BRAND_COLORS, useTheme } from '@/theme';
 import { ChartAxes } from './ChartAxes';
 import { GoalLine } from './GoalLine';
 import { getLineStyles } from './lineStyles';
+import { PointMarkers } from './PointMarkers';
 
 const AREA_GRADIENT_ID = 'statsChartArea';
 const AREA_GRADIENT = (
@@ -17,8 +18,6 @@ const AREA_GRADIENT = (
     </LinearGradient>
   </Defs>
 );
-/** More markers would merge into the line. */
-const MAX_MARKER_COUNT = 40;
 
 interface ChartPlotProps {
   geometry: ChartGeometry;
@@ -30,10 +29,7 @@ export const ChartPlot = memo(function ChartPlot({
   geometry,
   goalKg,
 }: ChartPlotProps): ReactElement {
-  const theme = useTheme();
-  const lineStyles = getLineStyles(theme);
-  const markers = geometry.points.length > MAX_MARKER_COUNT ? [] : geometry.points;
-  const radius = markers.length <= 12 ? 3.5 : 2.5;
+  const lineStyles = getLineStyles(useTheme());
 
   return (
     <Svg width="100%" height="100%">
@@ -44,16 +40,7 @@ export const ChartPlot = memo(function ChartPlot({
       <Path d={geometry.gapPath} {...lineStyles.gap} />
       <Path d={geometry.linePath} {...lineStyles.average} />
       {goalKg === null ? null : <GoalLine geometry={geometry} goalKg={goalKg} />}
-      {markers.map(({ x, y }, index) => (
-        <Circle
-          key={index}
-          testID="chart-point"
-          cx={x}
-          cy={y}
-          r={radius}
-          fill={theme.colors.accent}
-        />
-      ))}
+      <PointMarkers points={geometry.points} />
     </Svg>
   );
 });

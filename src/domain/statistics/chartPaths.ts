@@ -46,6 +46,11 @@ export function createAreaPath(points: readonly ChartPoint[], baselineY: number)
   return `M${outline.map(formatCoordinates).join('L')}Z`;
 }
 
+/** Returns SVG path data that a round line cap draws as a dot at each point. */
+export function createDotPath(points: readonly ChartPoint[]): string {
+  return points.map((point) => `M${formatCoordinates(point)}h0.01`).join('');
+}
+
 /** Returns the index of the point that is horizontally closest to `x`. */
 export function findNearestPointIndex(points: readonly ChartPoint[], x: number): number {
   const distances = points.map((point) => Math.abs(point.x - x));
