@@ -8,13 +8,10 @@ import { queryDatabase } from '../../dev/tools/postgres';
 import { captureScreen } from '../support/captureScreen';
 import {
   POSTS_URL_PATTERN,
-  chooseGalleryPhotos,
   createMember,
   filterFeed,
   findPostCard,
   publishPost,
-  renderPhoto,
-  throttleUploads,
 } from '../support/community';
 import { expect, test } from '../support/fixtures';
 import type { TestAccount } from '../support/TestAccount';
@@ -85,32 +82,6 @@ test('community feed without posts', async ({ app, page }) => {
   await captureScreen(page, 'community-empty');
 });
 
-test('compose post', async ({ app, page }) => {
-  await app.openTab('Community');
-  await app.getButton('New post').click();
-  await captureScreen(page, 'compose-post-empty');
-
-  const jpegs = await Promise.all(
-    ['lake', 'forest', 'sunrise'].map((name) => renderPhoto(name).toBuffer()),
-  );
-  await chooseGalleryPhotos(page, jpegs);
-  await expect(app.getText('3 of 4 photos')).toBeVisible();
-  await page
-    .getByLabel('Your story')
-    .fill('Twelve kilometres around the lake with the whole family. Nobody asked to be carried!');
-  await captureScreen(page, 'compose-post');
-
-  await page.route(POSTS_URL_PATTERN, (route) => route.abort(), { times: 1 });
-  await app.getButton('Publish').click();
-  await expect(app.getText(/Your draft is saved/)).toBeVisible();
-  await captureScreen(page, 'compose-post-failed');
-
-  await throttleUploads(page, 1_500);
-  await app.getButton('Publish').click();
-  await expect(app.getText(/^Uploading… \d{2}%$/)).toBeVisible();
-  await captureScreen(page, 'compose-post-uploading');
-});
-
 test('post detail', async ({ app, account, page }) => {
   await seedDemoFeed(page, account);
   await app.openTab('Community');
@@ -162,18 +133,24 @@ test('unavailable post', async ({ app, account, page }) => {
   await captureScreen(page, 'post-detail-gone');
 });
 
-test('blocked members', async ({ app, account, page }) => {
-  await app.openTab('Me');
-  await app.getButton(/Account/).click();
-  await app.getButton(/^Blocked/).click();
-  await expect(app.getText('You haven’t blocked anyone')).toBeVisible();
-  await captureScreen(page, 'blocked-members-empty');
+test('post opened from a notification', async ({ app, account, page }) => {
+  const post = await publishPost(account, 'A quiet hour in the woods before work.');
+  const postUrlPattern = `${POSTS_URL_PATTERN}/${post.id}`;
+  const postRoute = new Promise<Route>((resolve) => page.route(postUrlPattern, resolve));
+  await page.route('**/api/photos/*', (route) => route.abort());
+  await page.evaluate(
+    (postId) => devControls.notificationService.tapNotification({ type: 'post', postId }),
+    post.id,
+  );
+  await captureScreen(page, 'post-detail-loading');
 
-  await app.getButton('Back').click();
-  for (const name of ['Maximiliana Wolfgang', 'Rick']) {
-    await account.api.put(`/blocks/${(await createMember(name)).id}`);
-  }
-  await app.getButton(/^Blocked/).click();
-  await expect(app.getButton('Unblock Rick')).toBeVisible();
-  await captureScreen(page, 'blocked-members');
+  await page.route(postUrlPattern, (route) => route.abort());
+  await (await postRoute).abort();
+  await expect(app.getText('Offline')).toBeVisible();
+  await captureScreen(page, 'post-detail-error');
+
+  await page.unroute(postUrlPattern);
+  await app.getButton('Try again').click();
+  await expect(app.getText('Photo not available')).toBeVisible();
+  await captureScreen(page, 'post-detail-photo-unavailable');
 });

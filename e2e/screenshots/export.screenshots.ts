@@ -1,4 +1,5 @@
 import { buildMeasurement } from '../../test/support/builders';
+import { anchorScrollPosition } from '../support/anchorScrollPosition';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { openImportExport } from '../support/importSteps';
@@ -39,6 +40,7 @@ test('failed and pending export summary', async ({ app, page }) => {
   await interceptQueries(page, HISTORY_EXTENT_SQL, 'fail');
   await openImportExport(app);
   await expect(app.getButton('Try again')).toBeVisible();
+  await anchorScrollPosition(app.getButton(/^Period/));
   await captureScreen(page, 'export-error');
 
   await interceptQueries(page, HISTORY_EXTENT_SQL, 'suspend');

@@ -1,10 +1,12 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { subDays } from 'date-fns/subDays';
 
+import { anchorScrollPosition } from '../support/anchorScrollPosition';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { chooseFile, openImportExport } from '../support/importSteps';
 import { interceptQueries } from '../support/interceptQueries';
+import { suspendAfterSteps } from '../support/suspendAfterSteps';
 
 const STORED_WEIGHTS_SQL = 'SELECT taken_at AS takenAt, utc_offset_minutes';
 
@@ -43,6 +45,10 @@ test('import and export of one person', async ({ app, page }) => {
   await expect(app.getButton('Import 412 measurements')).toBeVisible();
   await captureScreen(page, 'import-preview');
 
+  await app.getButton(/^Duplicates/).click();
+  await captureScreen(page, 'import-duplicate-rows');
+
+  await app.getButton('Done').click();
   await app.getButton(/^Unreadable/).click();
   await captureScreen(page, 'import-unreadable-rows');
 
@@ -74,14 +80,12 @@ test('import of a family', async ({ app, page }) => {
   await captureScreen(page, 'import-choose-profile');
 });
 
-test('import questions and problems', async ({ app, page }) => {
+test('import questions', async ({ app, page }) => {
+  await anchorScrollPosition(app.getText('No measurements to export'));
   await captureScreen(page, 'import-export-empty');
 
   await app.getButton('Import history').click();
   await captureScreen(page, 'import-start');
-
-  await chooseFile(page, 'export.zip', 'PK');
-  await captureScreen(page, 'import-zip');
 
   await chooseFile(page, 'weights.csv', 'Date,Weight\n03/04/2025,159.6');
   await page.getByRole('radio', { name: /^Pounds/ }).click();
@@ -104,11 +108,8 @@ test('reading a file', async ({ app, page }) => {
   await captureScreen(page, 'import-reading');
 });
 
-test('stone notation and missing headers', async ({ app, page }) => {
+test('stone notation', async ({ app, page }) => {
   await app.getButton('Import history').click();
-  await chooseFile(page, 'weights.csv', 'Date,Anna,Jan\n2025-05-17,61,80');
-  await captureScreen(page, 'import-no-header');
-
   await chooseFile(page, 'weights.csv', 'Date,Weight (st)\n2025-05-17,12.9');
   await page.getByRole('radio', { name: /^Pounds/ }).click();
   await captureScreen(page, 'import-stone-question');
@@ -124,6 +125,17 @@ test('failed and pending preview', async ({ app, page }) => {
   await interceptQueries(page, STORED_WEIGHTS_SQL, 'suspend');
   await app.getButton('Try again').click();
   await captureScreen(page, 'import-preview-loading');
+});
+
+test('pending duplicate check', async ({ app, page }) => {
+  const lines = buildLines(2_000, 61.3).map((line) => `${line},Mum`);
+  await app.getButton('Import history').click();
+  await chooseFile(page, 'weight.csv', ['Date,Weight (kg),Name', ...lines].join('\n'));
+  await app.getButton(/^Mum/).click();
+  await suspendAfterSteps(page, 4);
+  await page.getByRole('radio', { name: /Priya/ }).click();
+  await expect(app.getText(/^Checking for duplicates/)).toBeVisible();
+  await captureScreen(page, 'import-checking-duplicates');
 });
 
 test('pending import', async ({ app, page }) => {

@@ -109,6 +109,25 @@ test('sign-out with an unassigned reading', async ({ app, page }) => {
   await captureScreen(page, 'account-sign-out-reading');
 });
 
+test('sign-out without and with a post draft', async ({ app, page }) => {
+  await app.getButton(/Account$/).click();
+  await app.getButton('Sign out').click();
+  await expect(app.getText(/^Your family’s history is backed up/)).toBeVisible();
+  await captureScreen(page, 'account-sign-out-synced');
+
+  await app.getButton('Cancel').click();
+  await app.getButton('Back').click();
+  await app.openTab('Community');
+  await app.getButton('New post').click();
+  await page.getByLabel('Your story').fill('Twelve kilometres around the lake.');
+  await app.getButton('Back').click();
+  await app.openTab('Me');
+  await app.getButton(/Account$/).click();
+  await app.getButton('Sign out').click();
+  await expect(app.getText(/^Your unpublished post/)).toBeVisible();
+  await captureScreen(page, 'account-sign-out-draft');
+});
+
 test('Shop', async ({ app, page }) => {
   const productsRoute = new Promise((resolve) =>
     page.route('**/api/products', resolve, { times: 1 }),

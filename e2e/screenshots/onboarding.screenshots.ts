@@ -2,26 +2,6 @@ import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 import { generateEmail } from '../support/TestAccount';
 
-test('sign-in', async ({ app, page }) => {
-  await app.launch();
-  await expect(app.getButton('Email me a code')).toBeVisible();
-  await captureScreen(page, 'sign-in');
-
-  await app.setOffline(true);
-  await page.getByLabel('Email', { exact: true }).fill(generateEmail());
-  await app.getButton('Email me a code').click();
-  await captureScreen(page, 'sign-in-unreachable');
-
-  await app.setOffline(false);
-  await app.getButton('Try again').click();
-  await page.getByLabel('Sign-in code').fill('481');
-  await captureScreen(page, 'sign-in-code');
-
-  await page.getByLabel('Sign-in code').fill('481000');
-  await expect(app.getText(/That code is wrong/)).toBeVisible();
-  await captureScreen(page, 'sign-in-wrong-code');
-});
-
 test('restore', async ({ app, page }) => {
   const changesRoute = new Promise((resolve) => page.route('**/api/changes*', resolve));
   await app.launch();
@@ -95,4 +75,19 @@ test('no scale found', async ({ app, account, page }) => {
   await page.clock.fastForward(30_000);
   await expect(app.getText('No scale found')).toBeVisible();
   await captureScreen(page, 'pair-scale-not-found');
+});
+
+test('pairing from My Scale', async ({ app, account, page }) => {
+  await page.clock.install();
+  await account.addProfile();
+  await app.launchSignedIn(account);
+  await app.openTab('Me');
+  await app.getButton(/^My Scale/).click();
+  await app.getButton('Pair a scale').click();
+  await expect(app.getText(/^Strong signal/)).toBeVisible();
+  await captureScreen(page, 'pair-scale-back-button');
+
+  await page.clock.fastForward(30_000);
+  await expect(app.getText('Search finished')).toBeVisible();
+  await captureScreen(page, 'pair-scale-finished');
 });
