@@ -32,7 +32,7 @@ export const GoalProgressCard = memo(function GoalProgressCard(): ReactElement {
 
   if (!status?.goal) {
     const title = isError ? 'Goal couldn’t be loaded' : 'Set a goal';
-    const subtitle = isError ? 'Open it to try again.' : 'See when you’ll reach your target.';
+    const subtitle = isError ? 'Open it to try again.' : 'See when you’ll get there.';
     return (
       <Touchable aria-label={title} onPress={openGoal}>
         <Card hasPadding={false} style={styles.card}>

@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Plus from 'lucide-react-native/icons/plus';
 import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { AppIcon } from '@/components/common/AppIcon';
 import { AppText } from '@/components/common/AppText';
@@ -12,17 +12,13 @@ import { getGreeting } from '@/domain/measurements/timePhrases';
 import { useCurrentTime } from '@/hooks/useClock';
 import { useSelectedProfile } from '@/hooks/profiles/useProfiles';
 import { useAppNavigation } from '@/hooks/useAppNavigation';
-import { SPACING } from '@/theme';
+import { RADIUS, SPACING, createStylesHook } from '@/theme';
 
 // The header width, at the default text size, below which "Good afternoon" is truncated.
 const MIN_GREETING_WIDTH = 320;
-const CHEVRON = (
-  <View>
-    <AppIcon icon={ChevronDown} size={18} color="text" />
-  </View>
-);
 
 export const HomeHeader = memo(function HomeHeader(): ReactElement {
+  const styles = useStyles();
   const navigation = useAppNavigation();
   const profile = useSelectedProfile();
   const now = useCurrentTime();
@@ -37,22 +33,28 @@ export const HomeHeader = memo(function HomeHeader(): ReactElement {
       style={styles.header}
     >
       <ProfileSwitcher style={styles.flexible}>
-        <View style={styles.flexible}>
-          <View style={styles.line}>
-            <AppText variant="caption" color="textMuted" numberOfLines={1} style={styles.text}>
-              {isNarrow ? 'Hello' : getGreeting(now)}
-            </AppText>
-            {isNarrow ? CHEVRON : null}
+        {isNarrow ? (
+          <View style={styles.avatarBadge}>
+            <AppIcon icon={ChevronDown} size={13} color="text" />
           </View>
-          <View style={styles.line}>
+        ) : null}
+        <View style={styles.flexible}>
+          <AppText variant="caption" color="textMuted" numberOfLines={1}>
+            {isNarrow ? 'Hello' : getGreeting(now)}
+          </AppText>
+          <View style={styles.nameRow}>
             <AppText
               variant={isNarrow ? 'bodyStrong' : 'section'}
               numberOfLines={1}
-              style={styles.text}
+              style={styles.name}
             >
               {profile.name}
             </AppText>
-            {isNarrow ? null : CHEVRON}
+            {isNarrow ? null : (
+              <View>
+                <AppIcon icon={ChevronDown} size={18} color="text" />
+              </View>
+            )}
           </View>
         </View>
       </ProfileSwitcher>
@@ -66,9 +68,23 @@ export const HomeHeader = memo(function HomeHeader(): ReactElement {
   );
 });
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
   header: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   flexible: { flex: 1 },
-  line: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  text: { flexShrink: 1 },
-});
+  nameRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  name: { flexShrink: 1 },
+  // Overlaps the bottom right of the avatar, so that the chevron takes no width from the name.
+  avatarBadge: {
+    position: 'absolute',
+    left: 29,
+    bottom: 0,
+    width: 18,
+    height: 18,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: RADIUS.full,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+}));

@@ -9,7 +9,7 @@ const DEFAULT_REASON = 'Kinscale couldn’t save this to your account.';
 
 const REASONS: Partial<Record<string, string>> = {
   invalid_request:
-    'A value wasn’t accepted. Check what you entered, and your phone’s date and time.',
+    'A value wasn’t accepted. Check your phone’s date and time, and anything you typed.',
   invalid_image: 'The photo couldn’t be read. Choose another one.',
   payload_too_large: 'It is too large to upload. If it has a photo, choose another one.',
   profile_not_found: 'Its profile hasn’t reached your account yet. Check that profile in Family.',

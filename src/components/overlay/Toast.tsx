@@ -103,9 +103,9 @@ const useStyles = createStylesHook(({ colors }) => ({
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
-    justifyContent: 'space-between',
     columnGap: SPACING.sm,
   },
-  message: { flexShrink: 1, paddingVertical: SPACING.xs },
+  // The action wraps below the message only if it leaves the message less than `flexBasis`.
+  message: { flexGrow: 1, flexBasis: 110, paddingVertical: SPACING.xs },
   action: { marginHorizontal: -SPACING.sm },
 }));

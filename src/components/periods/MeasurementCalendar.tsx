@@ -1,7 +1,7 @@
 import { format } from 'date-fns/format';
 import { parseISO } from 'date-fns/parseISO';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
@@ -10,7 +10,7 @@ import { clampDate, containsDate, getPeriodRange } from '@/domain/statistics/per
 import { useMeasurementDates } from '@/hooks/periods/useMeasurementDates';
 import type { Period } from '@/hooks/periods/usePeriod';
 import { useCalendarSettings } from '@/hooks/useCalendarSettings';
-import { MIN_TOUCH_SIZE, SPACING } from '@/theme';
+import { MIN_TOUCH_SIZE, RADIUS, SPACING, createStylesHook } from '@/theme';
 
 import { CalendarDay } from './CalendarDay';
 import { CalendarHeader } from './CalendarHeader';
@@ -25,12 +25,17 @@ export const MeasurementCalendar = ({
   period: { unit, range, selectableRange, today },
   onSelectDate,
 }: MeasurementCalendarProps): ReactElement => {
+  const styles = useStyles();
   const { weekStartsOn } = useCalendarSettings();
   const [displayedDate, setDisplayedDate] = useState(clampDate(today, range));
   const month = getPeriodRange('month', displayedDate, weekStartsOn);
   const weeks = listCalendarWeeks(month, weekStartsOn);
   const measurementDates = useMeasurementDates(month);
   const highlightsRange = unit === 'day' || unit === 'week';
+
+  function isSelected(date: string): boolean {
+    return highlightsRange && containsDate(range, date) && containsDate(month, date);
+  }
 
   return (
     <View>
@@ -53,14 +58,17 @@ export const MeasurementCalendar = ({
         ))}
       </View>
       {weeks.map((week) => (
-        <View key={week[0]} style={styles.week}>
+        <View
+          key={week[0]}
+          style={[styles.week, unit === 'week' && week.some(isSelected) && styles.selectedWeek]}
+        >
           {week.map((date) => (
             <View key={date} style={styles.cell}>
               {containsDate(month, date) ? (
                 <CalendarDay
                   date={date}
                   isToday={date === today}
-                  isSelected={highlightsRange && containsDate(range, date)}
+                  isSelected={isSelected(date)}
                   isDisabled={!containsDate(selectableRange, date)}
                   hasMeasurement={measurementDates.includes(date)}
                   onPress={() => onSelectDate(date)}
@@ -80,8 +88,9 @@ export const MeasurementCalendar = ({
   );
 };
 
-const styles = StyleSheet.create({
+const useStyles = createStylesHook(({ colors }) => ({
   week: { flexDirection: 'row' },
+  selectedWeek: { borderRadius: RADIUS.full, backgroundColor: colors.accent },
   weekday: { flex: 1, paddingVertical: SPACING.xs },
   cell: { flex: 1, height: MIN_TOUCH_SIZE },
-});
+}));

@@ -24,6 +24,8 @@ const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'flex-start',
     justifyContent: 'center',
     paddingLeft: SPACING.md,
+    // Equals `borderTopWidth`, so that a label has the same baseline as its values.
+    paddingBottom: 1,
     borderTopWidth: 1,
     borderColor: colors.border,
   },
