@@ -99,7 +99,7 @@ export const MetricSheet = ({
       )}
       <ListGroup>
         <ListRow
-          title={isImportedValue ? 'Where it comes from' : 'How it’s worked out'}
+          title="How it’s worked out"
           subtitle={isImportedValue ? 'From the file that you imported.' : method}
         />
         <ListRow
