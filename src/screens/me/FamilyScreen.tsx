@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { AppText } from '@/components/common/AppText';
 import { Button } from '@/components/common/Button';
 import { ErrorCard } from '@/components/common/ErrorCard';
-import { Skeleton } from '@/components/common/Skeleton';
+import { ListSkeleton } from '@/components/common/ListSkeleton';
 import { FamilyMemberCard } from '@/components/family/FamilyMemberCard';
 import { ProfileLimitNote } from '@/components/family/ProfileLimitNote';
 import { Screen } from '@/components/layout/Screen';
@@ -12,7 +12,6 @@ import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { MAX_PROFILE_COUNT } from '@/domain/profiles/profileLimits';
 import { useFamilyMembers } from '@/hooks/family/useFamilyMembers';
 import { useProfiles } from '@/hooks/profiles/useProfiles';
-import { RADIUS } from '@/theme';
 import type { StackScreenProps } from '@/types/navigation';
 
 export const FamilyScreen = ({ navigation }: StackScreenProps<'Family'>): ReactElement => {
@@ -38,9 +37,7 @@ export const FamilyScreen = ({ navigation }: StackScreenProps<'Family'>): ReactE
       <AppText color="textSecondary">
         Kinscale recognises each person by their weight, and asks when it isn’t sure.
       </AppText>
-      {isPending
-        ? profiles.map(({ id }) => <Skeleton key={id} height={118} borderRadius={RADIUS.card} />)
-        : null}
+      {isPending ? profiles.map(({ id }) => <ListSkeleton key={id} rowCount={2} />) : null}
       {isLoadingError ? <ErrorCard onRetry={() => void refetch()} /> : null}
       {members?.map((profile) => (
         <FamilyMemberCard

@@ -4,16 +4,15 @@ import { useState, type ReactElement } from 'react';
 import { ScaleIllustration } from '@/components/brand/ScaleIllustration';
 import { Button } from '@/components/common/Button';
 import { ErrorCard } from '@/components/common/ErrorCard';
-import { Skeleton } from '@/components/common/Skeleton';
 import { StateCard } from '@/components/common/StateCard';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { PairedScaleDetails } from '@/components/me/PairedScaleDetails';
+import { PairedScaleSkeleton } from '@/components/me/PairedScaleSkeleton';
 import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
 import { usePairedScale } from '@/hooks/pairing/usePairedScale';
 import { useDatabaseMutation } from '@/hooks/useDatabaseMutation';
 import { setPairedScale } from '@/services/database/pairedScale';
-import { RADIUS } from '@/theme';
 import type { StackScreenProps } from '@/types/navigation';
 
 export const MyScaleScreen = ({ navigation }: StackScreenProps<'MyScale'>): ReactElement => {
@@ -44,8 +43,13 @@ export const MyScaleScreen = ({ navigation }: StackScreenProps<'MyScale'>): Reac
         ) : null
       }
     >
-      {isPending ? <Skeleton height={280} borderRadius={RADIUS.card} /> : null}
-      {isLoadingError ? <ErrorCard onRetry={() => void refetch()} /> : null}
+      {isPending ? <PairedScaleSkeleton /> : null}
+      {isLoadingError ? (
+        <ErrorCard
+          message="We couldn’t load your scale’s details."
+          onRetry={() => void refetch()}
+        />
+      ) : null}
       {scale ? <PairedScaleDetails scale={scale} /> : null}
       {scale === null ? (
         <StateCard

@@ -3,15 +3,15 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { ErrorCard } from '@/components/common/ErrorCard';
+import { ListSkeleton } from '@/components/common/ListSkeleton';
 import { Notice } from '@/components/common/Notice';
-import { Skeleton } from '@/components/common/Skeleton';
 import { Screen } from '@/components/layout/Screen';
 import { ScreenHeader } from '@/components/layout/ScreenHeader';
 import { NotificationPermissionCard } from '@/components/notifications/NotificationPermissionCard';
 import { NotificationSwitches } from '@/components/notifications/NotificationSwitches';
 import { useNotificationPrefs } from '@/hooks/notifications/useNotificationPrefs';
 import { useSyncStore } from '@/store/syncStore';
-import { RADIUS, SPACING } from '@/theme';
+import { SPACING } from '@/theme';
 
 export const NotificationsScreen = (): ReactElement => {
   const prefsQuery = useNotificationPrefs();
@@ -28,8 +28,18 @@ export const NotificationsScreen = (): ReactElement => {
         />
       )}
       <NotificationPermissionCard />
-      {prefsQuery.isPending ? <Skeleton height={240} borderRadius={RADIUS.card} /> : null}
-      {prefsQuery.isError ? <ErrorCard onRetry={() => void prefsQuery.refetch()} /> : null}
+      {prefsQuery.isPending ? (
+        <>
+          <ListSkeleton title="Reminder" rowCount={1} />
+          <ListSkeleton title="Updates" rowCount={2} />
+        </>
+      ) : null}
+      {prefsQuery.isError ? (
+        <ErrorCard
+          message="We couldn’t load your notification settings."
+          onRetry={() => void prefsQuery.refetch()}
+        />
+      ) : null}
       {prefsQuery.isSuccess ? <NotificationSwitches prefs={prefsQuery.data} /> : null}
     </Screen>
   );
