@@ -2,7 +2,6 @@ import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { ConfirmDialog } from '@/components/overlay/ConfirmDialog';
-import { formatCount } from '@/domain/units/numberFormatting';
 import { useProfiles } from '@/hooks/profiles/useProfiles';
 import { useServices } from '@/hooks/useServices';
 import { hasErrorCode } from '@/services/api/hasErrorCode';
@@ -24,6 +23,7 @@ export const DeleteAccountDialog = ({
 }: DeleteAccountDialogProps): ReactElement => {
   const { sessionManager } = useServices();
   const profileCount = useProfiles().length;
+  const profilesText = profileCount === 1 ? 'your profile' : `${profileCount} profiles`;
   const deletion = useMutation({ mutationFn: () => sessionManager.deleteAccount() });
 
   function handleCancel(): void {
@@ -35,7 +35,7 @@ export const DeleteAccountDialog = ({
   return (
     <ConfirmDialog
       title="Delete your account?"
-      message={`This erases ${formatCount(profileCount, 'profile')} with all measurements and goals, and your posts, comments and likes. You can’t undo this. To keep a copy, export your history first.`}
+      message={`This erases ${profilesText} with all measurements and goals, and your posts, comments and likes. You can’t undo this. To keep a copy, export your history first.`}
       confirmLabel="Delete everything"
       error={deletion.error ? describeFailure(deletion.error) : undefined}
       isDestructive

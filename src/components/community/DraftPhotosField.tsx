@@ -27,7 +27,7 @@ function getHint({ photos, availableSources, isPicking }: DraftForm): string {
   const hint = `Add 1 to ${MAX_POST_PHOTO_COUNT} photos. Location data is removed.`;
   return availableSources.includes('camera')
     ? hint
-    : `${hint} To take one, allow the camera in Settings.`;
+    : `${hint} To take a photo, allow the camera in Settings.`;
 }
 
 export const DraftPhotosField = ({ form, isDisabled }: DraftPhotosFieldProps): ReactElement => {

@@ -12,6 +12,14 @@ interface AssignmentListProps {
   onChoose: (personKey: string, targetId: TargetId) => void;
 }
 
+function getTitle(assignments: readonly Assignment[]): string {
+  if (assignments.length > 1) return `${assignments.length} people in this file`;
+  const isAnonymous = assignments.every(
+    ({ person }) => person.name === null && person.heightCm === null,
+  );
+  return isAnonymous ? 'Import to' : '1 person in this file';
+}
+
 export const AssignmentList = ({
   assignments,
   onChoose,
@@ -22,7 +30,7 @@ export const AssignmentList = ({
   if (assignments.length === 0) return null;
 
   return (
-    <ListGroup title={isOnlyPerson ? 'Import to' : `${assignments.length} people in this file`}>
+    <ListGroup title={getTitle(assignments)}>
       {assignments.map((assignment) => (
         <AssignmentRow
           key={assignment.person.key}

@@ -38,7 +38,7 @@ const PROBLEM_TEXTS: Record<FileProblem, { title: string; message: string }> = {
   ambiguous_columns: {
     title: 'This file has two weight columns',
     message:
-      'Keep one in a spreadsheet app. For several people, give each weigh-in its own row and add a “Name” column.',
+      'Remove one in a spreadsheet app. For several people, give each weigh-in its own row and add a “Name” column.',
   },
   no_rows: {
     title: 'This file has no measurements',

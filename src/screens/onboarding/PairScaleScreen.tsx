@@ -25,6 +25,7 @@ export const PairScaleScreen = ({
 }: StackScreenProps<'PairScale'>): ReactElement => {
   const availability = useScaleAvailability();
   const isBlocked = isBlockedAvailability(availability);
+  const isUnsupported = availability === 'unsupported';
   const pairing = useDatabaseMutation(setPairedScale);
   const [scanCount, setScanCount] = useState(0);
 
@@ -51,8 +52,8 @@ export const PairScaleScreen = ({
       }
       footer={
         <Button
-          label={availability === 'unsupported' ? 'Continue' : 'Pair later'}
-          variant="secondary"
+          label={isUnsupported ? 'Continue' : 'Pair later'}
+          variant={isUnsupported ? 'primary' : 'secondary'}
           onPress={openHome}
         />
       }
