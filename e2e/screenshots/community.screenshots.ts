@@ -5,6 +5,7 @@ import type { Page, Route } from '@playwright/test';
 import { DEMO_POSTS } from '../../dev/demo/community/demoPosts';
 import { seedDemoCommunity } from '../../dev/demo/community/seedDemoCommunity';
 import { queryDatabase } from '../../dev/tools/postgres';
+import { anchorScrollPosition } from '../support/anchorScrollPosition';
 import { captureScreen } from '../support/captureScreen';
 import {
   POSTS_URL_PATTERN,
@@ -104,6 +105,7 @@ test('post detail without comments', async ({ app, account, page }) => {
   await app.openTab('Community');
   await app.getButton(post.text).click();
   await expect(app.getButton('Try again')).toBeVisible();
+  await anchorScrollPosition(app.getButton('Try again'));
   await captureScreen(page, 'post-detail-comments-error');
 
   await page.unroute('**/api/posts/*/comments');

@@ -28,7 +28,7 @@ test('menus of the viewer’s post and comment', async ({ app, account, page }) 
   await page.getByLabel('Text', { exact: true }).fill(`${post.text} Same again tomorrow.`);
   await captureScreen(page, 'community-edit-post');
 
-  await page.keyboard.press('Escape');
+  await app.getButton('Close').click({ position: { x: 10, y: 10 } });
   await expect(app.getText('Discard your changes?')).toBeVisible();
   await captureScreen(page, 'community-discard-edit');
 

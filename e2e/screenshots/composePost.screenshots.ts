@@ -1,3 +1,4 @@
+import { anchorScrollPosition } from '../support/anchorScrollPosition';
 import { captureScreen } from '../support/captureScreen';
 import {
   POSTS_URL_PATTERN,
@@ -44,6 +45,7 @@ test('compose post', async ({ app, page }) => {
 test('invalid draft', async ({ app, page }) => {
   await app.getButton('New post').click();
   await app.getButton('Publish').click();
+  await anchorScrollPosition(app.getText('Photos'));
   await captureScreen(page, 'compose-post-errors');
 
   await page.getByLabel('Your story').fill('One step at a time. '.repeat(51));

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 
 import { seedDemoFamily } from '../../dev/demo/seedDemoFamily';
+import { anchorScrollPosition } from '../support/anchorScrollPosition';
 import { captureScreen } from '../support/captureScreen';
 import { expect, test } from '../support/fixtures';
 
@@ -81,6 +82,7 @@ test('sync failure at the profile limit', async ({ account, app, page }) => {
   await captureScreen(page, 'me-sync-failure');
 
   await app.getButton(/Account$/).click();
+  await anchorScrollPosition(app.getText('Cloud backup'));
   await captureScreen(page, 'account-sync-failure');
 
   await app.getButton('Sign out').click();

@@ -48,7 +48,7 @@ test('failed code requests', async ({ app, page }) => {
 
 test.describe('end of the session', () => {
   test.beforeEach(async ({ account, app }) => {
-    await account.addProfile();
+    await account.addProfile({ name: 'Daniel' });
     await app.launchSignedIn(account);
   });
 
