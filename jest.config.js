@@ -8,6 +8,8 @@ const nodeProject = {
 
 module.exports = {
   testTimeout: 120_000,
+  // A worker's heap grows with each screen test, and a large heap delays the worker's exit.
+  workerIdleMemoryLimit: '700MB',
   projects: [
     {
       ...nodeProject,
